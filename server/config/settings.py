@@ -1,0 +1,132 @@
+"""Production settings. A variable without a default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+from urllib.parse import urlsplit
+
+import django_stubs_ext
+import environ
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIRECTORY = Path(__file__).resolve().parent.parent
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+# A Fernet key. It encrypts users' Discogs tokens.
+TOKEN_ENCRYPTION_KEY: str = env.str("TOKEN_ENCRYPTION_KEY")
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
+CURRENCY_CODE: str = env.str("CURRENCY_CODE", default="USD")
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "ringwear.media",
+    "ringwear.accounts",
+    "ringwear.catalog",
+    "ringwear.collection",
+    "ringwear.imports",
+    "ringwear.valuations",
+    "ringwear.profiles",
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.gzip.GZipMiddleware",
+    "django.middleware.common.CommonMiddleware",
+]
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+}
+
+REDIS_URL: str = env.str("REDIS_URL")
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="ringwear")
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
+CELERY_TASK_IGNORE_RESULT = True
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL: str = env.str("FROM_EMAIL")
+
+MEDIA_BUCKET: str = env.str("MEDIA_BUCKET", default="")
+if MEDIA_BUCKET:
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {
+                "bucket_name": MEDIA_BUCKET,
+                "endpoint_url": env.str("MEDIA_ENDPOINT_URL", default=None),
+            },
+        }
+    }
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIRECTORY / "var" / "media"))
+
+# Search and account linking need the consumer key and secret. Prices need DISCOGS_TOKEN, the
+# personal access token of an account that has completed its seller settings.
+DISCOGS_CONSUMER_KEY: str = env.str("DISCOGS_CONSUMER_KEY", default="")
+DISCOGS_CONSUMER_SECRET: str = env.str("DISCOGS_CONSUMER_SECRET", default="")
+DISCOGS_TOKEN: str = env.str("DISCOGS_TOKEN", default="")
+DISCOGS_API_URL: str = env.str("DISCOGS_API_URL", default="https://api.discogs.com")
+DISCOGS_AUTHORIZE_URL: str = env.str(
+    "DISCOGS_AUTHORIZE_URL", default="https://www.discogs.com/oauth/authorize"
+)
+DISCOGS_REQUESTS_PER_MINUTE: int = env.int("DISCOGS_REQUESTS_PER_MINUTE", default=60)
+DISCOGS_TIMEOUT_SECONDS: float = env.float("DISCOGS_TIMEOUT_SECONDS", default=15)
+# Prefixes of the deep links to which a browser flow may return.
+APP_URL_PREFIXES: list[str] = env.list("APP_URL_PREFIXES", default=["ringwear://"])
+
+SIGN_IN_SENDS_PER_ADDRESS: str = env.str("SIGN_IN_SENDS_PER_ADDRESS", default="5/15 minutes")
+SIGN_IN_TRIES_PER_ADDRESS: str = env.str("SIGN_IN_TRIES_PER_ADDRESS", default="15/hour")
+SIGN_IN_SENDS_PER_IP: str = env.str("SIGN_IN_SENDS_PER_IP", default="60/hour")
+SIGN_IN_TRIES_PER_IP: str = env.str("SIGN_IN_TRIES_PER_IP", default="120/hour")
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["ringwear.accounts.authentication.SessionJWTAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "ringwear.common.schema.ApiSchema",
+    "EXCEPTION_HANDLER": "ringwear.common.errors.handle_api_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Ringwear API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "MediaGrade": "ringwear.common.grades.MediaGrade",
+        "SleeveGrade": "ringwear.common.grades.SleeveGrade",
+        "Genre": "ringwear.common.genres.GENRE_CHOICES",
+        "GearType": "ringwear.collection.models.GearType",
+        "RecordSource": "ringwear.collection.models.RecordSource",
+    },
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
+}

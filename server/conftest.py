@@ -1,0 +1,27 @@
+import uuid
+
+import pytest
+from rest_framework.test import APIClient
+
+from ringwear.accounts.tests.factories import UserFactory, create_client
+
+
+@pytest.fixture(autouse=True)
+def _isolate_redis_keys(settings):
+    settings.REDIS_KEY_PREFIX = f"ringwear-test-{uuid.uuid4()}"
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def client(user):
+    """An API client that is signed in as `user`."""
+    return create_client(user)
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return APIClient()

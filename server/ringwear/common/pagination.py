@@ -1,0 +1,48 @@
+"""Keyset pagination on (sort value, id), which stays correct when many sort values tie."""
+
+from typing import Any
+
+from django.core import signing
+from django.db.models import Q, QuerySet
+from rest_framework import serializers
+from rest_framework.exceptions import ValidationError
+
+from ringwear.common.serializers import PlainSerializer
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
+
+
+class PageQuerySerializer(PlainSerializer):
+    cursor = serializers.CharField(required=False, max_length=500)
+    limit = serializers.IntegerField(
+        min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_PAGE_SIZE
+    )
+
+
+class PageSerializer(PlainSerializer):
+    """Base of list responses. A subclass adds `results`."""
+
+    next_cursor = serializers.CharField(allow_null=True)
+
+
+def get_page(
+    rows: QuerySet[Any, Any], *, sort_field: str, limit: int, cursor: str | None = None
+) -> dict[str, Any]:
+    """Return `{results, next_cursor}`, in descending order. rows comes from `.values()`."""
+    signer = signing.Signer(salt=f"{rows.model._meta.label}.{sort_field}")
+    if cursor:
+        try:
+            sort_value, row_id = signer.unsign_object(cursor)
+        except signing.BadSignature as error:
+            raise ValidationError({"cursor": ["Not a cursor of this list."]}) from error
+        rows = rows.filter(
+            Q(**{f"{sort_field}__lte": sort_value}),
+            Q(**{f"{sort_field}__lt": sort_value}) | Q(id__lt=row_id),
+        )
+    results = list(rows.order_by(f"-{sort_field}", "-id")[: limit + 1])
+    if len(results) <= limit:
+        return {"results": results, "next_cursor": None}
+    last_row = results[limit - 1]
+    next_cursor = signer.sign_object([str(last_row[sort_field]), str(last_row["id"])])
+    return {"results": results[:limit], "next_cursor": next_cursor}
