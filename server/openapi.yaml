@@ -1,0 +1,1663 @@
+openapi: 3.0.3
+info:
+  title: Ringwear API
+  version: 1.0.0
+paths:
+  /account:
+    get:
+      operationId: get_account
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: update_account
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/handle-availability:
+    get:
+      operationId: get_handle_availability
+      parameters:
+      - in: query
+        name: handle
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[a-z0-9_]{3,20}$
+        required: true
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HandleAvailability'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: refresh_tokens
+      description: Base of the few views that need no token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: sign_out
+      description: Revoke the session to which the refresh token belongs.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/start:
+    post:
+      operationId: start_sign_in
+      description: Mail a six-digit code. Known and unknown addresses get the same
+        response.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInStartRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: verify_sign_in
+      description: Exchange the code for tokens. The first sign-in of an address creates
+        its account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInVerifyRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gear:
+    get:
+      operationId: list_gear
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - gear
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GearPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_gear
+      tags:
+      - gear
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GearCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gear'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /gear/{gear_id}:
+    get:
+      operationId: get_gear
+      parameters:
+      - in: path
+        name: gear_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gear
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gear'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: update_gear
+      parameters:
+      - in: path
+        name: gear_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gear
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGearUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gear'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_gear
+      parameters:
+      - in: path
+        name: gear_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gear
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: get_health
+      description: Succeed when PostgreSQL and Redis answer.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media:
+    post:
+      operationId: create_media
+      description: Store a JPEG, PNG or WebP photo of up to 15 MB and 50 megapixels.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MediaUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media/files/{file_name}:
+    get:
+      operationId: get_media_file
+      description: Base of the few views that need no token.
+      parameters:
+      - in: path
+        name: file_name
+        schema:
+          type: string
+          pattern: ^[0-9a-z-]{32,42}\.jpg$
+        required: true
+      tags:
+      - media
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records:
+    get:
+      operationId: list_records
+      description: List the caller's records, most recently added first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - records
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_record
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: update_records
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecordBulkUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordBulkResult'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/{record_id}:
+    get:
+      operationId: get_record
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: update_record
+      description: Apply each given field whose last edit is not later than edited_at.
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecordUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_record
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/{record_id}/photos:
+    post:
+      operationId: add_record_photo
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordPhotoRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/{record_id}/photos/{media_id}:
+    delete:
+      operationId: remove_record_photo
+      parameters:
+      - in: path
+        name: media_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/bulk-delete:
+    post:
+      operationId: delete_records
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordIdsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordBulkResult'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spins:
+    get:
+      operationId: list_spins
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - spins
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpinPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_spin
+      tags:
+      - spins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SpinCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spin'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spins/{spin_id}:
+    delete:
+      operationId: delete_spin
+      parameters:
+      - in: path
+        name: spin_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - spins
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    get:
+      operationId: get_changes
+      description: Return the caller's records, gear and spins that changed after
+        cursor.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Account:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        handle:
+          type: string
+          nullable: true
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        bio:
+          type: string
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+        role:
+          $ref: '#/components/schemas/RoleEnum'
+        collection_public:
+          type: boolean
+        setup_completed:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+        catalog_linked:
+          type: boolean
+        catalog_username:
+          type: string
+          nullable: true
+        catalog_needs_reconnect:
+          type: boolean
+        catalog_available:
+          type: boolean
+          description: Whether search and linking work.
+        estimates_available:
+          type: boolean
+          description: Whether Discogs prices are fetched.
+        currency:
+          type: string
+      required:
+      - avatar_url
+      - bio
+      - catalog_available
+      - catalog_linked
+      - catalog_needs_reconnect
+      - catalog_username
+      - collection_public
+      - created_at
+      - currency
+      - email
+      - estimates_available
+      - genres
+      - handle
+      - id
+      - role
+      - setup_completed
+    Error:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - detail
+      - fields
+    Gear:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deleted:
+          type: boolean
+        type:
+          $ref: '#/components/schemas/GearType'
+        brand:
+          type: string
+        model:
+          type: string
+        notes:
+          type: string
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - brand
+      - created_at
+      - deleted
+      - id
+      - model
+      - notes
+      - photo
+      - type
+    GearCreateRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        edited_at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/GearType'
+        brand:
+          type: string
+          minLength: 1
+          maxLength: 100
+        model:
+          type: string
+          maxLength: 100
+        notes:
+          type: string
+          maxLength: 5000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - brand
+      - id
+      - type
+    GearPage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Gear'
+      required:
+      - next_cursor
+      - results
+    GearType:
+      enum:
+      - turntable
+      - cartridge
+      - amp
+      - speakers
+      - other
+      type: string
+    Genre:
+      enum:
+      - Blues
+      - Brass & Military
+      - Children's
+      - Classical
+      - Electronic
+      - Folk, World, & Country
+      - Funk / Soul
+      - Hip Hop
+      - Jazz
+      - Latin
+      - Non-Music
+      - Pop
+      - Reggae
+      - Rock
+      - Stage & Screen
+      type: string
+    HandleAvailability:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        available:
+          type: boolean
+      required:
+      - available
+    Media:
+      type: object
+      description: An uploaded photo.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        thumbnail_url:
+          type: string
+          format: uri
+      required:
+      - id
+      - thumbnail_url
+      - url
+    MediaGrade:
+      enum:
+      - M
+      - NM
+      - VG+
+      - VG
+      - G+
+      - G
+      - F
+      - P
+      type: string
+    MediaUploadRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+    PatchedAccountUpdateRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        handle:
+          type: string
+          minLength: 1
+          pattern: ^[a-z0-9_]{3,20}$
+        avatar_id:
+          type: string
+          format: uuid
+          nullable: true
+        bio:
+          type: string
+          maxLength: 300
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+          maxItems: 15
+        collection_public:
+          type: boolean
+        setup_completed:
+          type: boolean
+    PatchedGearUpdateRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        edited_at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/GearType'
+        brand:
+          type: string
+          minLength: 1
+          maxLength: 100
+        model:
+          type: string
+          maxLength: 100
+        notes:
+          type: string
+          maxLength: 5000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedRecordBulkUpdateRequest:
+      type: object
+      description: Requires record_ids.
+      properties:
+        record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20000
+          minItems: 1
+        edited_at:
+          type: string
+          format: date-time
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        shelf_location:
+          type: string
+          maxLength: 100
+        keep_existing_grades:
+          type: boolean
+          description: Set a grade only on the records that have none.
+    PatchedRecordUpdateRequest:
+      type: object
+      description: The fields that an owner can edit.
+      properties:
+        release_id:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+        artist:
+          type: string
+          minLength: 1
+          maxLength: 500
+        title:
+          type: string
+          minLength: 1
+          maxLength: 500
+        label:
+          type: string
+          maxLength: 500
+        catno:
+          type: string
+          maxLength: 500
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 1880
+          nullable: true
+        country:
+          type: string
+          maxLength: 100
+        format:
+          type: string
+          maxLength: 500
+        variant:
+          type: string
+          maxLength: 500
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+          maxItems: 15
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        shelf_location:
+          type: string
+          maxLength: 100
+        purchase_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        edited_at:
+          type: string
+          format: date-time
+    Record:
+      type: object
+      description: A record or its tombstone, as phones store it.
+      properties:
+        release_id:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+        artist:
+          type: string
+          maxLength: 500
+        title:
+          type: string
+          maxLength: 500
+        label:
+          type: string
+          maxLength: 500
+        catno:
+          type: string
+          maxLength: 500
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 1880
+          nullable: true
+        country:
+          type: string
+          maxLength: 100
+        format:
+          type: string
+          maxLength: 500
+        variant:
+          type: string
+          maxLength: 500
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+          maxItems: 15
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        shelf_location:
+          type: string
+          maxLength: 100
+        purchase_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        deleted:
+          type: boolean
+        source:
+          $ref: '#/components/schemas/RecordSource'
+        created_at:
+          type: string
+          format: date-time
+        cover_url:
+          type: string
+          nullable: true
+        thumbnail_url:
+          type: string
+          nullable: true
+        master_id:
+          type: integer
+          nullable: true
+        barcodes:
+          type: array
+          items:
+            type: string
+          nullable: true
+          description: Null without a release, and until the release's details have
+            been fetched.
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        spin_count:
+          type: integer
+      required:
+      - artist
+      - barcodes
+      - catno
+      - country
+      - cover_url
+      - created_at
+      - deleted
+      - format
+      - genres
+      - id
+      - label
+      - master_id
+      - media_grade
+      - notes
+      - photos
+      - purchase_price
+      - release_id
+      - shelf_location
+      - sleeve_grade
+      - source
+      - spin_count
+      - thumbnail_url
+      - title
+      - variant
+      - year
+    RecordBulkResult:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        rejected_record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - rejected_record_ids
+    RecordCreateRequest:
+      type: object
+      description: Requires id, and either release_id or both artist and title.
+      properties:
+        release_id:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+        artist:
+          type: string
+          minLength: 1
+          maxLength: 500
+        title:
+          type: string
+          minLength: 1
+          maxLength: 500
+        label:
+          type: string
+          maxLength: 500
+        catno:
+          type: string
+          maxLength: 500
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 1880
+          nullable: true
+        country:
+          type: string
+          maxLength: 100
+        format:
+          type: string
+          maxLength: 500
+        variant:
+          type: string
+          maxLength: 500
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+          maxItems: 15
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        shelf_location:
+          type: string
+          maxLength: 100
+        purchase_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        edited_at:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    RecordIdsRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20000
+          minItems: 1
+      required:
+      - record_ids
+    RecordPage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Record'
+      required:
+      - next_cursor
+      - results
+    RecordPhotoRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        media_id:
+          type: string
+          format: uuid
+      required:
+      - media_id
+    RecordSource:
+      enum:
+      - import
+      - search
+      - manual
+      type: string
+    RefreshTokenRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refresh
+    RoleEnum:
+      enum:
+      - user
+      - moderator
+      type: string
+    SignIn:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/Account'
+      required:
+      - access
+      - refresh
+      - user
+    SignInStartRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SignInVerifyRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    SleeveGrade:
+      enum:
+      - M
+      - NM
+      - VG+
+      - VG
+      - G+
+      - G
+      - F
+      - P
+      - Generic
+      - None
+      type: string
+    Spin:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        record_id:
+          type: string
+          format: uuid
+        played_at:
+          type: string
+          format: date-time
+        local_date:
+          type: string
+          format: date
+          description: The phone's calendar day at played_at.
+        deleted:
+          type: boolean
+      required:
+      - deleted
+      - id
+      - local_date
+      - played_at
+      - record_id
+    SpinCreateRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        record_id:
+          type: string
+          format: uuid
+        played_at:
+          type: string
+          format: date-time
+        local_date:
+          type: string
+          format: date
+          description: The phone's calendar day at played_at.
+      required:
+      - id
+      - local_date
+      - played_at
+      - record_id
+    SpinPage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Spin'
+      required:
+      - next_cursor
+      - results
+    SyncPage:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncedRecord'
+        gear:
+          type: array
+          items:
+            $ref: '#/components/schemas/Gear'
+        spins:
+          type: array
+          items:
+            $ref: '#/components/schemas/Spin'
+        cursor:
+          type: integer
+          description: The cursor of the next request.
+        has_more:
+          type: boolean
+      required:
+      - cursor
+      - gear
+      - has_more
+      - records
+      - spins
+    SyncedRecord:
+      type: object
+      description: A record or its tombstone, as phones store it.
+      properties:
+        release_id:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+        artist:
+          type: string
+          maxLength: 500
+        title:
+          type: string
+          maxLength: 500
+        label:
+          type: string
+          maxLength: 500
+        catno:
+          type: string
+          maxLength: 500
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 1880
+          nullable: true
+        country:
+          type: string
+          maxLength: 100
+        format:
+          type: string
+          maxLength: 500
+        variant:
+          type: string
+          maxLength: 500
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+          maxItems: 15
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        shelf_location:
+          type: string
+          maxLength: 100
+        purchase_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        deleted:
+          type: boolean
+        source:
+          $ref: '#/components/schemas/RecordSource'
+        created_at:
+          type: string
+          format: date-time
+        cover_url:
+          type: string
+          nullable: true
+        thumbnail_url:
+          type: string
+          nullable: true
+        master_id:
+          type: integer
+          nullable: true
+        barcodes:
+          type: array
+          items:
+            type: string
+          nullable: true
+          description: Null without a release, and until the release's details have
+            been fetched.
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+      required:
+      - artist
+      - barcodes
+      - catno
+      - country
+      - cover_url
+      - created_at
+      - deleted
+      - format
+      - genres
+      - id
+      - label
+      - master_id
+      - media_grade
+      - notes
+      - photos
+      - purchase_price
+      - release_id
+      - shelf_location
+      - sleeve_grade
+      - source
+      - thumbnail_url
+      - title
+      - variant
+      - year
+    TokenPair:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+      required:
+      - access
+      - refresh
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,53 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from ringwear.accounts.models import User
+
+
+class Pressing(models.Model):
+    """The fields that describe a pressing. A record starts with a copy of its release's."""
+
+    artist = models.CharField(max_length=500, default="")
+    title = models.CharField(max_length=500, default="")
+    label = models.CharField(max_length=500, default="")
+    catno = models.CharField(max_length=500, default="")
+    year = models.PositiveSmallIntegerField(null=True)
+    country = models.CharField(max_length=100, default="")
+    # Such as `2xLP, Album, Reissue`.
+    format = models.CharField(max_length=500, default="")
+    # Such as `Red Translucent`.
+    variant = models.CharField(max_length=500, default="")
+    genres = ArrayField(models.CharField(max_length=40), default=list)
+
+    class Meta:
+        abstract = True
+
+
+PRESSING_FIELD_NAMES = [field.name for field in Pressing._meta.fields]
+
+
+class Release(Pressing):
+    """A pressing in the Discogs catalog, shared by all of its owners."""
+
+    id = models.IntegerField(primary_key=True)
+    master_id = models.IntegerField(null=True)
+    cover_url = models.TextField(default="")
+    thumbnail_url = models.TextField(default="")
+    # The fields below come only from the release's own Discogs resource.
+    details_fetched_at = models.DateTimeField(null=True)
+    # Digits only, with UPC-A codes in their 13-digit EAN form.
+    barcodes = ArrayField(models.CharField(max_length=14), default=list)
+    # [{position, title, duration, is_heading}]
+    tracklist = models.JSONField(default=list)
+    # [{type, value, description}]
+    identifiers = models.JSONField(default=list)
+
+
+class CatalogLink(models.Model):
+    """A user's authorization to read their Discogs collection."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    username = models.CharField(max_length=200)
+    encrypted_token = models.TextField()
+    # Set when Discogs answers 401 to the token.
+    needs_reconnect = models.BooleanField(default=False)

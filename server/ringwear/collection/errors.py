@@ -1,0 +1,37 @@
+from rest_framework.exceptions import APIException
+
+
+class UnknownReleaseError(APIException):
+    status_code = 400
+    default_code = "unknown_release"
+    default_detail = "release_id does not name a release that a catalog search has returned."
+
+
+class PhotoLimitError(APIException):
+    status_code = 409
+    default_code = "photo_limit_reached"
+    default_detail = "A record has at most 12 photos."
+
+
+class SpinLimitError(APIException):
+    status_code = 409
+    default_code = "spin_limit_reached"
+    default_detail = "A record has at most 50 spins on one local_date."
+
+
+class FutureSpinError(APIException):
+    status_code = 400
+    default_code = "spin_in_future"
+    default_detail = "played_at is in the future."
+
+
+class ImpossibleLocalDateError(APIException):
+    status_code = 400
+    default_code = "impossible_local_date"
+    default_detail = "No time zone has local_date at played_at."
+
+
+class CursorAheadError(APIException):
+    status_code = 409
+    default_code = "cursor_ahead"
+    default_detail = "cursor exceeds the latest version. Sync again from cursor 0."

@@ -1,0 +1,132 @@
+import uuid
+
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from ringwear.accounts.models import User
+from ringwear.catalog.models import Pressing, Release
+from ringwear.common.grades import MediaGrade, SleeveGrade
+from ringwear.media.models import Media
+
+
+class SyncCounter(models.Model):
+    """The last version given to any of a user's rows. Writers lock it until they commit."""
+
+    owner = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    version = models.BigIntegerField(default=0)
+
+
+class SyncedRow(models.Model):
+    """A row that phones keep a copy of. Write it only through `services.versions.save_rows`."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    owner = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
+    version = models.BigIntegerField()
+    # A deleted row stays as a tombstone, so that other phones learn of the deletion.
+    deleted = models.BooleanField(default=False)
+
+    class Meta:
+        abstract = True
+
+
+class EditableRow(SyncedRow):
+    # Field name to the POSIX time of its last edit. A field never edited has no entry.
+    field_edit_times = models.JSONField(default=dict)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+
+class RecordSource(models.TextChoices):
+    IMPORT = "import"
+    SEARCH = "search"
+    MANUAL = "manual"
+
+
+class Record(EditableRow, Pressing):
+    """One owned copy. A user may own several copies of a release."""
+
+    release = models.ForeignKey(Release, models.PROTECT, null=True, related_name="records")
+    # When the record was created or last matched to another release.
+    release_assigned_at = models.DateTimeField(default=timezone.now)
+    # Outlives a correction or deletion, so that a later import does not add the release again.
+    imported_release_id = models.IntegerField(null=True)
+    source = models.CharField(max_length=10, choices=RecordSource)
+    media_grade = models.CharField(max_length=10, choices=MediaGrade, null=True)  # noqa: DJ001
+    sleeve_grade = models.CharField(max_length=10, choices=SleeveGrade, null=True)  # noqa: DJ001
+    notes = models.TextField(default="")
+    shelf_location = models.CharField(max_length=100, default="")
+    purchase_price = models.DecimalField(max_digits=12, decimal_places=2, null=True)
+    purchase_currency = models.CharField(max_length=3, default="")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="record_version_unique", fields=["owner", "version"]),
+        ]
+        indexes = [
+            models.Index(
+                name="record_list",
+                fields=["owner", "created_at", "id"],
+                condition=Q(deleted=False),
+            ),
+            models.Index(
+                name="record_value",
+                fields=["owner", "release"],
+                include=["media_grade"],
+                condition=Q(deleted=False),
+            ),
+        ]
+
+
+class RecordPhoto(models.Model):
+    record = models.ForeignKey(Record, models.CASCADE, related_name="+", db_index=False)
+    media = models.ForeignKey(Media, models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="record_photo_unique", fields=["record", "media"]),
+        ]
+
+
+class GearType(models.TextChoices):
+    TURNTABLE = "turntable"
+    CARTRIDGE = "cartridge"
+    AMP = "amp"
+    SPEAKERS = "speakers"
+    OTHER = "other"
+
+
+class Gear(EditableRow):
+    type = models.CharField(max_length=10, choices=GearType)
+    brand = models.CharField(max_length=100)
+    model = models.CharField(max_length=100, default="")
+    notes = models.TextField(default="")
+    photo = models.ForeignKey(Media, models.SET_NULL, null=True, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="gear_version_unique", fields=["owner", "version"]),
+        ]
+
+
+class Spin(SyncedRow):
+    record = models.ForeignKey(Record, models.CASCADE, related_name="spins", db_index=False)
+    played_at = models.DateTimeField()
+    # The phone's calendar day at played_at.
+    local_date = models.DateField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="spin_version_unique", fields=["owner", "version"]),
+        ]
+        indexes = [
+            models.Index(name="spin_by_record", fields=["record", "local_date"]),
+            models.Index(
+                name="spin_list", fields=["owner", "played_at", "id"], condition=Q(deleted=False)
+            ),
+            models.Index(
+                name="spin_dates", fields=["owner", "local_date"], condition=Q(deleted=False)
+            ),
+        ]

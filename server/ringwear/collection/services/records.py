@@ -1,0 +1,153 @@
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from rest_framework.exceptions import NotFound
+
+from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
+from ringwear.collection.errors import PhotoLimitError, UnknownReleaseError
+from ringwear.collection.models import Record, RecordPhoto, RecordSource
+from ringwear.collection.selectors import get_owned_records
+from ringwear.collection.services.versions import (
+    apply_edit,
+    clamp_edit_time,
+    is_repeated_create,
+    lock_collection,
+    mark_deleted,
+    save_rows,
+)
+from ringwear.media.selectors import get_own_media
+
+MAX_PHOTO_COUNT = 12
+PRIVATE_FIELD_NAMES = ["notes", "shelf_location", "purchase_price", "purchase_currency"]
+GRADE_FIELD_NAMES = {"media_grade", "sleeve_grade"}
+
+
+def create_record(
+    *, owner_id: UUID, record_id: UUID, fields: dict[str, Any], edited_at: datetime | None = None
+) -> None:
+    """Add a record. A pressing field that fields omits is copied from the release."""
+    with lock_collection(owner_id) as counter:
+        if is_repeated_create(Record, row_id=record_id, owner_id=owner_id):
+            return
+        release = get_known_release(fields.get("release_id"))
+        release_fields = {name: getattr(release, name) for name in PRESSING_FIELD_NAMES if release}
+        record = Record(
+            id=record_id,
+            owner_id=owner_id,
+            source=RecordSource.SEARCH if release else RecordSource.MANUAL,
+            created_at=clamp_edit_time(edited_at),
+            **(release_fields | add_purchase_currency(fields)),
+        )
+        save_rows(counter, [record])
+
+
+def update_records(
+    *,
+    owner_id: UUID,
+    record_ids: Sequence[UUID],
+    changes: dict[str, Any],
+    edited_at: datetime | None = None,
+    keep_existing_grades: bool = False,
+) -> list[UUID]:
+    """Apply changes to each of record_ids that owner_id owns, and return the other ids.
+
+    With keep_existing_grades, a grade in changes only fills an empty grade. It records no edit
+    time, so a grade given on another phone replaces it whenever that edit arrives.
+    """
+    get_known_release(changes.get("release_id"))
+    edit_time = clamp_edit_time(edited_at)
+    fill_names = GRADE_FIELD_NAMES & changes.keys() if keep_existing_grades else set()
+    edit = add_purchase_currency({name: changes[name] for name in changes.keys() - fill_names})
+    with lock_collection(owner_id) as counter:
+        records = list(get_owned_records(owner_id).filter(id__in=record_ids))
+        for record in records:
+            previous_release_id = record.release_id
+            apply_edit(record, edit, edit_time)
+            if record.release_id != previous_release_id:
+                record.release_assigned_at = timezone.now()
+            for field_name in fill_names:
+                setattr(record, field_name, getattr(record, field_name) or changes[field_name])
+        save_rows(counter, records)
+    return get_missing_ids(record_ids, records)
+
+
+def update_record(
+    *, owner_id: UUID, record_id: UUID, changes: dict[str, Any], edited_at: datetime | None = None
+) -> None:
+    if update_records(
+        owner_id=owner_id, record_ids=[record_id], changes=changes, edited_at=edited_at
+    ):
+        raise NotFound
+
+
+def delete_records(*, owner_id: UUID, record_ids: Sequence[UUID]) -> list[UUID]:
+    """Turn the records of owner_id into tombstones, and return the ids that were never theirs."""
+    with lock_collection(owner_id) as counter:
+        records = list(Record.objects.filter(owner_id=owner_id, id__in=record_ids))
+        for record in records:
+            mark_deleted(record, PRIVATE_FIELD_NAMES)
+        RecordPhoto.objects.filter(record__in=records).delete()
+        save_rows(counter, records)
+    return get_missing_ids(record_ids, records)
+
+
+def delete_record(*, owner_id: UUID, record_id: UUID) -> None:
+    if delete_records(owner_id=owner_id, record_ids=[record_id]):
+        raise NotFound
+
+
+def add_record_photo(*, owner_id: UUID, record_id: UUID, media_id: UUID) -> None:
+    with lock_collection(owner_id) as counter:
+        record = get_object_or_404(get_owned_records(owner_id), id=record_id)
+        media = get_own_media(owner_id=owner_id, media_id=media_id)
+        RecordPhoto.objects.get_or_create(record=record, media=media)
+        if RecordPhoto.objects.filter(record=record).count() > MAX_PHOTO_COUNT:
+            raise PhotoLimitError
+        save_rows(counter, [record])
+
+
+def remove_record_photo(*, owner_id: UUID, record_id: UUID, media_id: UUID) -> None:
+    with lock_collection(owner_id) as counter:
+        record = get_object_or_404(Record, owner_id=owner_id, id=record_id)
+        RecordPhoto.objects.filter(record=record, media_id=media_id).delete()
+        save_rows(counter, [record])
+
+
+def publish_release_details(release: Release) -> None:
+    """Give each copy of release a new version, so that phones receive its cover and barcodes.
+
+    Genres and country, which some imports lack, are filled in unless the owner has edited them.
+    """
+    copies = Record.objects.filter(release=release, deleted=False)
+    for owner_id in set(copies.values_list("owner_id", flat=True)):
+        with lock_collection(owner_id) as counter:
+            records = list(copies.filter(owner_id=owner_id))
+            for record in records:
+                for name in {"genres", "country"} - record.field_edit_times.keys():
+                    setattr(record, name, getattr(record, name) or getattr(release, name))
+            save_rows(counter, records)
+
+
+def get_known_release(release_id: int | None) -> Release | None:
+    if release_id is None:
+        return None
+    release = Release.objects.filter(id=release_id).first()
+    if release is None:
+        raise UnknownReleaseError
+    return release
+
+
+def add_purchase_currency(fields: dict[str, Any]) -> dict[str, Any]:
+    if "purchase_price" not in fields:
+        return fields
+    return {**fields, "purchase_currency": settings.CURRENCY_CODE}
+
+
+def get_missing_ids(record_ids: Sequence[UUID], records: Sequence[Record]) -> list[UUID]:
+    found_ids = {record.id for record in records}
+    return [record_id for record_id in record_ids if record_id not in found_ids]
