@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringwear.valuations import views
+
+urlpatterns = [
+    path("valuations", views.ValuationListView.as_view()),
+]

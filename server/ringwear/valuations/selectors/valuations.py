@@ -1,0 +1,46 @@
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from ringwear.collection.selectors import get_owned_records
+from ringwear.valuations.models import Valuation
+
+VALUATION_PAGE_SIZE = 5000
+# A row is stamped before its transaction commits. This exceeds that delay plus clock skew.
+WINDOW_OVERLAP = timedelta(seconds=60)
+
+
+def get_valuations() -> QuerySet[Valuation]:
+    return Valuation.objects.filter(currency=settings.CURRENCY_CODE)
+
+
+def get_valuation_page(
+    *, owner_id: UUID, updated_since: datetime | None = None, cursor: int = 0
+) -> dict[str, Any]:
+    """Return the valuations of owned releases whose id is above cursor, in id order.
+
+    updated_since keeps those that were updated, or whose release was assigned to a record, since.
+    """
+    next_updated_since = timezone.now() - WINDOW_OVERLAP
+    records = get_owned_records(owner_id).filter(release_id__gt=cursor)
+    if updated_since:
+        records = records.filter(
+            Q(release_assigned_at__gte=updated_since)
+            | Q(release__valuation__updated_at__gte=updated_since)
+        )
+    valuations = get_valuations().filter(release_id__in=records.values("release_id"))
+    rows = valuations.order_by("release_id").values(
+        "release_id", "prices", "sale_counts", "updated_at"
+    )
+    results = list(rows[: VALUATION_PAGE_SIZE + 1])
+    has_more = len(results) > VALUATION_PAGE_SIZE
+    results = results[:VALUATION_PAGE_SIZE]
+    return {
+        "results": results,
+        "next_cursor": str(results[-1]["release_id"]) if has_more else None,
+        "next_updated_since": next_updated_since,
+    }

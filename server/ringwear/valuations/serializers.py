@@ -1,0 +1,45 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from ringwear.common.pagination import PageSerializer
+from ringwear.common.serializers import MoneyField, PlainSerializer
+
+GRADE_ORDER_TEXT = "One element per grade, in the order M, NM, VG+, VG, G+, G, F, P."
+
+
+class PriceListField(serializers.ListField):
+    def __init__(self) -> None:
+        super().__init__(child=MoneyField(allow_null=True), help_text=GRADE_ORDER_TEXT)
+
+    def to_representation(self, prices: Any) -> list[Any]:
+        # The column already has two decimals, and MoneyField would round 40,000 prices a page.
+        return [None if price is None else str(price) for price in prices]
+
+
+@extend_schema_field(str)
+class ReleaseCursorField(serializers.IntegerField):
+    """A release id, which clients treat as an opaque string like every other cursor."""
+
+
+class ValuationQuerySerializer(PlainSerializer):
+    updated_since = serializers.DateTimeField(required=False)
+    cursor = ReleaseCursorField(required=False, min_value=0, max_value=2**31 - 1)
+
+
+class ReleaseValuationSerializer(PlainSerializer):
+    release_id = serializers.IntegerField()
+    prices = PriceListField()
+    sale_counts = serializers.ListField(
+        child=serializers.IntegerField(),
+        help_text=f"{GRADE_ORDER_TEXT} Above 0 only where the price is a community median.",
+    )
+    updated_at = serializers.DateTimeField()
+
+
+class ValuationPageSerializer(PageSerializer):
+    results = ReleaseValuationSerializer(many=True)
+    next_updated_since = serializers.DateTimeField(
+        help_text="On the first page: the updated_since of the next pull."
+    )
