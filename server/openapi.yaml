@@ -741,6 +741,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /valuations:
+    get:
+      operationId: list_valuations
+      description: List the valuations of the caller's releases. A release not yet
+        priced has none.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: updated_since
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - valuations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ValuationPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -1377,6 +1409,36 @@ components:
           maxLength: 2000
       required:
       - refresh
+    ReleaseValuation:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        release_id:
+          type: integer
+        prices:
+          type: array
+          items:
+            type: string
+            format: decimal
+            pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+            nullable: true
+          description: One element per grade, in the order M, NM, VG+, VG, G+, G,
+            F, P.
+        sale_counts:
+          type: array
+          items:
+            type: integer
+          description: One element per grade, in the order M, NM, VG+, VG, G+, G,
+            F, P. Above 0 only where the price is a community median.
+        updated_at:
+          type: string
+          format: date-time
+      required:
+      - prices
+      - release_id
+      - sale_counts
+      - updated_at
     RoleEnum:
       enum:
       - user
@@ -1656,6 +1718,25 @@ components:
       required:
       - access
       - refresh
+    ValuationPage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReleaseValuation'
+        next_updated_since:
+          type: string
+          format: date-time
+          description: 'On the first page: the updated_since of the next pull.'
+      required:
+      - next_cursor
+      - next_updated_since
+      - results
   securitySchemes:
     jwtAuth:
       type: http
