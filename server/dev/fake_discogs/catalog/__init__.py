@@ -1,0 +1,1 @@
+"""An invented catalog, generated deterministically from release and master ids."""

@@ -1,0 +1,1 @@
+"""Generated cover art: a geometric motif in a four-color palette, with artist and title."""

@@ -1,0 +1,1 @@
+"""The fake's HTTP routes, one Flask blueprint per module."""

@@ -1,0 +1,1 @@
+"""A fake SMTP server that keeps the messages it receives and serves them over HTTP."""
