@@ -43,3 +43,55 @@ class ValuationPageSerializer(PageSerializer):
     next_updated_since = serializers.DateTimeField(
         help_text="On the first page: the updated_since of the next pull."
     )
+
+
+class PriceChangeSerializer(PlainSerializer):
+    date = serializers.DateField()
+    previous_prices = PriceListField()
+    prices = PriceListField()
+
+
+class PriceChangePageSerializer(PageSerializer):
+    results = PriceChangeSerializer(many=True)
+
+
+class CollectionValueSerializer(PlainSerializer):
+    total_value = MoneyField(max_digits=14)
+    record_count = serializers.IntegerField()
+    valued_record_count = serializers.IntegerField()
+
+
+class SignedMoneyField(MoneyField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_digits=14, min_value=None, **options)
+
+
+class ValueSnapshotSerializer(PlainSerializer):
+    """The five changes sum to the difference from the previous snapshot's total_value."""
+
+    date = serializers.DateField()
+    total_value = MoneyField(max_digits=14)
+    price_change = SignedMoneyField(help_text="Of unchanged records valued on both dates.")
+    added_change = SignedMoneyField()
+    removed_change = SignedMoneyField()
+    regraded_change = SignedMoneyField(help_text="Of records whose grade or release changed.")
+    coverage_change = SignedMoneyField(help_text="Of records that gained or lost a price.")
+
+
+class ValueHistorySerializer(PlainSerializer):
+    snapshots = ValueSnapshotSerializer(many=True, help_text="Oldest first. The last is today.")
+
+
+class MoverQuerySerializer(PlainSerializer):
+    since = serializers.DateField(required=False)
+
+
+class MoverSerializer(PlainSerializer):
+    record_id = serializers.UUIDField()
+    previous_value = MoneyField()
+    value = MoneyField()
+
+
+class MoversSerializer(PlainSerializer):
+    risers = MoverSerializer(many=True)
+    fallers = MoverSerializer(many=True)

@@ -1,4 +1,6 @@
+from collections import defaultdict
 from datetime import datetime, timedelta
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -7,7 +9,8 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from ringwear.collection.selectors import get_owned_records
-from ringwear.valuations.models import Valuation
+from ringwear.valuations.models import PriceChange, Sale, Valuation
+from ringwear.valuations.rules import SALE_WINDOW
 
 VALUATION_PAGE_SIZE = 5000
 # A row is stamped before its transaction commits. This exceeds that delay plus clock skew.
@@ -16,6 +19,21 @@ WINDOW_OVERLAP = timedelta(seconds=60)
 
 def get_valuations() -> QuerySet[Valuation]:
     return Valuation.objects.filter(currency=settings.CURRENCY_CODE)
+
+
+def get_price_changes() -> QuerySet[PriceChange]:
+    return PriceChange.objects.filter(currency=settings.CURRENCY_CODE)
+
+
+def get_recent_sale_prices(sales: QuerySet[Sale]) -> defaultdict[int, dict[str, list[Decimal]]]:
+    """Return the prices of the sales inside SALE_WINDOW, by release id and then by grade."""
+    recent_sales = sales.filter(
+        currency=settings.CURRENCY_CODE, completed_at__gte=timezone.now() - SALE_WINDOW
+    )
+    prices: defaultdict[int, dict[str, list[Decimal]]] = defaultdict(dict)
+    for release_id, grade, price in recent_sales.values_list("release_id", "media_grade", "price"):
+        prices[release_id].setdefault(grade, []).append(price)
+    return prices
 
 
 def get_valuation_page(
