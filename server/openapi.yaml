@@ -169,6 +169,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /collection/value:
+    get:
+      operationId: get_collection_value
+      tags:
+      - collection
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionValue'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /collection/value/history:
+    get:
+      operationId: get_value_history
+      tags:
+      - collection
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ValueHistory'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /collection/value/movers:
+    get:
+      operationId: get_movers
+      description: Return the caller's records whose price rose and fell most after
+        the date since.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date
+      tags:
+      - collection
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Movers'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /gear:
     get:
       operationId: list_gear
@@ -773,6 +841,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /valuations/{release_id}/changes:
+    get:
+      operationId: list_price_changes
+      description: List the days on which a release's prices changed, latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: path
+        name: release_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - valuations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceChangePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /valuations/{release_id}/refresh:
+    post:
+      operationId: price_release
+      description: Return a release's valuation. Discogs is asked unless it was in
+        the last 6 hours.
+      parameters:
+      - in: path
+        name: release_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - valuations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReleaseValuation'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -840,6 +976,23 @@ components:
       - id
       - role
       - setup_completed
+    CollectionValue:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        total_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        record_count:
+          type: integer
+        valued_record_count:
+          type: integer
+      required:
+      - record_count
+      - total_value
+      - valued_record_count
     Error:
       type: object
       description: Base of every serializer. It validates or renders; services do
@@ -1015,6 +1168,42 @@ components:
       required:
       - file
       - id
+    Mover:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        record_id:
+          type: string
+          format: uuid
+        previous_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      required:
+      - previous_value
+      - record_id
+      - value
+    Movers:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        risers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mover'
+        fallers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mover'
+      required:
+      - fallers
+      - risers
     PatchedAccountUpdateRequest:
       type: object
       description: Base of every serializer. It validates or renders; services do
@@ -1156,6 +1345,50 @@ components:
         edited_at:
           type: string
           format: date-time
+    PriceChange:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        date:
+          type: string
+          format: date
+        previous_prices:
+          type: array
+          items:
+            type: string
+            format: decimal
+            pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+            nullable: true
+          description: One element per grade, in the order M, NM, VG+, VG, G+, G,
+            F, P.
+        prices:
+          type: array
+          items:
+            type: string
+            format: decimal
+            pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+            nullable: true
+          description: One element per grade, in the order M, NM, VG+, VG, G+, G,
+            F, P.
+      required:
+      - date
+      - previous_prices
+      - prices
+    PriceChangePage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceChange'
+      required:
+      - next_cursor
+      - results
     Record:
       type: object
       description: A record or its tombstone, as phones store it.
@@ -1737,6 +1970,61 @@ components:
       - next_cursor
       - next_updated_since
       - results
+    ValueHistory:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        snapshots:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValueSnapshot'
+          description: Oldest first. The last is today.
+      required:
+      - snapshots
+    ValueSnapshot:
+      type: object
+      description: The five changes sum to the difference from the previous snapshot's
+        total_value.
+      properties:
+        date:
+          type: string
+          format: date
+        total_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        price_change:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: Of unchanged records valued on both dates.
+        added_change:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        removed_change:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        regraded_change:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: Of records whose grade or release changed.
+        coverage_change:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: Of records that gained or lost a price.
+      required:
+      - added_change
+      - coverage_change
+      - date
+      - price_change
+      - regraded_change
+      - removed_change
+      - total_value
   securitySchemes:
     jwtAuth:
       type: http
