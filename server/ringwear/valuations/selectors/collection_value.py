@@ -10,8 +10,10 @@ from django.db.models import (
     BigIntegerField,
     Case,
     Count,
+    ExpressionWrapper,
     F,
     OuterRef,
+    Q,
     QuerySet,
     Subquery,
     Sum,
@@ -29,17 +31,20 @@ from ringwear.valuations.selectors.valuations import get_price_changes
 MOVER_COUNT = 5
 
 
-def get_records_with_value(owner_id: UUID) -> QuerySet[Any]:
-    """Annotate `value`: the price of the record's release at its media grade, or null."""
+def select_grade_price(prices_field: str, *, grade_field: str) -> Case:
+    """Return an expression for the element of the array prices_field that grade_field names."""
     cases = [
-        When(
-            media_grade=grade,
-            release__valuation__currency=settings.CURRENCY_CODE,
-            then=f"release__valuation__prices__{index}",
-        )
+        When(Q((grade_field, grade)), then=f"{prices_field}__{index}")
         for index, grade in enumerate(GRADES)
     ]
-    return get_owned_records(owner_id).annotate(value=Case(*cases))
+    return Case(*cases)
+
+
+def get_records_with_value(owner_id: UUID) -> QuerySet[Any]:
+    """Annotate `value`: the price of the record's release at its media grade, or null."""
+    price = select_grade_price("release__valuation__prices", grade_field="media_grade")
+    value = Case(When(release__valuation__currency=settings.CURRENCY_CODE, then=price))
+    return get_owned_records(owner_id).annotate(value=value)
 
 
 def get_collection_value(owner_id: UUID) -> dict[str, Any]:
@@ -79,25 +84,22 @@ def get_value_history(owner_id: UUID) -> list[dict[str, Any]]:
 
 def get_movers(*, owner_id: UUID, since: date = date.min) -> dict[str, list[dict[str, Any]]]:
     """Return the records whose price rose and fell most after since, while owner_id held them."""
-    price_changes = (
+    first_change = (
         get_price_changes()
         .filter(release=OuterRef("release"), date__gt=since)
         .filter(date__gte=OuterRef("release_assigned_at__date"))
+        .annotate(grade=ExpressionWrapper(OuterRef("media_grade"), TextField()))
         .order_by("date")
+        .values(price=select_grade_price("previous_prices", grade_field="grade"))[:1]
     )
-    cases = [
-        When(
-            media_grade=grade, then=Subquery(price_changes.values(f"previous_prices__{index}")[:1])
-        )
-        for index, grade in enumerate(GRADES)
-    ]
     rows = (
         get_records_with_value(owner_id)
+        .filter(media_grade__isnull=False)
         .order_by("release_id", "media_grade")
         .distinct("release_id", "media_grade")
-        .values("value", record_id=Cast("id", TextField()), previous_value=Case(*cases))
+        .values("value", record_id=Cast("id", TextField()), previous_value=Subquery(first_change))
     )
-    movers = [row for row in rows if None not in (row["value"], row["previous_value"])]
+    movers = [row for row in rows if row["value"] and row["previous_value"]]
     movers.sort(key=calculate_movement, reverse=True)
     return {
         "risers": [row for row in movers[:MOVER_COUNT] if calculate_movement(row) > 0],
