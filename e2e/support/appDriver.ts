@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+
+import { addresses } from './environment';
+import type { TestUser } from './users';
+
+const TOKEN_STORAGE_KEY = 'ringwear.tokens';
+// A page of the app's origin that does not run the app.
+const BLANK_PAGE_PATH = '/status';
+
+/** Does to the app what a phone's owner or its network would. */
+export class AppDriver {
+  constructor(private readonly page: Page) {}
+
+  /** Opens path with the stored session, if any. */
+  async open(path = '/'): Promise<void> {
+    await this.page.goto(path);
+  }
+
+  async openAs(user: TestUser, path = '/'): Promise<void> {
+    await this.close();
+    await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+      key: TOKEN_STORAGE_KEY,
+      value: JSON.stringify(user.tokens),
+    });
+    await this.open(path);
+  }
+
+  /** Ends the app's process and keeps its storage. */
+  async close(): Promise<void> {
+    await this.page.goto(BLANK_PAGE_PATH);
+  }
+
+  /** Airplane mode. The page cannot be reloaded until goOnline; see disconnectServer for that. */
+  async goOffline(): Promise<void> {
+    await this.page.context().setOffline(true);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().setOffline(false);
+  }
+
+  /** Fails every API request while the device stays online. */
+  async disconnectServer(): Promise<void> {
+    await this.page.route(isApiUrl, (route) => route.abort('connectionrefused'));
+  }
+
+  async reconnectServer(): Promise<void> {
+    await this.page.unroute(isApiUrl);
+  }
+}
+
+function isApiUrl(url: URL): boolean {
+  return url.port === String(addresses.apiPort);
+}

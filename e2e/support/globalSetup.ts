@@ -1,0 +1,8 @@
+import { waitForServers } from '../../dev/scripts/processes';
+import { addresses } from './environment';
+
+const READINESS_TIMEOUT_MS = 60_000;
+
+export default async function setUpTests(): Promise<void> {
+  await waitForServers(addresses, READINESS_TIMEOUT_MS);
+}

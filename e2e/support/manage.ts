@@ -1,0 +1,7 @@
+import { runPython } from '../../dev/scripts/server';
+import { serverEnvironment } from './environment';
+
+/** Runs a manage.py command against the database under test and returns its output. */
+export function runManageCommand(...commandArguments: string[]): string {
+  return runPython(['manage.py', ...commandArguments], serverEnvironment);
+}
