@@ -16,3 +16,9 @@ def normalize_barcode(text: str) -> str | None:
 def normalize_barcodes(texts: Iterable[str]) -> list[str]:
     """Return the distinct barcodes among texts."""
     return list(dict.fromkeys(filter(None, map(normalize_barcode, texts))))
+
+
+def get_printed_forms(barcode: str) -> list[str]:
+    """Return the ways in which a normalized barcode can be printed, the more common first."""
+    is_upc_a = len(barcode) == UPC_A_LENGTH + 1 and barcode.startswith("0")
+    return [barcode[1:], barcode] if is_upc_a else [barcode]

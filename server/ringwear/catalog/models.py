@@ -1,3 +1,5 @@
+import uuid
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
@@ -51,3 +53,13 @@ class CatalogLink(models.Model):
     encrypted_token = models.TextField()
     # Set when Discogs answers 401 to the token.
     needs_reconnect = models.BooleanField(default=False)
+
+
+class LinkAttempt(models.Model):
+    """A user's latest OAuth request token, from the start of linking until its completion."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.OneToOneField(User, models.CASCADE, related_name="+")
+    encrypted_token = models.TextField()
+    return_url = models.TextField()
+    expires_at = models.DateTimeField()

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringwear.catalog import views
+
+urlpatterns = [
+    path("catalog/search", views.CatalogSearchView.as_view()),
+    path("catalog/link", views.LinkView.as_view()),
+    path("catalog/link/start", views.LinkStartView.as_view()),
+    path("catalog/link/callback/<uuid:attempt_id>", views.LinkCallbackView.as_view()),
+]
