@@ -9,7 +9,22 @@ app = Celery("ringwear")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
 
+# The frequent tasks expire, so that a stopped worker does not return to a backlog of them.
 app.conf.beat_schedule = {
+    "restart-due-imports": {
+        "task": "ringwear.imports.tasks.restart_due_imports",
+        "schedule": 2,
+        "options": {"expires": 10},
+    },
+    "refresh-catalog-data": {
+        "task": "ringwear.valuations.tasks.refresh_catalog_data",
+        "schedule": 5,
+        "options": {"expires": 5},
+    },
+    "run-nightly-valuation": {
+        "task": "ringwear.valuations.tasks.run_nightly_valuation",
+        "schedule": crontab(hour=3, minute=0),
+    },
     "delete-expired-credentials": {
         "task": "ringwear.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(hour=4, minute=0),

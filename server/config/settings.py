@@ -121,6 +121,10 @@ SPECTACULAR_SETTINGS = {
         "Genre": "ringwear.common.genres.GENRE_CHOICES",
         "GearType": "ringwear.collection.models.GearType",
         "RecordSource": "ringwear.collection.models.RecordSource",
+        "ImportSource": "ringwear.imports.models.ImportSource",
+        "ImportState": "ringwear.imports.models.ImportState",
+        "PauseReason": "ringwear.imports.models.PauseReason",
+        "SkipReason": "ringwear.imports.models.SkipReason",
     },
 }
 
