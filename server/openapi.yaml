@@ -169,6 +169,119 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /catalog/link:
+    post:
+      operationId: complete_catalog_link
+      tags:
+      - catalog
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkCompletionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogLink'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_catalog_link
+      description: Forget the caller's Discogs token. Imported records stay.
+      tags:
+      - catalog
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog/link/start:
+    post:
+      operationId: start_catalog_link
+      description: |-
+        Return the consent page to open in a browser.
+
+        The browser ends at return_url, with `attempt_id` and `verifier` or with `declined=true`.
+      tags:
+      - catalog
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkStartRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkConsent'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog/search:
+    get:
+      operationId: search_catalog
+      description: Search Discogs for vinyl releases, by text or by barcode.
+      parameters:
+      - in: query
+        name: barcode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[1-9][0-9]{0,2}$
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: Give q or barcode.
+      tags:
+      - catalog
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReleasePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /collection/value:
     get:
       operationId: get_collection_value
@@ -385,6 +498,224 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports:
+    get:
+      operationId: list_imports
+      description: List the caller's imports. Only the latest is kept, so there is
+        at most one.
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJobPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: start_import
+      description: Import the linked Discogs collection. An unfinished import of it
+        is continued instead.
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportStartRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{job_id}:
+    get:
+      operationId: get_import
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{job_id}/cancel:
+    post:
+      operationId: cancel_import
+      description: Stop the import. The records that it has added stay.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{job_id}/resume:
+    post:
+      operationId: resume_import
+      description: Continue a paused import after its last_page.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{job_id}/skipped-items:
+    get:
+      operationId: list_skipped_items
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: reason
+        schema:
+          enum:
+          - extra_copy
+          - not_vinyl
+          - removed_earlier
+          - already_owned
+          - invalid_row
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SkippedItemPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{job_id}/skipped-items/add:
+    post:
+      operationId: add_skipped_items
+      description: Add skipped items to the collection, each with its own grades and
+        notes.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SkippedItemSelectionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
         default:
           description: An error.
           content:
@@ -698,6 +1029,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /releases/{release_id}:
+    get:
+      operationId: get_release
+      description: Return a release that a search or an import has stored, even while
+        Discogs is down.
+      parameters:
+      - in: path
+        name: release_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - releases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Release'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /spins:
     get:
       operationId: list_spins
@@ -976,6 +1335,15 @@ components:
       - id
       - role
       - setup_completed
+    CatalogLink:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        username:
+          type: string
+      required:
+      - username
     CollectionValue:
       type: object
       description: Base of every serializer. It validates or renders; services do
@@ -1126,6 +1494,179 @@ components:
           type: boolean
       required:
       - available
+    ImportCover:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        artist:
+          type: string
+        title:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+      required:
+      - artist
+      - thumbnail_url
+      - title
+    ImportJob:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        source:
+          $ref: '#/components/schemas/ImportSource'
+        source_name:
+          type: string
+          description: The Discogs username or the file's name.
+        state:
+          $ref: '#/components/schemas/ImportState'
+        pause_reason:
+          allOf:
+          - $ref: '#/components/schemas/PauseReason'
+          nullable: true
+        is_waiting:
+          type: boolean
+          description: Whether it waits for Discogs' rate limit.
+        total:
+          type: integer
+          nullable: true
+          description: Null until the first page.
+        done:
+          type: integer
+        last_page:
+          type: integer
+        added_count:
+          type: integer
+        skipped_counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedCount'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportWarning'
+        covers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportCover'
+          description: Up to 15, in step with the progress.
+        created_at:
+          type: string
+          format: date-time
+        finished_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - added_count
+      - covers
+      - created_at
+      - done
+      - finished_at
+      - id
+      - is_waiting
+      - last_page
+      - pause_reason
+      - skipped_counts
+      - source
+      - source_name
+      - state
+      - total
+      - warnings
+    ImportJobPage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportJob'
+      required:
+      - next_cursor
+      - results
+    ImportSource:
+      enum:
+      - discogs
+      - csv
+      type: string
+    ImportStartRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    ImportState:
+      enum:
+      - running
+      - paused
+      - failed
+      - cancelled
+      - done
+      type: string
+    ImportWarning:
+      type: object
+      description: Rows that were usable although one of their cells was not.
+      properties:
+        cause:
+          type: string
+        count:
+          type: integer
+        first_row_number:
+          type: integer
+          nullable: true
+      required:
+      - cause
+      - count
+      - first_row_number
+    LinkCompletionRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        attempt_id:
+          type: string
+          format: uuid
+        verifier:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - attempt_id
+      - verifier
+    LinkConsent:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        authorize_url:
+          type: string
+      required:
+      - authorize_url
+    LinkStartRequest:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        return_url:
+          type: string
+          minLength: 1
+          description: A deep link of the app, without a fragment.
+          maxLength: 500
+          pattern: ^[!"$-~]+$
+      required:
+      - return_url
     Media:
       type: object
       description: An uploaded photo.
@@ -1345,6 +1886,14 @@ components:
         edited_at:
           type: string
           format: date-time
+    PauseReason:
+      enum:
+      - timeout
+      - catalog_unavailable
+      - token_revoked
+      - unlinked
+      - server_error
+      type: string
     PriceChange:
       type: object
       description: Base of every serializer. It validates or renders; services do
@@ -1642,6 +2191,164 @@ components:
           maxLength: 2000
       required:
       - refresh
+    Release:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        release_id:
+          type: integer
+        master_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        label:
+          type: string
+        catno:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        country:
+          type: string
+        format:
+          type: string
+        variant:
+          type: string
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+        cover_url:
+          type: string
+          description: Empty when the release has no image.
+        thumbnail_url:
+          type: string
+        discogs_url:
+          type: string
+          readOnly: true
+        details_fetched_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null while Discogs has not given tracklist and identifiers.
+        tracklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/Track'
+        identifiers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReleaseIdentifier'
+        barcodes:
+          type: array
+          items:
+            type: string
+      required:
+      - artist
+      - barcodes
+      - catno
+      - country
+      - cover_url
+      - details_fetched_at
+      - discogs_url
+      - format
+      - genres
+      - identifiers
+      - label
+      - master_id
+      - release_id
+      - thumbnail_url
+      - title
+      - tracklist
+      - variant
+      - year
+    ReleaseIdentifier:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        type:
+          type: string
+        value:
+          type: string
+        description:
+          type: string
+      required:
+      - description
+      - type
+      - value
+    ReleasePage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReleaseSummary'
+      required:
+      - next_cursor
+      - results
+    ReleaseSummary:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        release_id:
+          type: integer
+        master_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        label:
+          type: string
+        catno:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        country:
+          type: string
+        format:
+          type: string
+        variant:
+          type: string
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+        cover_url:
+          type: string
+          description: Empty when the release has no image.
+        thumbnail_url:
+          type: string
+        discogs_url:
+          type: string
+          readOnly: true
+      required:
+      - artist
+      - catno
+      - country
+      - cover_url
+      - discogs_url
+      - format
+      - genres
+      - label
+      - master_id
+      - release_id
+      - thumbnail_url
+      - title
+      - variant
+      - year
     ReleaseValuation:
       type: object
       description: Base of every serializer. It validates or renders; services do
@@ -1721,6 +2428,103 @@ components:
       required:
       - code
       - email
+    SkipReason:
+      enum:
+      - extra_copy
+      - not_vinyl
+      - removed_earlier
+      - already_owned
+      - invalid_row
+      type: string
+    SkippedCount:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        reason:
+          $ref: '#/components/schemas/SkipReason'
+        count:
+          type: integer
+      required:
+      - count
+      - reason
+    SkippedItem:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        id:
+          type: integer
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+        year:
+          type: integer
+          nullable: true
+        format:
+          type: string
+          nullable: true
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        row_number:
+          type: integer
+          nullable: true
+        cause:
+          type: string
+          description: What is wrong with a file's row, or empty.
+      required:
+      - artist
+      - cause
+      - format
+      - id
+      - media_grade
+      - release_id
+      - row_number
+      - sleeve_grade
+      - thumbnail_url
+      - title
+      - year
+    SkippedItemPage:
+      type: object
+      description: Base of list responses. A subclass adds `results`.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedItem'
+      required:
+      - next_cursor
+      - results
+    SkippedItemSelectionRequest:
+      type: object
+      description: Requires either item_ids or reason. Invalid rows cannot be added.
+      properties:
+        item_ids:
+          type: array
+          items:
+            type: integer
+            maximum: 9223372036854775807
+            minimum: 1
+            format: int64
+          maxItems: 200
+        reason:
+          $ref: '#/components/schemas/SkipReason'
     SleeveGrade:
       enum:
       - M
@@ -1951,6 +2755,24 @@ components:
       required:
       - access
       - refresh
+    Track:
+      type: object
+      description: Base of every serializer. It validates or renders; services do
+        the writing.
+      properties:
+        position:
+          type: string
+        title:
+          type: string
+        duration:
+          type: string
+        is_heading:
+          type: boolean
+      required:
+      - duration
+      - is_heading
+      - position
+      - title
     ValuationPage:
       type: object
       description: Base of list responses. A subclass adds `results`.
