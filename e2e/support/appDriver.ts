@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import { addresses } from './environment';
 import type { TestUser } from './users';
 
-const TOKEN_STORAGE_KEY = 'ringwear.tokens';
 // A page of the app's origin that does not run the app.
 const BLANK_PAGE_PATH = '/status';
 
@@ -18,10 +17,7 @@ export class AppDriver {
 
   async openAs(user: TestUser, path = '/'): Promise<void> {
     await this.close();
-    await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
-      key: TOKEN_STORAGE_KEY,
-      value: JSON.stringify(user.tokens),
-    });
+    await this.page.evaluate(storeSession, { tokens: user.tokens, account: user.account });
     await this.open(path);
   }
 
@@ -51,4 +47,21 @@ export class AppDriver {
 
 function isApiUrl(url: URL): boolean {
   return url.port === String(addresses.apiPort);
+}
+
+/** Runs in the page, and writes what a sign-in leaves in the stores of dev/browser/fakeStorage.ts. */
+function storeSession({ tokens, account }: Omit<TestUser, 'api'>): Promise<unknown> {
+  localStorage.setItem('tokens', JSON.stringify(tokens));
+  return new Promise((resolve, reject) => {
+    // The default database and store of idb-keyval.
+    const request = indexedDB.open('keyval-store');
+    request.onupgradeneeded = () => request.result.createObjectStore('keyval');
+    request.onerror = reject;
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('keyval', 'readwrite');
+      transaction.objectStore('keyval').put(JSON.stringify(account), 'account');
+      transaction.oncomplete = () => resolve(undefined);
+      transaction.onerror = reject;
+    };
+  });
 }
