@@ -59,7 +59,7 @@ function storeSession({ tokens, account }: Omit<TestUser, 'api'>): Promise<unkno
     request.onerror = reject;
     request.onsuccess = () => {
       const transaction = request.result.transaction('keyval', 'readwrite');
-      transaction.objectStore('keyval').put(JSON.stringify(account), 'account');
+      transaction.objectStore('keyval').put(JSON.stringify(account), 'v1/account');
       transaction.oncomplete = () => resolve(undefined);
       transaction.onerror = reject;
     };
