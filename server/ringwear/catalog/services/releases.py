@@ -17,6 +17,7 @@ from ringwear.catalog.discogs.budget import Priority
 from ringwear.catalog.discogs.grades import MEDIA_GRADES_BY_NAME
 from ringwear.catalog.discogs.mapping import parse_release_details
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
+from ringwear.common.bulk import insert_rows
 from ringwear.common.grades import MediaGrade
 
 CENT = Decimal("0.01")
@@ -31,14 +32,12 @@ def upsert_releases(releases: Iterable[Release], *, overwrite: bool) -> dict[int
     such as search results, a value only fills an empty field.
     """
     releases_by_id = {release.id: release for release in releases}
-    release_ids = sorted(releases_by_id)
     with transaction.atomic():
         # Rows are inserted and locked in id order, so that concurrent callers cannot deadlock.
-        Release.objects.bulk_create(
-            [releases_by_id[release_id] for release_id in release_ids], ignore_conflicts=True
-        )
-        locked_rows = Release.objects.select_for_update(no_key=True).filter(id__in=release_ids)
-        stored_releases = list(locked_rows.order_by("id"))
+        ordered_releases = sorted(releases_by_id.values(), key=lambda release: release.id)
+        new_ids = insert_rows(ordered_releases, ignore_conflicts=True)
+        existing_rows = Release.objects.filter(id__in=releases_by_id.keys() - new_ids)
+        stored_releases = list(existing_rows.select_for_update(no_key=True).order_by("id"))
         changed_releases = [
             stored_release
             for stored_release in stored_releases
@@ -50,7 +49,7 @@ def upsert_releases(releases: Iterable[Release], *, overwrite: bool) -> dict[int
             unique_fields=["id"],
             update_fields=SUMMARY_FIELD_NAMES,
         )
-    return {release.id: release for release in stored_releases}
+    return releases_by_id | {release.id: release for release in stored_releases}
 
 
 def merge_summary(stored_release: Release, release: Release, *, overwrite: bool) -> bool:

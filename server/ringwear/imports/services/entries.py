@@ -10,6 +10,7 @@ from ringwear.catalog.models import Release
 from ringwear.collection.models import Record, RecordSource, SyncCounter
 from ringwear.collection.services.records import add_purchase_currency
 from ringwear.collection.services.versions import lock_collection, save_rows
+from ringwear.common.bulk import insert_rows
 from ringwear.imports.items import ImportItem
 from ringwear.imports.models import ImportEntry, ImportJob, SkipReason
 from ringwear.imports.selectors import get_own_jobs
@@ -29,9 +30,11 @@ def store_items(job: ImportJob, counter: SyncCounter, items: Sequence[ImportItem
     new_items = [item for key, item in items_by_key.items() if key not in known_keys]
     outcomes = list(zip(new_items, find_skip_reasons(job, new_items), strict=True))
     create_records(counter, [item.record_fields for item, reason in outcomes if reason is None])
-    ImportEntry.objects.bulk_create(
-        build_entry(job, item, index=index, skip_reason=skip_reason)
-        for index, (item, skip_reason) in enumerate(outcomes, start=job.done)
+    insert_rows(
+        [
+            build_entry(job, item, index=index, skip_reason=skip_reason)
+            for index, (item, skip_reason) in enumerate(outcomes, start=job.done)
+        ]
     )
     return len(new_items)
 
@@ -45,7 +48,7 @@ def create_missing_releases(items: Sequence[ImportItem]) -> None:
     release_ids -= set(Release.objects.filter(id__in=release_ids).values_list("id", flat=True))
     # In id order, so that concurrent imports cannot deadlock.
     releases = [Release(id=release_id) for release_id in sorted(release_ids)]
-    Release.objects.bulk_create(releases, ignore_conflicts=True)
+    insert_rows(releases, ignore_conflicts=True)
 
 
 def add_skipped_items(
@@ -69,8 +72,9 @@ def add_skipped_items(
 
 
 def create_records(counter: SyncCounter, field_sets: Sequence[dict[str, Any]]) -> None:
-    release_ids = {fields.get("release_id") for fields in field_sets} - {None}
-    releases = Release.objects.only(*RELEASE_DEFAULT_FIELD_NAMES).in_bulk(release_ids)
+    release_ids = {fields["release_id"] for fields in field_sets if fields.get("release_id")}
+    releases = Release.objects.filter(id__in=release_ids).values("id", *RELEASE_DEFAULT_FIELD_NAMES)
+    releases_by_id = {release["id"]: release for release in releases}
     records = []
     for fields in field_sets:
         record = Record(
@@ -78,9 +82,9 @@ def create_records(counter: SyncCounter, field_sets: Sequence[dict[str, Any]]) -
             imported_release_id=fields.get("release_id"),
             **{"source": RecordSource.IMPORT, **add_purchase_currency(fields)},
         )
-        if release := releases.get(record.release_id):
+        if release := releases_by_id.get(record.release_id):
             for name in RELEASE_DEFAULT_FIELD_NAMES:
-                setattr(record, name, getattr(record, name) or getattr(release, name))
+                setattr(record, name, getattr(record, name) or release[name])
         records.append(record)
     save_rows(counter, records)
 
