@@ -1272,8 +1272,6 @@ components:
   schemas:
     Account:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -1337,8 +1335,6 @@ components:
       - setup_completed
     CatalogLink:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         username:
           type: string
@@ -1346,8 +1342,6 @@ components:
       - username
     CollectionValue:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         total_value:
           type: string
@@ -1363,8 +1357,6 @@ components:
       - valued_record_count
     Error:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         code:
           type: string
@@ -1382,8 +1374,6 @@ components:
       - fields
     Gear:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -1416,8 +1406,6 @@ components:
       - type
     GearCreateRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         edited_at:
           type: string
@@ -1447,7 +1435,7 @@ components:
       - type
     GearPage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -1487,8 +1475,6 @@ components:
       type: string
     HandleAvailability:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         available:
           type: boolean
@@ -1496,8 +1482,6 @@ components:
       - available
     ImportCover:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         artist:
           type: string
@@ -1512,8 +1496,6 @@ components:
       - title
     ImportJob:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -1580,7 +1562,7 @@ components:
       - warnings
     ImportJobPage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -1599,8 +1581,6 @@ components:
       type: string
     ImportStartRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -1632,8 +1612,6 @@ components:
       - first_row_number
     LinkCompletionRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         attempt_id:
           type: string
@@ -1647,8 +1625,6 @@ components:
       - verifier
     LinkConsent:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         authorize_url:
           type: string
@@ -1656,8 +1632,6 @@ components:
       - authorize_url
     LinkStartRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         return_url:
           type: string
@@ -1697,8 +1671,6 @@ components:
       type: string
     MediaUploadRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -1711,8 +1683,6 @@ components:
       - id
     Mover:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         record_id:
           type: string
@@ -1731,8 +1701,6 @@ components:
       - value
     Movers:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         risers:
           type: array
@@ -1747,8 +1715,6 @@ components:
       - risers
     PatchedAccountUpdateRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         handle:
           type: string
@@ -1772,8 +1738,6 @@ components:
           type: boolean
     PatchedGearUpdateRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         edited_at:
           type: string
@@ -1896,8 +1860,6 @@ components:
       type: string
     PriceChange:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         date:
           type: string
@@ -1926,7 +1888,7 @@ components:
       - prices
     PriceChangePage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -2057,8 +2019,6 @@ components:
       - year
     RecordBulkResult:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         rejected_record_ids:
           type: array
@@ -2138,8 +2098,6 @@ components:
       - id
     RecordIdsRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         record_ids:
           type: array
@@ -2152,7 +2110,7 @@ components:
       - record_ids
     RecordPage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -2166,8 +2124,6 @@ components:
       - results
     RecordPhotoRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         media_id:
           type: string
@@ -2182,8 +2138,6 @@ components:
       type: string
     RefreshTokenRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         refresh:
           type: string
@@ -2193,8 +2147,6 @@ components:
       - refresh
     Release:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         release_id:
           type: integer
@@ -2268,8 +2220,6 @@ components:
       - year
     ReleaseIdentifier:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         type:
           type: string
@@ -2283,7 +2233,7 @@ components:
       - value
     ReleasePage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -2297,8 +2247,6 @@ components:
       - results
     ReleaseSummary:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         release_id:
           type: integer
@@ -2351,8 +2299,6 @@ components:
       - year
     ReleaseValuation:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         release_id:
           type: integer
@@ -2386,8 +2332,6 @@ components:
       type: string
     SignIn:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         access:
           type: string
@@ -2401,8 +2345,6 @@ components:
       - user
     SignInStartRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         email:
           type: string
@@ -2413,8 +2355,6 @@ components:
       - email
     SignInVerifyRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         email:
           type: string
@@ -2438,8 +2378,6 @@ components:
       type: string
     SkippedCount:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         reason:
           $ref: '#/components/schemas/SkipReason'
@@ -2450,8 +2388,6 @@ components:
       - reason
     SkippedItem:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: integer
@@ -2499,7 +2435,7 @@ components:
       - year
     SkippedItemPage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -2540,8 +2476,6 @@ components:
       type: string
     Spin:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -2566,8 +2500,6 @@ components:
       - record_id
     SpinCreateRequest:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         id:
           type: string
@@ -2589,7 +2521,7 @@ components:
       - record_id
     SpinPage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -2603,8 +2535,6 @@ components:
       - results
     SyncPage:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         records:
           type: array
@@ -2745,8 +2675,6 @@ components:
       - year
     TokenPair:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         access:
           type: string
@@ -2757,8 +2685,6 @@ components:
       - refresh
     Track:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         position:
           type: string
@@ -2775,7 +2701,7 @@ components:
       - title
     ValuationPage:
       type: object
-      description: Base of list responses. A subclass adds `results`.
+      description: One page of a list.
       properties:
         next_cursor:
           type: string
@@ -2794,8 +2720,6 @@ components:
       - results
     ValueHistory:
       type: object
-      description: Base of every serializer. It validates or renders; services do
-        the writing.
       properties:
         snapshots:
           type: array

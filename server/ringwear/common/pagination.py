@@ -21,7 +21,7 @@ class PageQuerySerializer(PlainSerializer):
 
 
 class PageSerializer(PlainSerializer):
-    """Base of list responses. A subclass adds `results`."""
+    """One page of a list."""
 
     next_cursor = serializers.CharField(allow_null=True)
 

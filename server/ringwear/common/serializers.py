@@ -3,9 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 
+# Base of every serializer. It validates or renders; services do the writing. A docstring here
+# would become the OpenAPI description of every subclass that has none.
 class PlainSerializer(serializers.Serializer[Any]):
-    """Base of every serializer. It validates or renders; services do the writing."""
-
     @classmethod
     def parse(cls, data: Any, *, partial: bool = False) -> dict[str, Any]:
         """Return the validated fields of data, or raise ValidationError."""
