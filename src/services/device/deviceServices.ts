@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+
+import { barcodeScanner } from '@/services/device/barcodeScanner';
+import { browser } from '@/services/device/browser';
+import { dialogs } from '@/services/device/dialogs';
+import { documentPicker } from '@/services/device/documentPicker';
+import { keyValueStore } from '@/services/device/keyValueStore';
+import { networkMonitor } from '@/services/device/networkMonitor';
+import { photoFiles } from '@/services/device/photoFiles';
+import { photoPicker } from '@/services/device/photoPicker';
+import { reminders } from '@/services/device/reminders';
+import type { Services } from '@/services/device/services';
+import { shareSheet } from '@/services/device/shareSheet';
+import { tokenStore } from '@/services/device/tokenStore';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
+
+export const deviceServices: Services = {
+  apiUrl,
+  fetch: (request, init) => fetch(request, init),
+  createId: randomUUID,
+  barcodeScanner,
+  browser,
+  dialogs,
+  documentPicker,
+  keyValueStore,
+  networkMonitor,
+  photoFiles,
+  photoPicker,
+  reminders,
+  shareSheet,
+  tokenStore,
+};

@@ -1,0 +1,30 @@
+import type { KeyValueStore } from '@/db/keyValueStore';
+import type { Fetch } from '@/services/api/Connection';
+import type { BarcodeScanner } from '@/services/device/barcodeScanner';
+import type { Browser } from '@/services/device/browser';
+import type { Dialogs } from '@/services/device/dialogs';
+import type { DocumentPicker } from '@/services/device/documentPicker';
+import type { NetworkMonitor } from '@/services/device/networkMonitor';
+import type { PhotoFiles } from '@/services/device/photoFiles';
+import type { PhotoPicker } from '@/services/device/photoPicker';
+import type { Reminders } from '@/services/device/reminders';
+import type { ShareSheet } from '@/services/device/shareSheet';
+import type { TokenStore } from '@/services/device/tokenStore';
+
+/** Everything that the app needs from the phone. The entry point hands it to `App`. */
+export interface Services {
+  apiUrl: string;
+  fetch: Fetch;
+  createId: () => string;
+  barcodeScanner: BarcodeScanner;
+  browser: Browser;
+  dialogs: Dialogs;
+  documentPicker: DocumentPicker;
+  keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
+  reminders: Reminders;
+  shareSheet: ShareSheet;
+  tokenStore: TokenStore;
+}

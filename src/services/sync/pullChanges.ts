@@ -1,0 +1,59 @@
+import { toMinorUnits } from '@/core/money';
+import type { Schemas, Valuation } from '@/core/types';
+import { type ApiClient, unwrap } from '@/services/api/client';
+import { hasErrorCode } from '@/services/api/errors';
+import type { LocalCollection } from '@/services/sync/LocalCollection';
+
+/** Fetches changed records, gear and spins until the cursor has reached the latest version. */
+export async function pullRows(collection: LocalCollection, api: ApiClient): Promise<void> {
+  for (let hasMore = true; hasMore;) {
+    try {
+      const query = { cursor: collection.position.cursor };
+      const page = await unwrap(api.GET('/sync', { params: { query } }));
+      const { records, gear, spins, cursor } = page;
+      hasMore = page.has_more;
+      const isComplete = collection.position.isComplete || !hasMore;
+      await collection.saveChanges({ records, gear, spins }, { cursor, isComplete });
+    } catch (error) {
+      if (!hasErrorCode(error, 'cursor_ahead')) throw error;
+      await collection.resetCache();
+    }
+  }
+}
+
+export async function pullValuations(collection: LocalCollection, api: ApiClient): Promise<void> {
+  const updatedSince = collection.position.valuationsUpdatedSince ?? undefined;
+  const fetchPage = (cursor?: string) =>
+    unwrap(api.GET('/valuations', { params: { query: { updated_since: updatedSince, cursor } } }));
+
+  let page = await fetchPage();
+  const valuationsUpdatedSince = page.next_updated_since;
+  const rows = [...page.results];
+  while (page.next_cursor) {
+    page = await fetchPage(page.next_cursor);
+    rows.push(...page.results);
+  }
+  await collection.saveChanges(
+    { valuations: getChangedValuations(collection, rows) },
+    { valuationsUpdatedSince },
+  );
+}
+
+export function toValuation(row: Schemas['ReleaseValuation']): Valuation {
+  return {
+    ...row,
+    prices: row.prices.map((price) => (price === null ? null : toMinorUnits(price))),
+  };
+}
+
+/** Consecutive windows overlap, so most rows of a poll are already known. */
+function getChangedValuations(
+  collection: LocalCollection,
+  rows: Schemas['ReleaseValuation'][],
+): Valuation[] {
+  const { valuations } = collection.store.getState();
+  return rows.map(toValuation).filter((valuation) => {
+    const knownValuation = valuations.get(valuation.release_id);
+    return !knownValuation || JSON.stringify(knownValuation) !== JSON.stringify(valuation);
+  });
+}
