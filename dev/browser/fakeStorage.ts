@@ -1,0 +1,38 @@
+import * as idb from 'idb-keyval';
+
+import type { KeyValueStore } from '@/db/keyValueStore';
+import type { PhotoFiles } from '@/services/device/photoFiles';
+import type { TokenStore } from '@/services/device/tokenStore';
+
+const TOKENS_KEY = 'ringwear.tokens';
+
+export const fakeTokenStore: TokenStore = {
+  read: async () => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null'),
+  write: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
+  clear: async () => localStorage.removeItem(TOKENS_KEY),
+};
+
+/** IndexedDB, because localStorage is too small for a large collection. */
+export const fakeKeyValueStore: KeyValueStore = {
+  getAllKeys: () => idb.keys<string>(),
+  getValues: async (keys) => (await idb.getMany<string>([...keys])).map((value) => value ?? null),
+  setValues: (entries) => idb.setMany(entries),
+  removeValues: (keys) => idb.delMany([...keys]),
+};
+
+export async function createFakePhotoFiles(): Promise<PhotoFiles> {
+  const store = idb.createStore('photos', 'photos');
+  const storedPhotos = await idb.entries<string, Blob>(store);
+  const uris = new Map(storedPhotos.map(([id, blob]) => [id, URL.createObjectURL(blob)]));
+  const openPicked = async (sourceUri: string) => (await fetch(sourceUri)).blob();
+  return {
+    async save(mediaId, sourceUri) {
+      await idb.set(mediaId, await openPicked(sourceUri), store);
+      uris.set(mediaId, sourceUri);
+    },
+    getUri: (mediaId) => uris.get(mediaId) ?? '',
+    open: async (mediaId) => (await idb.get<Blob>(mediaId, store)) ?? null,
+    remove: (mediaId) => idb.del(mediaId, store),
+    openPicked,
+  };
+}

@@ -1,0 +1,18 @@
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { ServicesProvider } from '@/providers/ServicesProvider';
+import type { Services } from '@/services/device/services';
+
+// The root layout hides the splash screen once the fonts and the stored session have loaded.
+void SplashScreen.preventAutoHideAsync();
+
+const routes = require.context('../app');
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesProvider services={services}>
+      <ExpoRoot context={routes} />
+    </ServicesProvider>
+  );
+}

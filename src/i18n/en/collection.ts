@@ -1,0 +1,3 @@
+export const collection = {
+  errors: {},
+} as const;

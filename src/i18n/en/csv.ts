@@ -1,0 +1,3 @@
+export const csv = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const listening = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const recaps = {
+  errors: {},
+} as const;

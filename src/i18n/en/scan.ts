@@ -1,0 +1,3 @@
+export const scan = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const sync = {
+  errors: {},
+} as const;

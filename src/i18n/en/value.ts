@@ -1,0 +1,3 @@
+export const value = {
+  errors: {},
+} as const;

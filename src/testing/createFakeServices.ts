@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Services } from '@/services/device/services';
+import type { FakeApi } from '@dev/api/FakeApi';
+import {
+  createFakeKeyValueStore,
+  createFakePhotoFiles,
+  createFakeTokenStore,
+} from '@dev/memoryStorage';
+
+/** Services that talk to `api`. Prompts are Jest mocks which answer yes by default. */
+export function createFakeServices(api: FakeApi, { isSignedIn = true } = {}): Services {
+  const storedValues = isSignedIn ? { 'v1/account': JSON.stringify(api.account) } : {};
+  return {
+    apiUrl: 'https://api.test',
+    fetch: api.fetch,
+    createId: randomUUID,
+    keyValueStore: createFakeKeyValueStore(new Map(Object.entries(storedValues))),
+    tokenStore: createFakeTokenStore(isSignedIn ? { access: 'access', refresh: 'refresh' } : null),
+    photoFiles: createFakePhotoFiles(),
+    networkMonitor: { subscribe: () => () => undefined },
+    barcodeScanner: { requestPermission: jest.fn(async () => true), Preview: jest.fn(() => null) },
+    browser: {
+      createReturnUrl: (path) => `ringwear://${path}`,
+      openAuthSession: jest.fn(async () => null),
+      openUrl: jest.fn(async () => undefined),
+      openSettings: jest.fn(async () => undefined),
+    },
+    dialogs: { confirm: jest.fn(async () => true) },
+    documentPicker: { pickFile: jest.fn(async () => new Blob(['file'])) },
+    photoPicker: {
+      pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///picked.jpg' })),
+    },
+    reminders: {
+      requestPermission: jest.fn(async () => true),
+      replaceAll: jest.fn(async () => undefined),
+      TimePicker: jest.fn(() => null),
+    },
+    shareSheet: {
+      shareView: jest.fn(async () => undefined),
+      shareCsv: jest.fn(async () => undefined),
+    },
+  };
+}

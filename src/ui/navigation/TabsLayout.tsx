@@ -1,0 +1,45 @@
+import { Tabs } from 'expo-router/js-tabs';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconComponent } from '@/ui/components/Icon';
+import { useColors } from '@/ui/theme';
+import { TEXT_STYLES } from '@/ui/typography';
+
+const TAB_BAR_HEIGHT = 58;
+
+function createTabOptions(title: string, icon: IconComponent) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }: { focused: boolean }) => (
+      <Icon icon={icon} size={24} color={focused ? 'accentText' : 'textMuted'} />
+    ),
+  };
+}
+
+export function TabsLayout() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { ...TEXT_STYLES.tag, fontWeight: 'normal' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.surface },
+      }}
+    >
+      <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.collection'), Disc3)} />
+      <Tabs.Screen
+        name="profile"
+        options={createTabOptions(t('common.tabs.profile'), CircleUserRound)}
+      />
+    </Tabs>
+  );
+}

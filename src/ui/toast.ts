@@ -1,0 +1,26 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+import { getErrorText } from '@/ui/errors';
+import { playHaptic } from '@/ui/haptics';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showErrorToast(error: unknown): void {
+  playHaptic('error');
+  showToast({ message: getErrorText(error) });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
