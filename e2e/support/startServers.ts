@@ -8,6 +8,7 @@ import {
   buildServerCommands,
   DEV_DIRECTORY,
   prepareDatabase,
+  SERVER_DIRECTORY,
 } from '../../dev/scripts/server';
 import { addresses, OUTPUT_DIRECTORY, serverEnvironment } from './environment';
 
@@ -36,9 +37,10 @@ function startServers(): void {
   }
   prepareDatabase(serverEnvironment, { reset: true });
   exportWebApp();
+  const exportPath = path.relative(SERVER_DIRECTORY, EXPORT_DIRECTORY);
   runUntilStopped([
     ...buildServerCommands(addresses, serverEnvironment, { reload: false }),
-    buildPythonCommand('web', `dev.serve_web_export "${EXPORT_DIRECTORY}"`, serverEnvironment),
+    buildPythonCommand('web', `dev.serve_web_export ${exportPath}`, serverEnvironment),
   ]);
 }
 

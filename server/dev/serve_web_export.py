@@ -29,5 +29,5 @@ def create_app(export_directory: Path) -> Flask:
 
 if __name__ == "__main__":
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    export_app = create_app(Path(sys.argv[1]))
+    export_app = create_app(Path(sys.argv[1]).resolve())
     make_server(LOOPBACK_HOST, METRO_PORT, export_app, threaded=True).serve_forever()
