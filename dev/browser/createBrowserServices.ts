@@ -20,6 +20,7 @@ export async function createBrowserServices(): Promise<Services> {
     browser: fakeBrowser,
     dialogs: fakeDialogs,
     documentPicker: fakeDocumentPicker,
+    imageCache: { prefetch: async () => true },
     keyValueStore: fakeKeyValueStore,
     photoFiles: await createFakePhotoFiles(),
     photoPicker: fakePhotoPicker,

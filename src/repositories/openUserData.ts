@@ -9,6 +9,7 @@ import type { Services } from '@/services/device/services';
 import { type CollectionState, LocalCollection } from '@/services/sync/LocalCollection';
 import { synchronize } from '@/services/sync/synchronize';
 import { SyncScheduler } from '@/services/sync/SyncScheduler';
+import { ThumbnailPrefetcher } from '@/services/sync/ThumbnailPrefetcher';
 
 export type UserData = Awaited<ReturnType<typeof openUserData>>;
 
@@ -25,7 +26,7 @@ function isCatalogDataPending({ records, valuations }: CollectionState): boolean
 
 /** Loads what this phone stores for `userId`, without any request. */
 export async function openUserData(
-  services: Pick<Services, 'keyValueStore' | 'photoFiles' | 'createId'>,
+  services: Pick<Services, 'keyValueStore' | 'photoFiles' | 'imageCache' | 'createId'>,
   session: Session,
   userId: string,
 ) {
@@ -34,10 +35,17 @@ export async function openUserData(
   const preferences = new Preferences(storage.createChild('preferences'));
   await Promise.all([collection.load(), preferences.load()]);
 
+  const prefetcher = new ThumbnailPrefetcher(
+    services.imageCache,
+    () =>
+      session.connection.store.getState().isOnline &&
+      session.store.getState().account?.id === userId,
+  );
   const scheduler = new SyncScheduler(
     async () => {
       await synchronize(collection, session.api);
       await collection.clock.setOffset(session.connection.store.getState().clockOffsetMs ?? 0);
+      void prefetcher.prefetch(collection.store.getState());
     },
     () =>
       session.store.getState().account?.estimates_available &&

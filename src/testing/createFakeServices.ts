@@ -18,6 +18,7 @@ export function createFakeServices(api: FakeApi, { isSignedIn = true } = {}): Se
     keyValueStore: createFakeKeyValueStore(new Map(Object.entries(storedValues))),
     tokenStore: createFakeTokenStore(isSignedIn ? { access: 'access', refresh: 'refresh' } : null),
     photoFiles: createFakePhotoFiles(),
+    imageCache: { prefetch: jest.fn(async () => true) },
     networkMonitor: { subscribe: () => () => undefined },
     barcodeScanner: { requestPermission: jest.fn(async () => true), Preview: jest.fn(() => null) },
     browser: {

@@ -4,6 +4,7 @@ import { barcodeScanner } from '@/services/device/barcodeScanner';
 import { browser } from '@/services/device/browser';
 import { dialogs } from '@/services/device/dialogs';
 import { documentPicker } from '@/services/device/documentPicker';
+import { imageCache } from '@/services/device/imageCache';
 import { keyValueStore } from '@/services/device/keyValueStore';
 import { networkMonitor } from '@/services/device/networkMonitor';
 import { photoFiles } from '@/services/device/photoFiles';
@@ -24,6 +25,7 @@ export const deviceServices: Services = {
   browser,
   dialogs,
   documentPicker,
+  imageCache,
   keyValueStore,
   networkMonitor,
   photoFiles,

@@ -4,6 +4,7 @@ import type { BarcodeScanner } from '@/services/device/barcodeScanner';
 import type { Browser } from '@/services/device/browser';
 import type { Dialogs } from '@/services/device/dialogs';
 import type { DocumentPicker } from '@/services/device/documentPicker';
+import type { ImageCache } from '@/services/device/imageCache';
 import type { NetworkMonitor } from '@/services/device/networkMonitor';
 import type { PhotoFiles } from '@/services/device/photoFiles';
 import type { PhotoPicker } from '@/services/device/photoPicker';
@@ -20,6 +21,7 @@ export interface Services {
   browser: Browser;
   dialogs: Dialogs;
   documentPicker: DocumentPicker;
+  imageCache: ImageCache;
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   photoFiles: PhotoFiles;

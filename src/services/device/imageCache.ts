@@ -1,0 +1,8 @@
+import { Image } from 'expo-image';
+
+export interface ImageCache {
+  /** Downloads `url` to the disk cache unless it is there. Resolves to whether it succeeded. */
+  prefetch(url: string): Promise<boolean>;
+}
+
+export const imageCache: ImageCache = { prefetch: (url) => Image.prefetch(url, 'disk') };
