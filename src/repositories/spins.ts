@@ -1,9 +1,18 @@
-import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
 
+import { toLocalDate } from '@/core/localDate';
 import { memoizeByIdentity } from '@/core/memoizeByIdentity';
+import { isSpinLimitReached } from '@/core/spinLimit';
 import type { Spin } from '@/core/types';
 import type { Tables } from '@/db/CollectionCache';
 import type { LocalCollection } from '@/services/sync/LocalCollection';
+
+export type SpinDay = 'today' | 'yesterday';
+
+/** Has the code of the server's refusal, so that both show the same text. */
+class SpinLimitError extends Error {
+  readonly code = 'spin_limit_reached';
+}
 
 /** In no particular order. */
 export const listSpins = memoizeByIdentity((spins: Tables['spins']): readonly Spin[] => [
@@ -11,21 +20,37 @@ export const listSpins = memoizeByIdentity((spins: Tables['spins']): readonly Sp
 ]);
 
 export function createSpinRepository(collection: LocalCollection, createId: () => string) {
-  return {
-    /** Returns the new spin's id. */
-    async log(recordId: string): Promise<string> {
+  const listCurrentSpins = () => listSpins(collection.store.getState().spins);
+  let lastCreate: Promise<unknown> = Promise.resolve();
+
+  /** Waits for earlier calls, so that the limit counts spins that are still being stored. */
+  function createSpin(recordId: string, playedAt: string, localDate: string): Promise<string> {
+    const result = lastCreate.then(async () => {
+      if (isSpinLimitReached(listCurrentSpins(), recordId, localDate)) {
+        throw new SpinLimitError(`Record ${recordId} has reached the spin limit on ${localDate}.`);
+      }
       const spinId = createId();
-      const playedAt = collection.clock.getServerTime();
-      await collection.enqueue({
-        type: 'createSpin',
-        spinId,
-        recordId,
-        playedAt: playedAt.toISOString(),
-        localDate: format(playedAt, 'yyyy-MM-dd'),
-      });
+      await collection.enqueue({ type: 'createSpin', spinId, recordId, playedAt, localDate });
       return spinId;
+    });
+    lastCreate = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    list: listCurrentSpins,
+
+    /** Returns the new spin's id. A spin for yesterday takes the current time of day. */
+    log(recordId: string, day: SpinDay = 'today'): Promise<string> {
+      const now = collection.clock.getServerTime();
+      const playedAt = day === 'today' ? now : subDays(now, 1);
+      return createSpin(recordId, playedAt.toISOString(), toLocalDate(playedAt));
     },
 
     remove: (spinId: string): Promise<void> => collection.enqueue({ type: 'deleteSpin', spinId }),
+
+    /** Logs a removed spin again under a new id, because a tombstone is final. */
+    restore: (spin: Spin): Promise<string> =>
+      createSpin(spin.record_id, spin.played_at, spin.local_date),
   };
 }
