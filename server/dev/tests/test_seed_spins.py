@@ -1,0 +1,16 @@
+from datetime import datetime, timedelta
+from itertools import groupby
+
+from django.core.management import call_command
+
+from ringwear.collection.models import Spin
+
+
+def test_seeded_streaks_are_31_days_at_most_and_12_days_until_yesterday(db):
+    call_command("seed")
+
+    dates = sorted(set(Spin.objects.values_list("local_date", flat=True)))
+    runs = groupby(enumerate(dates), key=lambda entry: entry[1].toordinal() - entry[0])
+    run_lengths = [len(list(run)) for _, run in runs]
+    assert (max(run_lengths), run_lengths[-1]) == (31, 12)
+    assert dates[-1] == datetime.now().astimezone().date() - timedelta(days=1)
