@@ -4,7 +4,10 @@ import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 export interface ShareSheet {
-  /** Shares `view` as a PNG of exactly `size` pixels. The view needs `collapsable={false}`. */
+  /**
+   * Shares `view` as a PNG of exactly `size` pixels. The view needs `collapsable={false}`, and is
+   * sharp on Android only if it is laid out at that many pixels.
+   */
   shareView(view: View, size: { width: number; height: number }): Promise<void>;
   shareCsv(fileName: string, content: Uint8Array): Promise<void>;
 }
