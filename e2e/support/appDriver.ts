@@ -51,7 +51,7 @@ function isApiUrl(url: URL): boolean {
 
 /** Runs in the page, and writes what a sign-in leaves in the stores of dev/browser/fakeStorage.ts. */
 function storeSession({ tokens, account }: Omit<TestUser, 'api'>): Promise<unknown> {
-  localStorage.setItem('tokens', JSON.stringify(tokens));
+  localStorage.setItem('ringwear.tokens', JSON.stringify(tokens));
   return new Promise((resolve, reject) => {
     // The default database and store of idb-keyval.
     const request = indexedDB.open('keyval-store');
