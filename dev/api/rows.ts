@@ -17,6 +17,8 @@ export function buildAccount(fields: Partial<Account> = {}): Account {
     collection_public: false,
     setup_completed: true,
     created_at: CREATED_AT,
+    streak_days: 0,
+    last_spin_date: null,
     catalog_linked: false,
     catalog_username: null,
     catalog_needs_reconnect: false,

@@ -1,9 +1,9 @@
 """Two years of spins, with a longest streak of 31 days and one of 12 that ends yesterday."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta, tzinfo
+from pathlib import Path
 from random import Random
-
-from django.utils import timezone
+from zoneinfo import ZoneInfo
 
 from ringwear.accounts.models import User
 from ringwear.collection.models import Record, Spin
@@ -23,23 +23,33 @@ RECENT_PURCHASE_COUNT = 10
 def seed_data(user: User) -> None:
     random = Random("spins")
     records = list(get_owned_records(user.id).order_by("created_at"))
-    # The development machine's day, which is also that of a phone beside it.
-    today = datetime.now().astimezone().date()
+    now = datetime.now(get_machine_time_zone())
+    utc_offset = now.utcoffset() or timedelta()
     spins = []
-    for local_date in choose_dates(today, random):
-        times = choose_times(local_date, random)
+    for local_date in choose_dates(now.date(), random):
+        times = choose_times(local_date, now.tzinfo, random)
         owned_records = [record for record in records if record.created_at < times[0]]
         spins += [
             Spin(
                 owner=user,
                 record=choose_record(owned_records, local_date, random),
-                played_at=min(played_at, timezone.now()),
+                played_at=min(played_at, now),
                 local_date=local_date,
+                utc_offset_minutes=utc_offset // timedelta(minutes=1),
             )
             for played_at in times
         ]
     with lock_collection(user.id) as counter:
         save_rows(counter, spins)
+
+
+def get_machine_time_zone() -> tzinfo:
+    """Return the zone that a phone beside this machine has. Django sets the process's to UTC."""
+    try:
+        with Path("/etc/localtime").open("rb") as zone_file:
+            return ZoneInfo.from_file(zone_file)
+    except FileNotFoundError:
+        return UTC
 
 
 def is_weekend(local_date: date) -> bool:
@@ -65,13 +75,13 @@ def choose_dates(today: date, random: Random) -> list[date]:
     return dates
 
 
-def choose_times(local_date: date, random: Random) -> list[datetime]:
+def choose_times(local_date: date, time_zone: tzinfo | None, random: Random) -> list[datetime]:
     """Return one time per album: from the morning on weekends, in the evening otherwise."""
     if is_weekend(local_date):
         start_hour, spin_count = random.randint(9, 15), random.randint(2, 7)
     else:
         start_hour, spin_count = random.randint(18, 20), random.choice([1, 1, 2, 2, 3, 4])
-    start = datetime.combine(local_date, time(start_hour, random.randrange(50))).astimezone()
+    start = datetime.combine(local_date, time(start_hour, random.randrange(50)), time_zone)
     return [
         start + timedelta(minutes=48 * index + random.randrange(8)) for index in range(spin_count)
     ]

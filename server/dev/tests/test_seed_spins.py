@@ -3,6 +3,7 @@ from itertools import groupby
 
 from django.core.management import call_command
 
+from dev.seed.step_30_spins import get_machine_time_zone
 from ringwear.collection.models import Spin
 
 
@@ -13,4 +14,4 @@ def test_seeded_streaks_are_31_days_at_most_and_12_days_until_yesterday(db):
     runs = groupby(enumerate(dates), key=lambda entry: entry[1].toordinal() - entry[0])
     run_lengths = [len(list(run)) for _, run in runs]
     assert (max(run_lengths), run_lengths[-1]) == (31, 12)
-    assert dates[-1] == datetime.now().astimezone().date() - timedelta(days=1)
+    assert dates[-1] == datetime.now(get_machine_time_zone()).date() - timedelta(days=1)

@@ -116,6 +116,8 @@ class Spin(SyncedRow):
     played_at = models.DateTimeField()
     # The phone's calendar day at played_at.
     local_date = models.DateField()
+    # The phone's offset when it sent the spin. It tells the server when the owner's day ends.
+    utc_offset_minutes = models.SmallIntegerField(null=True)
 
     class Meta:
         constraints = [

@@ -7,15 +7,20 @@ from django.utils import timezone
 from ringwear.collection.errors import FutureSpinError, ImpossibleLocalDateError, SpinLimitError
 from ringwear.collection.models import Record, Spin
 from ringwear.collection.services.versions import is_repeated_create, lock_collection, save_rows
+from ringwear.collection.utc_offsets import MAX_UTC_OFFSET, MIN_UTC_OFFSET
 
 MAX_DAILY_SPINS_PER_RECORD = 50
 CLOCK_TOLERANCE = timedelta(minutes=5)
-MIN_UTC_OFFSET = timedelta(hours=-12)
-MAX_UTC_OFFSET = timedelta(hours=14)
 
 
 def create_spin(
-    *, owner_id: UUID, spin_id: UUID, record_id: UUID, played_at: datetime, local_date: date
+    *,
+    owner_id: UUID,
+    spin_id: UUID,
+    record_id: UUID,
+    played_at: datetime,
+    local_date: date,
+    utc_offset_minutes: int | None = None,
 ) -> None:
     """Log a spin. The record may have been deleted since, as the spin may arrive late."""
     check_spin_time(played_at, local_date)
@@ -27,7 +32,12 @@ def create_spin(
         if spin_count >= MAX_DAILY_SPINS_PER_RECORD:
             raise SpinLimitError
         spin = Spin(
-            id=spin_id, owner_id=owner_id, record=record, played_at=played_at, local_date=local_date
+            id=spin_id,
+            owner_id=owner_id,
+            record=record,
+            played_at=played_at,
+            local_date=local_date,
+            utc_offset_minutes=utc_offset_minutes,
         )
         save_rows(counter, [spin])
 

@@ -23,6 +23,8 @@ class AccountSerializer(PlainSerializer):
     collection_public = serializers.BooleanField(source="user.collection_public")
     setup_completed = serializers.BooleanField(source="user.setup_completed")
     created_at = serializers.DateTimeField(source="user.created_at")
+    streak_days = serializers.IntegerField(help_text="0 after a whole day without a spin.")
+    last_spin_date = serializers.DateField(allow_null=True)
     catalog_linked = serializers.BooleanField()
     catalog_username = serializers.CharField(allow_null=True)
     catalog_needs_reconnect = serializers.BooleanField()
