@@ -1301,6 +1301,13 @@ components:
         created_at:
           type: string
           format: date-time
+        streak_days:
+          type: integer
+          description: 0 after a whole day without a spin.
+        last_spin_date:
+          type: string
+          format: date
+          nullable: true
         catalog_linked:
           type: boolean
         catalog_username:
@@ -1331,8 +1338,10 @@ components:
       - genres
       - handle
       - id
+      - last_spin_date
       - role
       - setup_completed
+      - streak_days
     CatalogLink:
       type: object
       properties:
@@ -2514,6 +2523,12 @@ components:
           type: string
           format: date
           description: The phone's calendar day at played_at.
+        utc_offset_minutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+          description: The phone's current offset, positive east of UTC. It sets when
+            a streak ends.
       required:
       - id
       - local_date
