@@ -1,0 +1,58 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { openDevice } from '@/testing/openDevice';
+import { advanceTime, renderApp } from '@/testing/renderApp';
+import { FakeApi } from '@dev/api/FakeApi';
+import { createErrorResponse } from '@dev/api/FakeRouter';
+import { buildRecord } from '@dev/api/rows';
+
+const record = buildRecord();
+let api;
+
+beforeEach(() => {
+  jest.useRealTimers();
+  api = new FakeApi({ records: [record] });
+});
+
+async function renderWithStoredEdit(prepareApi) {
+  const device = await openDevice(api);
+  await device.sync();
+  await device.records.update(record, { notes: 'With the insert' });
+  prepareApi();
+  await renderApp('/sync', api, device.services);
+}
+
+const refuseEdits = () =>
+  api.on('patch', '/records/{record_id}', () => createErrorResponse(404, 'not_found'));
+
+test('an edit made offline is listed as waiting', async () => {
+  await renderWithStoredEdit(() => (api.isReachable = false));
+
+  expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+  expect(screen.getByText('Blue Hours')).toBeOnTheScreen();
+});
+
+test('a refused edit shows the reason and what was typed', async () => {
+  await renderWithStoredEdit(refuseEdits);
+
+  expect(screen.getByText(/deleted on another device/)).toBeOnTheScreen();
+  expect(screen.getByText('Notes: With the insert')).toBeOnTheScreen();
+});
+
+test('Try again sends a refused edit again', async () => {
+  await renderWithStoredEdit(refuseEdits);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await advanceTime();
+
+  expect(api.requests.filter(({ method }) => method === 'patch')).toHaveLength(2);
+});
+
+test('Discard removes a refused edit', async () => {
+  await renderWithStoredEdit(refuseEdits);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await advanceTime();
+
+  expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+});
