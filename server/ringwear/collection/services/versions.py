@@ -14,6 +14,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from ringwear.collection.models import EditableRow, SyncCounter, SyncedRow
+from ringwear.common.bulk import insert_rows
 from ringwear.common.errors import IdConflictError
 
 Row = TypeVar("Row", bound=SyncedRow)
@@ -39,7 +40,7 @@ def save_rows(counter: SyncCounter, rows: Sequence[SyncedRow]) -> None:
     model = type(rows[0])
     new_rows = [row for row in rows if row._state.adding]
     changed_rows = [row for row in rows if not row._state.adding]
-    model._default_manager.bulk_create(new_rows, BATCH_SIZE)
+    insert_rows(new_rows)
     # An upsert is many times faster than the CASE expressions of bulk_update.
     model._default_manager.bulk_create(
         changed_rows,
