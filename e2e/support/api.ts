@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { paths } from '../../src/services/api/schema';
 import { addresses, isReusingDevServer } from './environment';
+import type { paths } from '../../src/services/api/schema';
 
 export type ApiClient = Client<paths>;
 

@@ -1,5 +1,5 @@
-import { waitForServers } from '../../dev/scripts/processes';
 import { addresses } from './environment';
+import { waitForServers } from '../../dev/scripts/processes';
 
 const READINESS_TIMEOUT_MS = 60_000;
 

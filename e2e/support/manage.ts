@@ -1,5 +1,5 @@
-import { runPython } from '../../dev/scripts/server';
 import { serverEnvironment } from './environment';
+import { runPython } from '../../dev/scripts/server';
 
 /** Runs a manage.py command against the database under test and returns its output. */
 export function runManageCommand(...commandArguments: string[]): string {

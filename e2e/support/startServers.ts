@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { addresses, OUTPUT_DIRECTORY, serverEnvironment } from './environment';
 import { exitWithError, runUntilStopped } from '../../dev/scripts/processes';
 import {
   buildPythonCommand,
@@ -10,7 +11,6 @@ import {
   prepareDatabase,
   SERVER_DIRECTORY,
 } from '../../dev/scripts/server';
-import { addresses, OUTPUT_DIRECTORY, serverEnvironment } from './environment';
 
 const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'web');
 const BUNDLE_DIRECTORY = path.join(EXPORT_DIRECTORY, '_expo/static/js/web');

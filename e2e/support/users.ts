@@ -1,10 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { TEST_LOGIN_EMAIL } from '../../dev/scripts/addresses';
-import type { components } from '../../src/services/api/schema';
 import { type ApiClient, createApiClient, getData } from './api';
 import { readSignInCode } from './mail';
 import { runManageCommand } from './manage';
+import { TEST_LOGIN_EMAIL } from '../../dev/scripts/addresses';
+import type { components } from '../../src/services/api/schema';
 
 type Schemas = components['schemas'];
 
