@@ -1,8 +1,7 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 
 import { MEDIA_GRADES } from '@/core/grades';
+import { parseLocalDate, toLocalDate } from '@/core/localDate';
 import { toMinorUnits } from '@/core/money';
 import type { MediaGrade, Schemas } from '@/core/types';
 
@@ -50,17 +49,21 @@ export function toSnapshot(row: Schemas['ValueSnapshot']): Snapshot {
 /** Returns the first day of `period`, or undefined for all time. */
 export function getPeriodStart(period: ValuePeriod, today: string): string | undefined {
   if (period === 'all') return undefined;
-  return formatISO(subMonths(parseISO(today), MONTH_COUNTS[period]), { representation: 'date' });
+  return toLocalDate(subMonths(parseLocalDate(today), MONTH_COUNTS[period]));
 }
 
-/** Returns the snapshots of `period`, ending with the phone's own total, which may be newer. */
+/**
+ * Returns the snapshots from the last one at or before the start of `period`. They end with
+ * `current`, the phone's own total, which may be newer than the server's.
+ */
 export function selectPeriod(
   snapshots: readonly Snapshot[],
   period: ValuePeriod,
   current: ValuePoint,
 ): Snapshot[] {
   const start = getPeriodStart(period, current.date) ?? '';
-  const pastSnapshots = snapshots.filter(({ date }) => date >= start && date < current.date);
+  const startIndex = Math.max(0, snapshots.filter(({ date }) => date <= start).length - 1);
+  const pastSnapshots = snapshots.slice(startIndex).filter(({ date }) => date < current.date);
   const todaySnapshot = snapshots.find(({ date }) => date >= current.date);
   return [...pastSnapshots, { ...NO_CHANGES, ...todaySnapshot, ...current }];
 }

@@ -29,7 +29,6 @@ export const value = {
   },
   chart: {
     today: 'Today',
-    since: 'Since {{date}}',
     description:
       'Chart of total value, from {{firstAmount}} on {{firstDate}} to {{lastAmount}} today. Lowest {{low}}, highest {{high}}.',
     firstDayTitle: 'Your history starts today',
@@ -46,6 +45,8 @@ export const value = {
     coverage: 'Prices found or lost',
     unsynced: 'Since the last update',
   },
+  showMore: 'Show more',
+  showFewer: 'Show fewer',
   mostValuable: 'Most valuable',
   movers: {
     risers: 'Biggest risers',
@@ -67,8 +68,6 @@ export const value = {
     noGenre: 'No genre',
     noYear: 'No year',
     genreNote: 'A record counts in each of its genres.',
-    showAll: 'Show all',
-    showFewer: 'Show fewer',
   },
   purchases: {
     title: 'Against what you paid',
@@ -110,7 +109,13 @@ export const value = {
         'These sell too rarely to have a price. Ringwear keeps checking. If one is the wrong pressing, correct it.',
       recordMessage: 'This pressing sells too rarely to have a price. Ringwear keeps checking.',
     },
-    awaitingSales: 'Waiting for community sales',
+    awaitingSales: {
+      title: 'Waiting for community sales',
+      remedy: 'Three sales at your grade set a value',
+      message:
+        'Discogs estimates aren’t available here. These get a value once their pressing has sold 3 times at your grade in 90 days.',
+      recordMessage: 'Discogs estimates aren’t available here, so it takes 3 sales at this grade.',
+    },
     match: 'Match',
     matchLabel: 'Match {{title}} to the catalog',
     correct: 'Check',
@@ -135,7 +140,6 @@ export const value = {
     remaining: '{{count, number}} to go',
     progress: 'Grading progress',
     added: '{{amount}} added',
-    question: 'How does the disc look and play?',
     skip: 'Skip',
     doneTitle: 'Everything’s graded',
     skippedTitle: 'That’s the end of the stack',

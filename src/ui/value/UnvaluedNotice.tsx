@@ -16,6 +16,7 @@ import { PriceTag } from '@/ui/components/PriceTag';
 import { showErrorToast } from '@/ui/toast';
 import { formatValueRange } from '@/ui/value/format';
 import { usePriceRequest } from '@/ui/value/queries';
+import { useCauseTexts } from '@/ui/value/useCauseTexts';
 
 interface UnvaluedNoticeProps {
   record: CollectionRecord;
@@ -31,21 +32,19 @@ export function UnvaluedNotice({ record, valuation }: UnvaluedNoticeProps) {
   const priceRequest = usePriceRequest(hasEstimates && !valuation ? record.release_id : null);
   const cause = getUnvaluedCause(record, valuation);
   const range = getUngradedRange(valuation);
+  const { title, recordMessage } = useCauseTexts()(cause);
 
-  function getTexts(): [title: string, message: string] {
-    const title = t(`value.unvalued.${cause}.title`);
+  function getMessage(): string {
     if (cause === 'needsGrade' && range) {
-      return [title, t('value.record.range', { range: formatValueRange(range, money) })];
+      return t('value.record.range', { range: formatValueRange(range, money) });
     }
-    if (cause === 'pricePending') {
-      if (!hasEstimates) return [t('value.unvalued.awaitingSales'), t('value.noEstimates')];
-      if (!isOnline) return [title, t('value.record.pendingOffline')];
-      if (priceRequest.isFetching) return [title, t('value.record.fetching')];
+    if (cause === 'pricePending' && hasEstimates) {
+      if (!isOnline) return t('value.record.pendingOffline');
+      if (priceRequest.isFetching) return t('value.record.fetching');
     }
-    return [title, t(`value.unvalued.${cause}.recordMessage`)];
+    return recordMessage;
   }
 
-  const [title, message] = getTexts();
   return (
     <>
       <Row gap="md">
@@ -53,7 +52,7 @@ export function UnvaluedNotice({ record, valuation }: UnvaluedNoticeProps) {
         <Column isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="detail" color="textMuted">
-            {message}
+            {getMessage()}
           </AppText>
         </Column>
       </Row>

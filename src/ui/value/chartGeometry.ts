@@ -1,4 +1,5 @@
-import { getUtcDate, type ValuePoint } from '@/core/valueHistory';
+import { addLocalDays, getDayNumber } from '@/core/localDate';
+import type { ValuePoint } from '@/core/valueHistory';
 
 export interface AmountDomain {
   min: number;
@@ -17,7 +18,6 @@ export interface PlottedPoint extends ValuePoint {
 
 /** Keeps the dot on a point inside the drawing. */
 const CHART_INSET = 6;
-const DAY_MS = 86_400_000;
 const MIN_TICK_STEP = 100;
 const MAX_TICK_INTERVAL_COUNT = 3;
 const MAX_DATE_TICK_COUNT = 4;
@@ -41,7 +41,7 @@ export function getAmountTicks({ min, max }: AmountDomain): number[] {
 }
 
 export function countDays(firstDate: string, lastDate: string): number {
-  return (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS;
+  return getDayNumber(lastDate) - getDayNumber(firstDate);
 }
 
 /** Returns evenly spaced, distinct days from `firstDate` to `lastDate`. */
@@ -50,7 +50,7 @@ export function getDateTicks(firstDate: string, lastDate: string): string[] {
   const intervalCount = Math.min(MAX_DATE_TICK_COUNT - 1, dayCount);
   return Array.from({ length: intervalCount + 1 }, (_, index) => {
     const dayOffset = Math.round((dayCount * index) / intervalCount);
-    return getUtcDate(new Date(Date.parse(firstDate) + dayOffset * DAY_MS));
+    return addLocalDays(firstDate, dayOffset);
   });
 }
 

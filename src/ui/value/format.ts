@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import type { ValueRange } from '@/core/collectionValue';
+import { parseLocalDate } from '@/core/localDate';
 import { i18n } from '@/i18n';
 import { formatDate, type MoneyFormat } from '@/i18n/format';
 
@@ -10,5 +9,5 @@ export function formatValueRange({ low, high }: ValueRange, money: MoneyFormat):
 
 /** Formats a `YYYY-MM-DD` day as that same day in every time zone. */
 export function formatDay(date: string, options?: Intl.DateTimeFormatOptions): string {
-  return formatDate(parseISO(date), options);
+  return formatDate(parseLocalDate(date), options);
 }

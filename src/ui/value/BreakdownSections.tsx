@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { sumByDecade, sumByGenre, sumPurchases, type ValuedRecord } from '@/core/valueBreakdown';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { AppText } from '@/ui/components/AppText';
+import { Card, ListCard, Separator } from '@/ui/components/Card';
+import { Column, Row } from '@/ui/components/Layout';
+import { GradeAndValue, RecordRow } from '@/ui/components/RecordRow';
+import { Section } from '@/ui/components/Section';
+import { createThemedStyles } from '@/ui/theme';
+import { RADIUS } from '@/ui/tokens';
+import { AmountRow } from '@/ui/value/AmountRow';
+import { ChangeText } from '@/ui/value/ChangeText';
+import { useShortList } from '@/ui/value/useShortList';
+
+interface BreakdownProps {
+  /** The most valuable first. */
+  valuedRecords: readonly ValuedRecord[];
+}
+
+const MOST_VALUABLE_COUNTS = { short: 3, long: 20 };
+const SHORT_GENRE_COUNT = 6;
+
+export function MostValuableSection({ valuedRecords }: BreakdownProps) {
+  const { t } = useTranslation();
+  const { visibleItems, action } = useShortList(
+    valuedRecords.slice(0, MOST_VALUABLE_COUNTS.long),
+    MOST_VALUABLE_COUNTS.short,
+  );
+  return (
+    <Section title={t('value.mostValuable')} action={action}>
+      <ListCard>
+        {visibleItems.map(({ record }) => (
+          <RecordRow
+            key={record.id}
+            record={record}
+            trailing={<GradeAndValue record={record} />}
+            onPress={() => router.push(`/record/${record.id}`)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function GenreSection({ valuedRecords }: BreakdownProps) {
+  const { t } = useTranslation();
+  const groups = useMemo(() => sumByGenre(valuedRecords), [valuedRecords]);
+  const { visibleItems, action } = useShortList(groups, SHORT_GENRE_COUNT);
+  return (
+    <Section title={t('value.groups.byGenre')} action={action}>
+      <Card>
+        <AmountBars
+          bars={visibleItems.map(({ key, amount }) => ({
+            label: key ?? t('value.groups.noGenre'),
+            amount,
+          }))}
+        />
+        <AppText variant="caption" color="textMuted">
+          {t('value.groups.genreNote')}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
+
+export function DecadeSection({ valuedRecords }: BreakdownProps) {
+  const { t } = useTranslation();
+  const groups = useMemo(() => sumByDecade(valuedRecords), [valuedRecords]);
+  const bars = groups.map(({ key, amount }) => ({
+    label: key ? t('value.groups.decade', { year: key }) : t('value.groups.noYear'),
+    amount,
+  }));
+  return (
+    <Section title={t('value.groups.byDecade')}>
+      <Card>
+        <AmountBars bars={bars} />
+      </Card>
+    </Section>
+  );
+}
+
+export function PurchaseSection({ valuedRecords }: BreakdownProps) {
+  const { t } = useTranslation();
+  const { formatRounded } = useMoneyFormat();
+  const { paid, worth, recordCount } = useMemo(() => sumPurchases(valuedRecords), [valuedRecords]);
+  return (
+    <Section title={t('value.purchases.title')}>
+      <Card>
+        {recordCount > 0 && (
+          <Column gap="sm">
+            <AmountRow label={t('value.purchases.paid')}>
+              <AppText variant="detailStrong">{formatRounded(paid)}</AppText>
+            </AmountRow>
+            <AmountRow label={t('value.purchases.worth')}>
+              <AppText variant="detailStrong">{formatRounded(worth)}</AppText>
+            </AmountRow>
+            <Separator />
+            <AmountRow label={t(worth < paid ? 'value.purchases.loss' : 'value.purchases.gain')}>
+              <ChangeText amount={worth - paid} base={paid} variant="heading" />
+            </AmountRow>
+          </Column>
+        )}
+        <AppText variant={recordCount > 0 ? 'caption' : 'detail'} color="textMuted">
+          {recordCount > 0
+            ? t('value.purchases.note', { count: recordCount })
+            : t('value.purchases.empty')}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
+
+function AmountBars({ bars }: { bars: readonly { label: string; amount: number }[] }) {
+  const styles = useStyles();
+  const { formatRounded } = useMoneyFormat();
+  const maxAmount = Math.max(1, ...bars.map(({ amount }) => amount));
+  return bars.map(({ label, amount }) => (
+    <Row key={label} accessible>
+      <AppText variant="detail" style={styles.label}>
+        {label}
+      </AppText>
+      <Column isFlexible>
+        <View style={[styles.bar, { width: `${(amount / maxAmount) * 100}%` }]} />
+      </Column>
+      <AppText variant="detailStrong" style={styles.amount}>
+        {formatRounded(amount)}
+      </AppText>
+    </Row>
+  ));
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  label: { width: '32%' },
+  bar: { height: 10, minWidth: 3, borderRadius: RADIUS.cover, backgroundColor: colors.text },
+  amount: { minWidth: 60, textAlign: 'right' },
+}));

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { toMinorUnits } from '@/core/money';
+import type { ValuePeriod } from '@/core/valueHistory';
+import { useCollection } from '@/hooks/useCollection';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { joinDetails } from '@/i18n/format';
+import { ListCard } from '@/ui/components/Card';
+import { RecordRow } from '@/ui/components/RecordRow';
+import { Section } from '@/ui/components/Section';
+import { ChangeText } from '@/ui/value/ChangeText';
+import { useMovers } from '@/ui/value/queries';
+import { useShortList } from '@/ui/value/useShortList';
+
+const SHORT_LIST_LENGTH = 3;
+
+interface MoverSectionProps {
+  direction: 'risers' | 'fallers';
+  period: ValuePeriod;
+}
+
+/** The records whose price moved most in `period`. Renders nothing while there is none. */
+export function MoverSection({ direction, period }: MoverSectionProps) {
+  const { t } = useTranslation();
+  const { formatRounded } = useMoneyFormat();
+  const records = useCollection((state) => state.records);
+  const movers = (useMovers(period).data?.[direction] ?? []).flatMap((mover) => {
+    const record = records.get(mover.record_id);
+    if (!record || record.deleted) return [];
+    return [
+      { record, previous: toMinorUnits(mover.previous_value), current: toMinorUnits(mover.value) },
+    ];
+  });
+  const { visibleItems, action } = useShortList(movers, SHORT_LIST_LENGTH);
+  if (movers.length === 0) return null;
+
+  return (
+    <Section
+      title={joinDetails([t(`value.movers.${direction}`), t(`value.periods.labels.${period}`)])}
+      action={action}
+    >
+      <ListCard>
+        {visibleItems.map(({ record, previous, current }) => (
+          <RecordRow
+            key={record.id}
+            record={record}
+            subtitle={record.artist}
+            detail={t('value.movers.prices', {
+              previous: formatRounded(previous),
+              current: formatRounded(current),
+            })}
+            trailing={<ChangeText amount={current - previous} variant="bodyStrong" />}
+            onPress={() => router.push(`/record/${record.id}`)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

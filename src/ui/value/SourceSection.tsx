@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { UNVALUED_CAUSES } from '@/core/collectionValue';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { formatNumber } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+import { Card, ListCard } from '@/ui/components/Card';
+import { Row } from '@/ui/components/Layout';
+import { ListRow } from '@/ui/components/ListRow';
+import { Section } from '@/ui/components/Section';
+import { useColors } from '@/ui/theme';
+import { RADIUS } from '@/ui/tokens';
+import { useCauseTexts } from '@/ui/value/useCauseTexts';
+import { useCollectionValue } from '@/ui/value/useCollectionValue';
+
+/** The records split between community sales, estimates and no value. */
+export function SourceSection() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatRounded } = useMoneyFormat();
+  const { community, estimated, recordCount, valuedCount } = useCollectionValue();
+  const sources = [
+    { name: 'community', color: colors.accent, ...community },
+    { name: 'estimated', color: colors.borderStrong, ...estimated },
+    {
+      name: 'unvalued',
+      color: colors.border,
+      amount: null,
+      recordCount: recordCount - valuedCount,
+    },
+  ] as const;
+  const presentSources = sources.filter((source) => source.recordCount > 0);
+
+  return (
+    <Section title={t('value.sources.title')}>
+      <Card>
+        <View aria-hidden style={styles.bar}>
+          {presentSources.map(({ name, color, recordCount: flex }) => (
+            <View key={name} style={[styles.segment, { flex, backgroundColor: color }]} />
+          ))}
+        </View>
+        {presentSources.map(({ name, color, amount, recordCount: count }) => (
+          <Row key={name} accessible>
+            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <AppText variant="detail" style={styles.label}>
+              {t(`value.sources.${name}`)}
+            </AppText>
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+              {t('common.recordCount', { count })}
+            </AppText>
+            <AppText variant="detailStrong" style={styles.amount}>
+              {amount === null ? '—' : formatRounded(amount)}
+            </AppText>
+          </Row>
+        ))}
+        <AppText variant="caption" color="textMuted">
+          {t('value.sources.explanation')}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
+
+/** A row for each reason that records have no value. Renders nothing when all have one. */
+export function UnvaluedSection() {
+  const { t } = useTranslation();
+  const getCauseTexts = useCauseTexts();
+  const { unvaluedRecords } = useCollectionValue();
+  const causes = UNVALUED_CAUSES.filter((cause) => unvaluedRecords[cause].length > 0);
+  if (causes.length === 0) return null;
+  return (
+    <Section title={t('value.sources.unvalued')}>
+      <ListCard>
+        {causes.map((cause) => (
+          <ListRow
+            key={cause}
+            title={getCauseTexts(cause).title}
+            subtitle={getCauseTexts(cause).remedy}
+            value={formatNumber(unvaluedRecords[cause].length)}
+            onPress={() => router.push(`/value/unvalued/${cause}`)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 14, flexDirection: 'row', gap: 2, borderRadius: RADIUS.cover, overflow: 'hidden' },
+  segment: { minWidth: 4 },
+  swatch: { width: 12, height: 12, borderRadius: 3 },
+  label: { flex: 1 },
+  amount: { minWidth: 56, textAlign: 'right' },
+});

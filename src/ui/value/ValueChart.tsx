@@ -1,0 +1,140 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import type { ValuePoint } from '@/core/valueHistory';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { AppText } from '@/ui/components/AppText';
+import { Column, Row } from '@/ui/components/Layout';
+import { useColors } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import { AreaLine } from '@/ui/value/AreaLine';
+import {
+  countDays,
+  findNearestPoint,
+  getAmountDomain,
+  getAmountTicks,
+  getDateTicks,
+  getY,
+  plotPoints,
+} from '@/ui/value/chartGeometry';
+import { formatDay } from '@/ui/value/format';
+
+interface ValueChartProps {
+  /** At least two, oldest first. */
+  points: readonly ValuePoint[];
+  selectedDate: string | undefined;
+  /** Called with the point under the finger, and with null when it lifts. */
+  onSelect: (point: ValuePoint | null) => void;
+}
+
+export const CHART_HEIGHT = 140;
+const AXIS_LABEL_PROPS = {
+  variant: 'caption',
+  color: 'textMuted',
+  maxFontSizeMultiplier: 1.2,
+} as const;
+const MAX_DAY_LABEL_SPAN = 200;
+const SCRUB_THRESHOLD = 8;
+
+export function ValueChart({ points, selectedDate, onSelect }: ValueChartProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatRounded } = useMoneyFormat();
+  const [width, setWidth] = useState(0);
+  const { dataDomain, ticks, plottedPoints } = useMemo(() => {
+    const domain = getAmountDomain(points);
+    const amounts = getAmountTicks(domain);
+    const axisDomain = { min: Math.min(...amounts), max: Math.max(...amounts) };
+    return {
+      dataDomain: domain,
+      ticks: amounts.map((amount) => ({ amount, y: getY(amount, axisDomain, CHART_HEIGHT) })),
+      plottedPoints: plotPoints(points, axisDomain, { width, height: CHART_HEIGHT }),
+    };
+  }, [points, width]);
+  const scrubGesture = useMemo(() => {
+    const selectPoint = ({ x }: { x: number }) => onSelect(findNearestPoint(plottedPoints, x));
+    // A vertical drag fails the gesture, so that the screen scrolls.
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
+      .failOffsetY([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
+      .onBegin(selectPoint)
+      .onUpdate(selectPoint)
+      .onFinalize(() => onSelect(null));
+  }, [onSelect, plottedPoints]);
+
+  const [firstPoint, lastPoint] = [points[0], points.at(-1)];
+  if (!firstPoint || !lastPoint) return null;
+  const selectedPoint = plottedPoints.find(({ date }) => date === selectedDate);
+  const description = t('value.chart.description', {
+    firstAmount: formatRounded(firstPoint.amount),
+    firstDate: formatDay(firstPoint.date),
+    lastAmount: formatRounded(lastPoint.amount),
+    low: formatRounded(dataDomain.min),
+    high: formatRounded(dataDomain.max),
+  });
+
+  return (
+    <Column accessible role="img" aria-label={description} gap="xs">
+      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+        <View
+          collapsable={false}
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {width > 0 && (
+            <Svg width={width} height={CHART_HEIGHT}>
+              {ticks.map(({ amount, y }) => (
+                <Line key={amount} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+              ))}
+              <AreaLine points={plottedPoints} baseline={ticks[0]?.y ?? CHART_HEIGHT} />
+              {selectedPoint && <Cursor {...selectedPoint} />}
+            </Svg>
+          )}
+          {ticks.slice(1).map(({ amount, y }) => (
+            <AppText key={amount} {...AXIS_LABEL_PROPS} style={[styles.amountLabel, { top: y }]}>
+              {formatRounded(amount)}
+            </AppText>
+          ))}
+        </View>
+      </GestureDetector>
+      <DateAxis firstDate={firstPoint.date} lastDate={lastPoint.date} />
+    </Column>
+  );
+}
+
+function Cursor({ x, y }: { x: number; y: number }) {
+  const { text, surface } = useColors();
+  return (
+    <>
+      <Line x1={x} x2={x} y1={0} y2={CHART_HEIGHT} stroke={text} strokeDasharray="2 3" />
+      <Circle cx={x} cy={y} r={5} fill={text} stroke={surface} strokeWidth={2} />
+    </>
+  );
+}
+
+function DateAxis({ firstDate, lastDate }: { firstDate: string; lastDate: string }) {
+  const { t } = useTranslation();
+  const options: Intl.DateTimeFormatOptions =
+    countDays(firstDate, lastDate) > MAX_DAY_LABEL_SPAN
+      ? { month: 'short', year: 'numeric' }
+      : { month: 'short', day: 'numeric' };
+  return (
+    <Row gap="xs" style={styles.dateAxis}>
+      {getDateTicks(firstDate, lastDate).map((date) => (
+        <AppText key={date} {...AXIS_LABEL_PROPS}>
+          {date === lastDate ? t('value.chart.today') : formatDay(date, options)}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: CHART_HEIGHT },
+  amountLabel: { position: 'absolute', marginTop: SPACING.xs - 2, pointerEvents: 'none' },
+  dateAxis: { justifyContent: 'space-between' },
+});
