@@ -1293,7 +1293,7 @@ components:
           items:
             $ref: '#/components/schemas/Genre'
         role:
-          $ref: '#/components/schemas/RoleEnum'
+          $ref: '#/components/schemas/Role'
         collection_public:
           type: boolean
         setup_completed:
@@ -2334,7 +2334,7 @@ components:
       - release_id
       - sale_counts
       - updated_at
-    RoleEnum:
+    Role:
       enum:
       - user
       - moderator

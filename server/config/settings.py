@@ -6,6 +6,9 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from django.utils.functional import SimpleLazyObject
+
+from ringwear.common.enum_names import get_enum_names
 
 django_stubs_ext.monkeypatch()
 
@@ -29,9 +32,16 @@ INSTALLED_APPS = [
     "ringwear.media",
     "ringwear.accounts",
     "ringwear.catalog",
+    "ringwear.notifications",
+    "ringwear.payments",
     "ringwear.collection",
     "ringwear.imports",
     "ringwear.valuations",
+    "ringwear.social",
+    "ringwear.market",
+    "ringwear.chat",
+    "ringwear.discovery",
+    "ringwear.moderation",
     "ringwear.profiles",
 ]
 MIDDLEWARE = [
@@ -54,6 +64,13 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="ringwear")
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+    }
+}
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
@@ -90,6 +107,9 @@ DISCOGS_TIMEOUT_SECONDS: float = env.float("DISCOGS_TIMEOUT_SECONDS", default=15
 # Prefixes of the deep links to which a browser flow may return.
 APP_URL_PREFIXES: list[str] = env.list("APP_URL_PREFIXES", default=["ringwear://"])
 
+# The dotted path of a PaymentProvider class. Without one, buying is unavailable.
+PAYMENT_PROVIDER: str = env.str("PAYMENT_PROVIDER", default="")
+
 SIGN_IN_SENDS_PER_ADDRESS: str = env.str("SIGN_IN_SENDS_PER_ADDRESS", default="5/15 minutes")
 SIGN_IN_TRIES_PER_ADDRESS: str = env.str("SIGN_IN_TRIES_PER_ADDRESS", default="15/hour")
 SIGN_IN_SENDS_PER_IP: str = env.str("SIGN_IN_SENDS_PER_IP", default="60/hour")
@@ -115,17 +135,7 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "ENUM_NAME_OVERRIDES": {
-        "MediaGrade": "ringwear.common.grades.MediaGrade",
-        "SleeveGrade": "ringwear.common.grades.SleeveGrade",
-        "Genre": "ringwear.common.genres.GENRE_CHOICES",
-        "GearType": "ringwear.collection.models.GearType",
-        "RecordSource": "ringwear.collection.models.RecordSource",
-        "ImportSource": "ringwear.imports.models.ImportSource",
-        "ImportState": "ringwear.imports.models.ImportState",
-        "PauseReason": "ringwear.imports.models.PauseReason",
-        "SkipReason": "ringwear.imports.models.SkipReason",
-    },
+    "ENUM_NAME_OVERRIDES": SimpleLazyObject(get_enum_names),
 }
 
 LOGGING = {

@@ -9,6 +9,12 @@ urlpatterns = [
     path("", include("ringwear.collection.urls")),
     path("", include("ringwear.imports.urls")),
     path("", include("ringwear.valuations.urls")),
+    path("", include("ringwear.notifications.urls")),
+    path("", include("ringwear.social.urls")),
+    path("", include("ringwear.market.urls")),
+    path("", include("ringwear.chat.urls")),
+    path("", include("ringwear.discovery.urls")),
+    path("", include("ringwear.moderation.urls")),
     path("", include("ringwear.profiles.urls")),
 ]
 

@@ -29,3 +29,9 @@ class HandleTakenError(APIException):
     status_code = 409
     default_code = "handle_taken"
     default_detail = "handle belongs to another user."
+
+
+class AccountSuspendedError(APIException):
+    status_code = 403
+    default_code = "account_suspended"
+    default_detail = "A moderator has suspended the caller's account."

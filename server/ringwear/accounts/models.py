@@ -24,6 +24,11 @@ class User(AbstractBaseUser):
     role = models.CharField(max_length=20, choices=Role, default=Role.USER)
     collection_public = models.BooleanField(default=False)
     setup_completed = models.BooleanField(default=False)
+    # A suspended user keeps their own collection and open orders, and is hidden from others.
+    suspended_at = models.DateTimeField(null=True)
+    # The mean and number of the ratings received in the market.
+    seller_rating = models.FloatField(null=True)
+    rating_count = models.PositiveIntegerField(default=0)
     # Updated at sign-in and at each token refresh.
     last_active_at = models.DateTimeField(default=timezone.now, db_index=True)
     created_at = models.DateTimeField(default=timezone.now)
@@ -35,6 +40,11 @@ class User(AbstractBaseUser):
     USERNAME_FIELD = "email"
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="user_suspended", fields=["id"], condition=models.Q(suspended_at__isnull=False)
+            ),
+        ]
         constraints = [
             models.CheckConstraint(
                 name="email_lowercase", condition=models.Q(email=Lower("email"))
@@ -62,3 +72,19 @@ class SignInCode(models.Model):
     code_hash = models.CharField(max_length=64)
     expires_at = models.DateTimeField()
     failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+
+
+class Block(models.Model):
+    """Hides blocker and blocked from each other."""
+
+    blocker = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
+    blocked = models.ForeignKey(User, models.CASCADE, related_name="+")
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="block_unique", fields=["blocker", "blocked"]),
+            models.CheckConstraint(
+                name="block_not_self", condition=~models.Q(blocker=models.F("blocked"))
+            ),
+        ]

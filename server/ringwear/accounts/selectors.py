@@ -1,8 +1,27 @@
 from uuid import UUID
 
-from ringwear.accounts.models import User
+from django.db.models import QuerySet
+
+from ringwear.accounts.models import Block, User
 
 
 def is_handle_available(*, handle: str, user_id: UUID) -> bool:
     """Return whether user_id may take handle. A user's own handle counts as available."""
     return not User.objects.filter(handle=handle).exclude(id=user_id).exists()
+
+
+def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
+    """Return the users whom user_id has blocked or who have blocked user_id."""
+    blocked_ids = Block.objects.filter(blocker_id=user_id).values_list("blocked_id", flat=True)
+    blocker_ids = Block.objects.filter(blocked_id=user_id).values_list("blocker_id", flat=True)
+    return set(blocked_ids.union(blocker_ids))
+
+
+def get_hidden_user_ids(viewer_id: UUID) -> set[UUID]:
+    """Return the users whose profile and content viewer_id may not see: blocked or suspended."""
+    suspended_ids = User.objects.filter(suspended_at__isnull=False).values_list("id", flat=True)
+    return (get_blocked_user_ids(viewer_id) | set(suspended_ids)) - {viewer_id}
+
+
+def get_visible_users(viewer_id: UUID) -> QuerySet[User]:
+    return User.objects.filter(setup_completed=True).exclude(id__in=get_hidden_user_ids(viewer_id))

@@ -6,6 +6,7 @@ from django.core import signing
 from django.db.models import Q, QuerySet
 from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
+from rest_framework.fields import get_attribute
 
 from ringwear.common.serializers import PlainSerializer
 
@@ -27,22 +28,27 @@ class PageSerializer(PlainSerializer):
 
 
 def get_page(
-    rows: QuerySet[Any, Any], *, sort_field: str, limit: int, cursor: str | None = None
+    rows: QuerySet[Any, Any],
+    *,
+    sort_field: str,
+    limit: int,
+    cursor: str | None = None,
+    is_ascending: bool = False,
 ) -> dict[str, Any]:
-    """Return `{results, next_cursor}`, in descending order. rows comes from `.values()`."""
+    """Return `{results, next_cursor}`. rows yields models or dicts, never a null sort_field."""
     signer = signing.Signer(salt=f"{rows.model._meta.label}.{sort_field}")
+    after, direction = ("gt", "") if is_ascending else ("lt", "-")
     if cursor:
         try:
             sort_value, row_id = signer.unsign_object(cursor)
         except signing.BadSignature as error:
             raise ValidationError({"cursor": ["Not a cursor of this list."]}) from error
         rows = rows.filter(
-            Q(**{f"{sort_field}__lte": sort_value}),
-            Q(**{f"{sort_field}__lt": sort_value}) | Q(id__lt=row_id),
+            Q(**{f"{sort_field}__{after}e": sort_value}),
+            Q(**{f"{sort_field}__{after}": sort_value}) | Q(**{f"id__{after}": row_id}),
         )
-    results = list(rows.order_by(f"-{sort_field}", "-id")[: limit + 1])
+    results = list(rows.order_by(f"{direction}{sort_field}", f"{direction}id")[: limit + 1])
     if len(results) <= limit:
         return {"results": results, "next_cursor": None}
-    last_row = results[limit - 1]
-    next_cursor = signer.sign_object([str(last_row[sort_field]), str(last_row["id"])])
-    return {"results": results[:limit], "next_cursor": next_cursor}
+    last_position = [str(get_attribute(results[limit - 1], [name])) for name in (sort_field, "id")]
+    return {"results": results[:limit], "next_cursor": signer.sign_object(last_position)}

@@ -27,7 +27,7 @@ class MediaListView(APIView):
         media = create_media(
             owner_id=get_user_id(request), media_id=upload["id"], file=upload["file"]
         )
-        return Response(MediaSerializer({"id": media.id, "key": media.key}).data, status=201)
+        return Response(MediaSerializer(media).data, status=201)
 
 
 class MediaFileView(PublicView):

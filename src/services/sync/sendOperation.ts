@@ -63,6 +63,7 @@ function callApi(
           record_id: operation.recordId,
           played_at: operation.playedAt,
           local_date: operation.localDate,
+          utc_offset_minutes: -new Date().getTimezoneOffset(),
         },
       });
     case 'deleteSpin':
