@@ -1,3 +1,52 @@
 export const catalog = {
-  errors: {},
+  addTitle: 'Add a record',
+  searchPlaceholder: 'Artist, title or catalog no.',
+  scan: 'Scan a barcode',
+  scanDetail: 'Also tells you if you already own it.',
+  enterManually: 'Enter it by hand',
+  enterManuallyDetail: 'For anything the catalog doesn’t have. Works offline.',
+  recentlyAdded: 'Recently added',
+  notListed: 'Not the pressing you have?',
+  intro: {
+    title: 'Find your pressing',
+    message: 'The catalog number on the spine or label is the quickest way to the exact one.',
+  },
+  owned_one: 'You own this',
+  owned_other: 'You own {{count, number}} copies',
+  otherPressingOwned: 'You own another pressing',
+  noResults: {
+    title: 'No pressings found',
+    message: 'Nothing on vinyl matches “{{text}}”. Try fewer words, or just the catalog number.',
+  },
+  offline: {
+    title: 'You’re offline',
+    message: 'Searching the catalog needs a connection.',
+  },
+  notConfigured: {
+    title: 'Catalog search is off',
+    message: 'This Ringwear server isn’t connected to Discogs, so it can’t look up pressings.',
+  },
+  searchFailedTitle: 'The search didn’t work',
+  secondCopy: {
+    title: 'Add another copy?',
+    message_one: 'You already own this pressing of “{{title}}”.',
+    message_other: 'You already own {{count, number}} copies of this pressing of “{{title}}”.',
+    confirm: 'Add a copy',
+  },
+  match: {
+    hint: 'Pick the pressing you have. Your grades, notes, photos and spins stay.',
+    current: 'Current match',
+    confirmTitle: 'Use this pressing?',
+    confirmMessage: '{{pressing}}\n\nIts details replace the ones on your record.',
+    confirm: 'Use pressing',
+    done: 'Matched to the catalog',
+  },
+  tracklist: 'Tracklist',
+  identifiers: 'Identifiers',
+  detailsUnavailable: 'The tracklist and identifiers can’t be loaded right now.',
+  errors: {
+    catalog_not_configured: 'This Ringwear server isn’t connected to Discogs.',
+    catalog_unavailable: 'Discogs isn’t answering right now. Try again in a moment.',
+    catalog_busy: 'Discogs is busy. Try again in a minute.',
+  },
 } as const;

@@ -1,0 +1,123 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { CollectionRecord } from '@/core/types';
+import { getArtworkPalette } from '@/ui/artworkPalettes';
+import { AppText } from '@/ui/components/AppText';
+import { Cover, getCoverUrls } from '@/ui/components/Cover';
+import { Disc } from '@/ui/components/Disc';
+import { Column } from '@/ui/components/Layout';
+import { DURATION_MS } from '@/ui/motion';
+import { DARK_HEADER_HEIGHT } from '@/ui/record/DarkHeader';
+import { formatPressing } from '@/ui/record/formatPressing';
+import { FixedScheme } from '@/ui/theme';
+import { DARK_COLORS, GUTTER, RADIUS, SPACING } from '@/ui/tokens';
+
+const MAX_COVER_SIZE = 280;
+/** The part of the cover's width by which the disc sticks out. */
+const DISC_OFFSET_RATIO = 0.46;
+const DISC_SLIDE_DURATION_MS = 650;
+const LONG_TITLE_LENGTH = 40;
+/** Dark enough for the buttons at the top and the text at the bottom, even over a white cover. */
+const SCRIM_COLORS = [
+  `${DARK_COLORS.background}85`,
+  `${DARK_COLORS.background}C4`,
+  DARK_COLORS.background,
+] as const;
+
+/** The cover and disc over the blurred cover, with the record's name. Dark in both schemes. */
+export function RecordHero({ record, spinCount }: { record: CollectionRecord; spinCount: number }) {
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const coverSize = Math.min(
+    Math.round((width - SPACING.xxl * 2) / (1 + DISC_OFFSET_RATIO)),
+    MAX_COVER_SIZE,
+  );
+  const [coverUrl] = getCoverUrls(record, coverSize);
+  const backgroundColor = coverUrl
+    ? DARK_COLORS.background
+    : getArtworkPalette(record.artist + record.title).background;
+  const pressing = formatPressing(record);
+
+  return (
+    <FixedScheme scheme="dark">
+      <View style={[styles.hero, { paddingTop: top + DARK_HEADER_HEIGHT, backgroundColor }]}>
+        {!!coverUrl && (
+          <Image
+            accessibilityLabel=""
+            accessible={false}
+            source={coverUrl}
+            blurRadius={60}
+            cachePolicy="memory-disk"
+            transition={DURATION_MS.fade}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+        )}
+        <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+        <Artwork record={record} size={coverSize} spinCount={spinCount} />
+        <Column>
+          <AppText
+            role="heading"
+            variant={record.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          >
+            {record.title}
+          </AppText>
+          <AppText variant="bodyStrong">{record.artist}</AppText>
+          {!!pressing && (
+            <AppText variant="detail" color="textMuted" numberOfLines={3}>
+              {pressing}
+            </AppText>
+          )}
+        </Column>
+      </View>
+    </FixedScheme>
+  );
+}
+
+function Artwork(props: { record: CollectionRecord; size: number; spinCount: number }) {
+  const { record, size, spinCount } = props;
+  const discOffset = size * DISC_OFFSET_RATIO;
+  const slideProgress = useSharedValue(0);
+  useEffect(() => {
+    slideProgress.set(
+      withDelay(DURATION_MS.fade, withTiming(1, { duration: DISC_SLIDE_DURATION_MS })),
+    );
+  }, [slideProgress]);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (slideProgress.get() - 1) * discOffset }],
+  }));
+
+  return (
+    <View aria-hidden style={[styles.artwork, { width: size + discOffset }]}>
+      <Animated.View style={[styles.disc, slideStyle]}>
+        <Disc
+          size={size * 0.96}
+          variant={record.variant}
+          labelColor={DARK_COLORS.text}
+          turnCount={spinCount}
+        />
+      </Animated.View>
+      <View style={styles.sleeve}>
+        <Cover source={record} size={size} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: SPACING.lg, padding: GUTTER, paddingBottom: SPACING.xxl, overflow: 'hidden' },
+  // A blur fades at the picture's edges, which the enlargement moves out of view.
+  backdrop: { transform: [{ scale: 1.4 }] },
+  artwork: { alignSelf: 'center', justifyContent: 'center' },
+  disc: { position: 'absolute', right: 0 },
+  sleeve: { alignSelf: 'flex-start', borderRadius: RADIUS.cover, boxShadow: '4px 8px 24px #0007' },
+});
