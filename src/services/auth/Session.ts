@@ -4,7 +4,7 @@ import type { Account, Schemas } from '@/core/types';
 import { getUserStorage, JsonStorage } from '@/db/keyValueStore';
 import { type ApiClient, createApiClient, unwrap } from '@/services/api/client';
 import { Connection } from '@/services/api/Connection';
-import { hasErrorCode } from '@/services/api/errors';
+import { hasErrorCode, NetworkError } from '@/services/api/errors';
 import type { Services } from '@/services/device/services';
 
 type Tokens = Schemas['TokenPair'];
@@ -33,6 +33,7 @@ export class Session {
   private readonly storage: JsonStorage;
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<void> | null = null;
+  private accountUpdateCount = 0;
 
   constructor(private readonly services: SessionServices) {
     this.connection = new Connection(services.fetch);
@@ -73,11 +74,16 @@ export class Session {
   }
 
   async reloadAccount(): Promise<void> {
-    await this.saveAccount(await unwrap(this.api.GET('/account')));
+    const updateCountAtStart = this.accountUpdateCount;
+    const account = await unwrap(this.api.GET('/account'));
+    // An update that finished in the meantime may be newer than this response.
+    if (this.accountUpdateCount === updateCountAtStart) await this.saveAccount(account);
   }
 
   async updateAccount(changes: Schemas['PatchedAccountUpdateRequest']): Promise<void> {
-    await this.saveAccount(await unwrap(this.api.PATCH('/account', { body: changes })));
+    const account = await unwrap(this.api.PATCH('/account', { body: changes }));
+    this.accountUpdateCount += 1;
+    await this.saveAccount(account);
   }
 
   /** The iOS keychain outlives the app, so a reinstall has tokens and no cached account. */
@@ -96,8 +102,9 @@ export class Session {
   }
 
   private async saveTokens(tokens: Tokens): Promise<void> {
-    await this.services.tokenStore.write(tokens);
+    // Assigned first, so that a sign-out during the write is not undone.
     this.tokens = tokens;
+    await this.services.tokenStore.write(tokens);
   }
 
   private async end({ hasExpired }: { hasExpired: boolean }): Promise<void> {
@@ -111,8 +118,7 @@ export class Session {
     const sentTokens = this.tokens;
     const userId = this.store.getState().account?.id;
     const response = await this.sendWithToken(request.clone());
-    const isSameUser = this.store.getState().account?.id === userId;
-    if (response.status !== 401 || !sentTokens || !isSameUser) return response;
+    if (response.status !== 401 || !sentTokens) return response;
 
     if (this.tokens === sentTokens) {
       this.pendingRefresh ??= this.refreshTokens(sentTokens).finally(() => {
@@ -120,7 +126,8 @@ export class Session {
       });
       await this.pendingRefresh;
     }
-    return this.sendWithToken(request);
+    const isSameUser = this.store.getState().account?.id === userId;
+    return isSameUser ? this.sendWithToken(request) : response;
   }
 
   private sendWithToken(request: Request): Promise<Response> {
@@ -133,6 +140,8 @@ export class Session {
     try {
       const body = { refresh: expiredTokens.refresh };
       const tokens = await unwrap(this.anonymousApi.POST('/auth/refresh', { body }));
+      // A captive portal can answer 200 with an empty body or JSON of its own.
+      if (!tokens?.refresh) throw new NetworkError();
       if (this.tokens === expiredTokens) await this.saveTokens(tokens);
     } catch (error) {
       if (hasErrorCode(error, 'refresh_refused') && this.tokens === expiredTokens) {
