@@ -61,7 +61,7 @@ test('loading and unreachable', async ({ app, page, user }) => {
 
 test('running and interrupted', async ({ app, discogs, page, user }) => {
   const username = await discogs.linkAccount(user, 'collector_450');
-  await discogs.addFault({ username, page: 4, status: 500 });
+  await discogs.addFault({ username, page: 4, status: 500, count: 1 });
   await startImport(user);
   await app.openAs(user, '/import');
   await captureWhenVisible(page, 'Discogs isn’t answering', 'paused');

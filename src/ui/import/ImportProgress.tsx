@@ -10,6 +10,8 @@ import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Banner, OfflineBanner } from '@/ui/components/Banner';
 import { DiscogsAttribution } from '@/ui/components/DiscogsAttribution';
+import { SleeveWithDisc } from '@/ui/components/Disc';
+import { EmptyState } from '@/ui/components/EmptyState';
 import type { IconComponent } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -33,8 +35,20 @@ export function ImportProgress({ job, onNewImport }: { job: ImportJob; onNewImpo
   const { t } = useTranslation();
   const noticeKey = getNoticeKey(job, useAccount());
   const source = t(`imports.sources.${job.source}`, { name: job.source_name });
+  const footer = <ImportActions job={job} onNewImport={onNewImport} />;
+  if (job.state === 'done' && job.total === 0) {
+    return (
+      <ScrollScreen footer={footer}>
+        <EmptyState
+          illustration={<SleeveWithDisc size={150} />}
+          title={t('imports.progress.emptyTitle')}
+          message={t('imports.progress.emptyMessage')}
+        />
+      </ScrollScreen>
+    );
+  }
   return (
-    <ScrollScreen footer={<ImportActions job={job} onNewImport={onNewImport} />}>
+    <ScrollScreen footer={footer}>
       <OfflineBanner />
       <CoverWall covers={job.covers} hasEmptySlots={job.state !== 'done'} />
       <Column gap="md" style={styles.progress}>
@@ -53,7 +67,7 @@ export function ImportProgress({ job, onNewImport }: { job: ImportJob; onNewImpo
           message={t(`imports.notices.${noticeKey}.message`)}
         />
       )}
-      {job.total !== 0 && <ImportSummary job={job} />}
+      <ImportSummary job={job} />
       {job.state === 'running' && (
         <AppText variant="detail" color="textMuted">
           {t('imports.progress.keepsGoing')}
@@ -67,12 +81,8 @@ export function ImportProgress({ job, onNewImport }: { job: ImportJob; onNewImpo
 function ImportCount({ job: { done, total, state } }: { job: ImportJob }) {
   const { t } = useTranslation();
   if (!total) {
-    const unreadKey = state === 'running' ? 'starting' : 'notStarted';
-    return (
-      <AppText variant="title">
-        {t(`imports.progress.${total === 0 ? 'empty' : unreadKey}`)}
-      </AppText>
-    );
+    const key = state === 'running' ? 'starting' : 'notStarted';
+    return <AppText variant="title">{t(`imports.progress.${key}`)}</AppText>;
   }
   return (
     <AppText variant="display" aria-label={t('imports.progress.countLabel', { done, total })}>

@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRecordValue } from '@/core/recordValue';
-import { useOwnedRecords, useValuations } from '@/hooks/useCollection';
 import { formatNumber } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Card, ListCard } from '@/ui/components/Card';
@@ -12,6 +9,8 @@ import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 import { describeRowCause } from '@/ui/import/describeRowCause';
 import { type ImportJob, isUnfinished } from '@/ui/import/importJob';
+import { GradeUngradedButton } from '@/ui/value/GradeUngradedButton';
+import { useCollectionValue } from '@/ui/value/useCollectionValue';
 
 /** The job's counts and, once it has ended, what the user can do about the rest. */
 export function ImportSummary({ job }: { job: ImportJob }) {
@@ -28,9 +27,9 @@ export function ImportSummary({ job }: { job: ImportJob }) {
       </ListCard>
       {!isUnfinished(job) && (
         <>
+          <UngradedCard />
           <SkippedSection skippedCounts={job.skipped_counts} />
           <WarningSection warnings={job.warnings} />
-          <UngradedCard />
         </>
       )}
     </>
@@ -39,16 +38,11 @@ export function ImportSummary({ job }: { job: ImportJob }) {
 
 function ValuedRow() {
   const { t } = useTranslation();
-  const records = useOwnedRecords();
-  const valuations = useValuations();
-  const valuedCount = useMemo(
-    () => records.filter((record) => getRecordValue(record, valuations)).length,
-    [records, valuations],
-  );
+  const { valuedCount, recordCount } = useCollectionValue();
   return (
     <ListRow
       title={t('imports.progress.valued')}
-      value={t('imports.progress.valuedCount', { valuedCount, recordCount: records.length })}
+      value={t('imports.progress.valuedCount', { valuedCount, recordCount })}
     />
   );
 }
@@ -92,7 +86,7 @@ function WarningSection({ warnings }: { warnings: ImportJob['warnings'] }) {
 
 function UngradedCard() {
   const { t } = useTranslation();
-  const count = useOwnedRecords().filter((record) => !record.media_grade).length;
+  const count = useCollectionValue().ungradedCount;
   if (count === 0) return null;
   return (
     <Card>
@@ -102,6 +96,7 @@ function UngradedCard() {
           {t('imports.ungraded.message')}
         </AppText>
       </Column>
+      <GradeUngradedButton />
     </Card>
   );
 }

@@ -29,7 +29,6 @@ export function getNoticeKey(job: ImportJob, account: Link) {
       return isAboutLink && hasUsableLink(account) ? 'reconnected' : job.pause_reason;
     }
     case 'done':
-      if (job.total === 0) return 'empty';
       return job.skipped_counts.length > 0 ? 'done' : 'doneWithoutSkips';
     default:
       return job.state;
