@@ -64,8 +64,10 @@ test('authorizing Discogs links the account and imports it', async ({
 test('declining leaves the account unlinked', async ({ app, page, user }) => {
   await app.openAs(user, '/import');
 
-  await pressButton(await openConsentPage(page, 'Connect Discogs'), 'Decline');
+  const consentPage = await openConsentPage(page, 'Connect Discogs');
+  await pressButton(consentPage, 'Decline');
 
+  await expect.poll(() => consentPage.isClosed()).toBe(true);
   await expect(page.getByText('Discogs wasn’t connected')).toBeVisible();
   expect((await getData(user.api.GET('/account'))).catalog_linked).toBe(false);
 });

@@ -45,9 +45,9 @@ export const imports = {
   sources: { discogs: 'Discogs as {{name}}', csv: '{{name}}' },
   states: {
     running: 'Importing from {{source}}',
-    paused: 'Partly imported from {{source}}',
-    failed: 'Partly imported from {{source}}',
-    cancelled: 'Partly imported from {{source}}',
+    paused: 'From {{source}}',
+    failed: 'From {{source}}',
+    cancelled: 'From {{source}}',
     done: 'Imported from {{source}}',
   },
   notices: {
