@@ -1,43 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 
-import { useOwnedRecords, useRepositories } from '@/hooks/useCollection';
-import { OfflineBanner } from '@/ui/components/Banner';
-import { ListCard } from '@/ui/components/Card';
-import { SleeveWithDisc } from '@/ui/components/Disc';
-import { GradeField } from '@/ui/components/GradePicker';
-import { GradeAndValue, RecordRow } from '@/ui/components/RecordRow';
-import { ScrollScreen, TabScreen } from '@/ui/components/Screen';
-import { showErrorToast } from '@/ui/toast';
+import { CollectionOverview, type CollectionTab } from '@/ui/collection/CollectionOverview';
+import { GearTab } from '@/ui/collection/GearTab';
+import { RecordsTab } from '@/ui/collection/RecordsTab';
 
 export function CollectionScreen() {
-  const { t } = useTranslation();
-  const records = useOwnedRecords();
-  const repositories = useRepositories();
-  const [firstRecord] = records;
-  return (
-    <TabScreen title={t('common.tabs.collection')}>
-      <ScrollScreen>
-        <OfflineBanner areEditsSaved />
-        <SleeveWithDisc size={150} />
-        <ListCard>
-          {records.slice(0, 5).map((record) => (
-            <RecordRow
-              key={record.id}
-              record={record}
-              trailing={<GradeAndValue record={record} />}
-            />
-          ))}
-        </ListCard>
-        {firstRecord && (
-          <GradeField
-            kind="media"
-            value={firstRecord.media_grade}
-            onChange={(grade) =>
-              repositories.records.update(firstRecord, { media_grade: grade }).catch(showErrorToast)
-            }
-          />
-        )}
-      </ScrollScreen>
-    </TabScreen>
-  );
+  const [tab, setTab] = useState<CollectionTab>('records');
+  const overview = <CollectionOverview tab={tab} onTabChange={setTab} />;
+  return tab === 'records' ? <RecordsTab overview={overview} /> : <GearTab overview={overview} />;
 }

@@ -1,0 +1,1 @@
+export { NewGearScreen as default } from '@/ui/gear/GearScreens';
