@@ -34,3 +34,5 @@ INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_EXPOSE_HEADERS = ["Date"]
+# The preview reads the URL of its consent popup, which this header would prevent.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
