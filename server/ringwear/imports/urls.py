@@ -1,8 +1,9 @@
 from django.urls import path
 
-from ringwear.imports.views import job_list, jobs, releases
+from ringwear.imports.views import export, job_list, jobs, releases
 
 urlpatterns = [
+    path("collection/export", export.CollectionExportView.as_view()),
     path("imports", job_list.ImportListView.as_view()),
     path("imports/<uuid:job_id>", jobs.ImportDetailView.as_view()),
     path("imports/<uuid:job_id>/resume", jobs.ImportResumeView.as_view()),
