@@ -282,6 +282,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /collection/export:
+    get:
+      operationId: export_collection
+      description: Return the caller's records and their values as a file that POST
+        /imports restores.
+      tags:
+      - collection
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /collection/value:
     get:
       operationId: get_collection_value
@@ -528,8 +551,10 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: start_import
-      description: Import the linked Discogs collection. An unfinished import of it
-        is continued instead.
+      description: |-
+        Import an uploaded CSV file of up to 20 MB and 100,000 rows, or the linked collection.
+
+        An unfinished import of the linked Discogs collection is continued instead of restarted.
       tags:
       - imports
       requestBody:
@@ -537,6 +562,9 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ImportStartRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvUploadRequest'
         required: true
       security:
       - jwtAuth: []
@@ -1364,6 +1392,18 @@ components:
       - record_count
       - total_value
       - valued_record_count
+    CsvUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated upload idempotent.
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Error:
       type: object
       properties:

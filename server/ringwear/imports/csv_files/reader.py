@@ -46,7 +46,9 @@ def parse_row(row: Row, table: Table, *, is_own_export: bool) -> ParsedRow:
         if not text:
             continue
         try:
-            value = parse_cell(unescape_formula(text) if is_own_export else column.clean(text), column)
+            value = parse_cell(
+                unescape_formula(text) if is_own_export else column.clean(text), column
+            )
         except CellError as error:
             parsed.causes[column.field_name] = error.cause
             value = error.fallback
