@@ -22,7 +22,11 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Recorded collections hold real image URLs, which tests must not request.
-      args: ['--disable-quic', '--host-resolver-rules=MAP *.discogs.com ~NOTFOUND'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--host-resolver-rules=MAP *.discogs.com ~NOTFOUND',
+      ],
     },
   },
   projects: [
