@@ -14,7 +14,15 @@ export const common = {
   openSettings: 'Open Settings',
   recordCount_one: '{{count, number}} record',
   recordCount_other: '{{count, number}} records',
-  tabs: { collection: 'Collection', profile: 'Profile' },
+  tabs: {
+    collection: 'Collection',
+    feed: 'Feed',
+    market: 'Market',
+    discover: 'Discover',
+    profile: 'Profile',
+    moderator: 'Moderator',
+  },
+  timeAgo: { now: 'now', minutes: '{{minutes}} min', hours: '{{hours}} h', days: '{{days}} d' },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
@@ -98,6 +106,8 @@ export const common = {
     storage_full:
       'This phone is out of storage, so that wasn’t saved. Free some space and try again.',
     throttled: 'That’s a lot of tries. Wait a few minutes and try again.',
+    account_suspended: 'Your account is suspended, so you can’t post, message or trade.',
+    permission_denied: 'Your account isn’t allowed to do that.',
     not_found: 'That no longer exists.',
     invalid: 'Some of those details weren’t accepted. Check them and try again.',
     body_too_large: 'That file is too large to upload.',

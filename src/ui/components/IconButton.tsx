@@ -1,3 +1,4 @@
+import { CountBadge } from '@/ui/components/CountBadge';
 import { Icon, type IconComponent } from '@/ui/components/Icon';
 import { Touchable } from '@/ui/components/Touchable';
 import { createThemedStyles } from '@/ui/theme';
@@ -9,6 +10,7 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'plain';
   isDisabled?: boolean;
+  badgeCount?: number;
 }
 
 export function IconButton({
@@ -17,6 +19,7 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled,
+  badgeCount = 0,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
@@ -27,6 +30,7 @@ export function IconButton({
       style={[styles.button, styles[variant]]}
     >
       <Icon icon={icon} size={22} color={variant === 'primary' ? 'background' : 'text'} />
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -42,4 +46,5 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.text },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderStrong },
   plain: {},
+  badge: { position: 'absolute', top: 4, left: TOUCH_TARGET / 2 + 2 },
 }));

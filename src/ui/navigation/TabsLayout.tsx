@@ -1,9 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Compass from 'lucide-react-native/icons/compass';
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAccount } from '@/providers/UserProvider';
 import { Icon, type IconComponent } from '@/ui/components/Icon';
 import { useColors } from '@/ui/theme';
 import { TEXT_STYLES } from '@/ui/typography';
@@ -24,6 +29,7 @@ export function TabsLayout() {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { role } = useAccount();
   return (
     <Tabs
       screenOptions={{
@@ -36,10 +42,19 @@ export function TabsLayout() {
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.collection'), Disc3)} />
+      <Tabs.Screen name="feed" options={createTabOptions(t('common.tabs.feed'), Newspaper)} />
+      <Tabs.Screen name="market" options={createTabOptions(t('common.tabs.market'), Store)} />
+      <Tabs.Screen name="discover" options={createTabOptions(t('common.tabs.discover'), Compass)} />
       <Tabs.Screen
         name="profile"
         options={createTabOptions(t('common.tabs.profile'), CircleUserRound)}
       />
+      <Tabs.Protected guard={role === 'moderator'}>
+        <Tabs.Screen
+          name="moderator"
+          options={createTabOptions(t('common.tabs.moderator'), ShieldCheck)}
+        />
+      </Tabs.Protected>
     </Tabs>
   );
 }

@@ -1,0 +1,3 @@
+export const discover = {
+  errors: {},
+} as const;

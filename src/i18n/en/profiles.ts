@@ -1,0 +1,3 @@
+export const profiles = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const trades = {
+  errors: {},
+} as const;
