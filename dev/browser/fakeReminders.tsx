@@ -4,10 +4,12 @@ import { parse } from 'date-fns/parse';
 import type { Reminders, TimePickerProps } from '@/services/device/reminders';
 import { isPermissionGranted } from '@dev/browser/permissions';
 
-function FakeTimePicker({ value, onChange }: TimePickerProps) {
+function FakeTimePicker({ value, onChange, accessibilityLabel }: TimePickerProps) {
   return (
     <input
       type="time"
+      aria-label={accessibilityLabel}
+      style={{ padding: 8, border: 0, borderRadius: 8, fontSize: 16, colorScheme: 'light dark' }}
       value={format(value, 'HH:mm')}
       onChange={({ target }) => target.value && onChange(parse(target.value, 'HH:mm', value))}
     />

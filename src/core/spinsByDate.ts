@@ -14,3 +14,16 @@ export const groupSpinsByDate = memoizeByIdentity((spins: readonly Spin[]): Spin
   }
   return spinsByDate;
 });
+
+export function sortLatestFirst(spins: readonly Spin[]): Spin[] {
+  return [...spins].sort((a, b) => Date.parse(b.played_at) - Date.parse(a.played_at));
+}
+
+/** Returns the id of the record with the most spins on `date`. The later spin breaks a tie. */
+export function getTopRecordId(spinsByDate: SpinsByDate, date: LocalDate): string | undefined {
+  const countsByRecordId = new Map<string, number>();
+  for (const { record_id: recordId } of sortLatestFirst(spinsByDate.get(date) ?? [])) {
+    countsByRecordId.set(recordId, (countsByRecordId.get(recordId) ?? 0) + 1);
+  }
+  return [...countsByRecordId].sort(([, a], [, b]) => b - a)[0]?.[0];
+}

@@ -1,6 +1,10 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getCalendars } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { i18n } from '@/i18n';
 
 export interface Reminder {
   date: Date;
@@ -11,6 +15,9 @@ export interface Reminder {
 export interface TimePickerProps {
   value: Date;
   onChange: (value: Date) => void;
+  accessibilityLabel: string;
+  /** Renders the control that opens the picker where it is a dialog. */
+  renderButton: (openDialog: () => void) => ReactNode;
 }
 
 export interface Reminders {
@@ -20,20 +27,64 @@ export interface Reminders {
   TimePicker: ComponentType<TimePickerProps>;
 }
 
-function TimePicker({ value, onChange }: TimePickerProps) {
-  return <DateTimePicker mode="time" value={value} onValueChange={(_, date) => onChange(date)} />;
+const CHANNEL_ID = 'listening-reminder';
+
+/** Inline on iOS. Android's picker is a dialog, which would open as soon as it is rendered. */
+function TimePicker({ value, onChange, accessibilityLabel, renderButton }: TimePickerProps) {
+  const onValueChange = (_: unknown, date: Date) => onChange(date);
+  if (Platform.OS === 'android') {
+    const is24Hour = getCalendars()[0].uses24hourClock ?? undefined;
+    return renderButton(() =>
+      DateTimePickerAndroid.open({ mode: 'time', value, is24Hour, onValueChange }),
+    );
+  }
+  return (
+    <DateTimePicker
+      mode="time"
+      display="compact"
+      accessibilityLabel={accessibilityLabel}
+      value={value}
+      onValueChange={onValueChange}
+    />
+  );
 }
 
+/** Android 13 shows the permission prompt only once the app has a channel. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('listening.reminder.title'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+async function replaceNotifications(newReminders: readonly Reminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (newReminders.length > 0) await createChannel();
+  for (const { date, title, body } of newReminders) {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId: CHANNEL_ID,
+      },
+    });
+  }
+}
+
+let lastReplacement: Promise<unknown> = Promise.resolve();
+
 export const reminders: Reminders = {
-  requestPermission: async () => (await Notifications.requestPermissionsAsync()).granted,
-  async replaceAll(newReminders) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const { date, title, body } of newReminders) {
-      await Notifications.scheduleNotificationAsync({
-        content: { title, body },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date },
-      });
-    }
+  async requestPermission() {
+    await createChannel();
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+  replaceAll(newReminders) {
+    // Two replacements that overlap would both leave notifications scheduled.
+    const replacement = lastReplacement.then(() => replaceNotifications(newReminders));
+    lastReplacement = replacement.catch(() => undefined);
+    return replacement;
   },
   TimePicker,
 };

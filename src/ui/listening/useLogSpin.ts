@@ -8,6 +8,7 @@ import { useRepositories } from '@/hooks/useCollection';
 import { joinDetails } from '@/i18n/format';
 import type { SpinDay } from '@/repositories/spins';
 import { playHaptic } from '@/ui/haptics';
+import { useMilestoneCelebration } from '@/ui/listening/useMilestoneCelebration';
 import { showErrorToast, showToast } from '@/ui/toast';
 
 type LogSpin = (record: CollectionRecord, day?: SpinDay) => Promise<boolean>;
@@ -16,6 +17,7 @@ type LogSpin = (record: CollectionRecord, day?: SpinDay) => Promise<boolean>;
 export function useLogSpin(): LogSpin {
   const { t } = useTranslation();
   const { spins } = useRepositories();
+  const celebrateMilestone = useMilestoneCelebration();
 
   return useCallback(
     async (record, day = 'today') => {
@@ -24,7 +26,7 @@ export function useLogSpin(): LogSpin {
       const spinId = await spins.log(record.id, day).catch(showErrorToast);
       if (!spinId) return false;
 
-      const { currentDays } = getStreak();
+      const { currentDays, longestDays } = getStreak();
       playHaptic('success');
       showToast({
         message: joinDetails([
@@ -37,8 +39,9 @@ export function useLogSpin(): LogSpin {
           onPress: () => void spins.remove(spinId).catch(showErrorToast),
         },
       });
+      celebrateMilestone(previousStreak.longestDays, longestDays);
       return true;
     },
-    [spins, t],
+    [celebrateMilestone, spins, t],
   );
 }

@@ -1,0 +1,1 @@
+export { ListeningScreen as default } from '@/ui/listening/ListeningScreen';

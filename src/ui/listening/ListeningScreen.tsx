@@ -1,0 +1,110 @@
+import { router, Stack } from 'expo-router';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import List from 'lucide-react-native/icons/list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
+import { useRequestSync } from '@/hooks/useSync';
+import { useToday } from '@/hooks/useToday';
+import { ListCard } from '@/ui/components/Card';
+import { Column, Row } from '@/ui/components/Layout';
+import { ListRow } from '@/ui/components/ListRow';
+import { ScrollScreen } from '@/ui/components/Screen';
+import { Section } from '@/ui/components/Section';
+import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
+import { useRefreshControl } from '@/ui/components/useRefreshControl';
+import { CoverCalendar } from '@/ui/listening/CoverCalendar';
+import { DaySheet } from '@/ui/listening/DaySheet';
+import { MilestoneBadges } from '@/ui/listening/MilestoneBadges';
+import { NoRecordsState } from '@/ui/listening/NoRecordsState';
+import { ReminderSettings } from '@/ui/listening/ReminderSettings';
+import { SpinsLoader } from '@/ui/listening/SpinsLoader';
+import { StreakSummary } from '@/ui/listening/StreakSummary';
+import { SuggestionCard } from '@/ui/listening/SuggestionCard';
+import { RecapTiles } from '@/ui/recaps/RecapTiles';
+import { SyncBanner } from '@/ui/sync/SyncBanner';
+import { RADIUS } from '@/ui/tokens';
+
+export function ListeningScreen() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Stack.Screen options={{ title: t('listening.title') }} />
+      <SpinsLoader skeleton={<ListeningSkeleton />}>
+        <ListeningContent />
+      </SpinsLoader>
+    </>
+  );
+}
+
+function ListeningContent() {
+  const { t } = useTranslation();
+  const hasRecords = useOwnedRecords().length > 0;
+  const spinCount = useSpins().length;
+  const refreshControl = useRefreshControl(useRequestSync());
+  const today = useToday();
+  // The date outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [daySheet, setDaySheet] = useState({ date: today, isOpen: false });
+
+  if (!hasRecords && spinCount === 0) {
+    return (
+      <ScrollScreen refreshControl={refreshControl}>
+        <NoRecordsState />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <>
+      <ScrollScreen refreshControl={refreshControl}>
+        <SyncBanner />
+        <StreakSummary />
+        <CoverCalendar onSelectDate={(date) => setDaySheet({ date, isOpen: true })} />
+        <SuggestionCard />
+        {spinCount > 0 && (
+          <Section
+            title={t('listening.recaps')}
+            action={{ label: t('listening.seeAll'), onPress: () => router.push('/recaps') }}
+          >
+            <RecapTiles />
+          </Section>
+        )}
+        <Section title={t('listening.milestone.section')}>
+          <MilestoneBadges />
+        </Section>
+        <ListCard>
+          <ListRow
+            icon={Disc3}
+            title={t('listening.picker.title')}
+            subtitle={t('listening.picker.subtitle')}
+            onPress={() => router.push('/listening/log')}
+          />
+          <ListRow
+            icon={List}
+            title={t('listening.history.title')}
+            subtitle={t('listening.spinCount', { count: spinCount })}
+            onPress={() => router.push('/listening/history')}
+          />
+        </ListCard>
+        <ReminderSettings />
+      </ScrollScreen>
+      <DaySheet {...daySheet} onClose={() => setDaySheet({ ...daySheet, isOpen: false })} />
+    </>
+  );
+}
+
+function ListeningSkeleton() {
+  return (
+    <Skeleton>
+      <Row gap="md">
+        <SkeletonBlock width={60} height={60} radius={RADIUS.pill} />
+        <Column gap="sm" isFlexible>
+          <SkeletonBlock width="55%" height={42} />
+          <SkeletonBlock width="80%" />
+        </Column>
+      </Row>
+      <SkeletonBlock height={330} radius={RADIUS.card} />
+      <SkeletonBlock height={160} radius={RADIUS.card} />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import { Stack } from 'expo-router';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { searchRecords } from '@/core/recordSearch';
+import { getDefaultSort, sortRecords } from '@/core/recordSort';
+import { getSpinStatisticsByRecordId } from '@/core/spinStatistics';
+import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
+import type { SpinDay } from '@/repositories/spins';
+import { ListCardItem } from '@/ui/components/Card';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { Icon } from '@/ui/components/Icon';
+import { Column } from '@/ui/components/Layout';
+import { RecordRow } from '@/ui/components/RecordRow';
+import { SearchField } from '@/ui/components/SearchField';
+import { SegmentedControl } from '@/ui/components/SegmentedControl';
+import { ListSkeleton } from '@/ui/components/Skeleton';
+import { NoRecordsState } from '@/ui/listening/NoRecordsState';
+import { SpinsLoader } from '@/ui/listening/SpinsLoader';
+import { useLogSpin } from '@/ui/listening/useLogSpin';
+import { goBack } from '@/ui/navigation/goBack';
+import { GUTTER, SPACING } from '@/ui/tokens';
+
+const SPIN_DAYS: readonly SpinDay[] = ['today', 'yesterday'];
+
+/** Lists the collection, most recently played first. Choosing a record logs it and goes back. */
+export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const records = useOwnedRecords();
+  const spinStatistics = getSpinStatisticsByRecordId(useSpins());
+  const logSpin = useLogSpin();
+  const [day, setDay] = useState(initialDay);
+  const [query, setQuery] = useState('');
+  const sortedRecords = useMemo(
+    () => sortRecords(records, getDefaultSort('lastPlayed'), { spinStatistics }),
+    [records, spinStatistics],
+  );
+  const matches = useMemo(() => searchRecords(sortedRecords, query), [query, sortedRecords]);
+
+  return (
+    <>
+      <Stack.Screen options={{ title: t('listening.picker.title') }} />
+      <SpinsLoader skeleton={<ListSkeleton />}>
+        {records.length > 0 && (
+          <Column gap="md" style={styles.controls}>
+            <SegmentedControl
+              options={SPIN_DAYS.map((value) => ({ value, label: t(`listening.${value}`) }))}
+              value={day}
+              onChange={setDay}
+            />
+            <SearchField
+              placeholder={t('listening.picker.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </Column>
+        )}
+        <FlashList
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
+              <RecordRow
+                record={item}
+                trailing={<Icon icon={CirclePlus} size={24} color="textMuted" />}
+                onPress={() => {
+                  // Going back comes first, because the spin may open a milestone.
+                  goBack();
+                  void logSpin(item, day);
+                }}
+              />
+            </ListCardItem>
+          )}
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={records.length > 0 ? NoMatchesState : NoRecordsState}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
+        />
+      </SpinsLoader>
+    </>
+  );
+}
+
+function NoMatchesState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('listening.picker.noMatchTitle')}
+      message={t('listening.picker.noMatchMessage')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

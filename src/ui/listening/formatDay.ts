@@ -1,0 +1,35 @@
+import { addLocalDays, type LocalDate, parseLocalDate } from '@/core/localDate';
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/format';
+import type { SpinDay } from '@/repositories/spins';
+
+/** Returns undefined for a date on which a spin can no longer be logged. */
+export function getSpinDay(date: LocalDate, today: LocalDate): SpinDay | undefined {
+  if (date === today) return 'today';
+  return date === addLocalDays(today, -1) ? 'yesterday' : undefined;
+}
+
+/** Returns "Today", "Yesterday" or "Friday, January 8", with the year unless it is today's. */
+export function formatDay(date: LocalDate, today: LocalDate): string {
+  const spinDay = getSpinDay(date, today);
+  if (spinDay) return i18n.t(`listening.${spinDay}`);
+  return formatDate(parseLocalDate(date), {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    year: getYearOption(date, today),
+  });
+}
+
+/** Returns "January", with the year unless it is today's. */
+export function formatMonth(date: LocalDate, today: LocalDate): string {
+  return formatDate(parseLocalDate(date), { month: 'long', year: getYearOption(date, today) });
+}
+
+export function formatTime(time: Date): string {
+  return formatDate(time, { hour: 'numeric', minute: '2-digit' });
+}
+
+function getYearOption(date: LocalDate, today: LocalDate): 'numeric' | undefined {
+  return date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+}
