@@ -1,6 +1,7 @@
 /** Builders of API rows with plausible defaults. */
 import { randomUUID } from 'node:crypto';
 
+import { addLocalDays } from '@/core/localDate';
 import type { Account, CollectionRecord, Gear, Schemas, Spin } from '@/core/types';
 
 const CREATED_AT = '2026-01-01T12:00:00Z';
@@ -80,6 +81,13 @@ export function buildSpin(fields: Pick<Spin, 'record_id' | 'local_date'> & Parti
     played_at: `${fields.local_date}T12:00:00Z`,
     ...fields,
   };
+}
+
+/** One spin on each of the `dayCount` days that end with `lastDate`. */
+export function buildDailySpins(recordId: string, lastDate: string, dayCount: number): Spin[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    buildSpin({ record_id: recordId, local_date: addLocalDays(lastDate, -index) }),
+  );
 }
 
 /** By default an estimate of 80.00 at M that falls by 10.00 a grade. */

@@ -24,7 +24,10 @@ function MilestoneBadge({ milestone, streak }: { milestone: Milestone; streak: S
   const colors = useColors();
   const isReached = streak.longestDays >= milestone;
   const fraction = isReached ? 1 : streak.currentDays / milestone;
-  const textProps = { color: isReached ? 'onAccent' : 'textMuted', allowFontScaling: false } as const;
+  const textProps = {
+    color: isReached ? 'onAccent' : 'textMuted',
+    allowFontScaling: false,
+  } as const;
   return (
     <Touchable
       aria-label={t(`listening.milestone.${isReached ? 'reached' : 'pending'}Label`, {

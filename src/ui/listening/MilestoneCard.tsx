@@ -87,7 +87,7 @@ function Caption({ milestone, dates }: MilestoneCardProps) {
   const styles = useStyles();
   const unit = useCardUnit();
   const { handle } = useAccount();
-  const [start, end] = [dates[0], dates.at(-1)].map(
+  const [start = '', end = ''] = [dates[0], dates.at(-1)].map(
     (date) => date && formatDate(parseLocalDate(date)),
   );
   return (

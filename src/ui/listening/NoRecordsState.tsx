@@ -15,7 +15,11 @@ export function NoRecordsState() {
       title={t('listening.noRecords.title')}
       message={t('listening.noRecords.message')}
     >
-      <Button label={t('listening.noRecords.add')} icon={Plus} onPress={() => router.push('/add')} />
+      <Button
+        label={t('listening.noRecords.add')}
+        icon={Plus}
+        onPress={() => router.push('/add')}
+      />
       <Button
         label={t('listening.noRecords.import')}
         icon={Download}

@@ -5,11 +5,11 @@ import { useStackOptions } from '@/ui/navigation/useStackOptions';
 
 export function MainLayout() {
   return (
-<>
-    <Stack screenOptions={useStackOptions()}>
-      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-    </Stack>
-<ReminderScheduler />
-</>
+    <>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+      <ReminderScheduler />
+    </>
   );
 }
