@@ -12,7 +12,10 @@ test.each([
 });
 
 test('the dates of a milestone are those that first reached it', () => {
-  const spins = [...buildDailySpins('a', '2026-03-09', 9), ...buildDailySpins('a', '2026-08-20', 20)];
+  const spins = [
+    ...buildDailySpins('a', '2026-03-09', 9),
+    ...buildDailySpins('a', '2026-08-20', 20),
+  ];
 
   expect(listMilestoneDates(spins, 7)).toEqual(
     [1, 2, 3, 4, 5, 6, 7].map((day) => `2026-03-0${day}`),

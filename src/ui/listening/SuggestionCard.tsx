@@ -44,7 +44,10 @@ export function SuggestionCard() {
   };
 
   return (
-    <Card role="region" aria-label={t('listening.suggestion.title')} style={styles.card}>
+    <Card style={styles.card}>
+      <AppText role="heading" variant="heading">
+        {t('listening.suggestion.title')}
+      </AppText>
       <Touchable onPress={() => router.push(`/record/${record.id}`)}>
         <Row gap="md">
           <SleeveWithDisc
