@@ -34,7 +34,12 @@ function ImportContent() {
     );
   }
   if (job === null || job.id === dismissedJobId) {
-    return <ImportStart onShowLastImport={job ? () => setDismissedJobId(null) : undefined} />;
+    return (
+      <ImportStart
+        onFileAccepted={() => void refetch()}
+        onShowLastImport={job ? () => setDismissedJobId(null) : undefined}
+      />
+    );
   }
   return <ImportProgress key={job.id} job={job} onNewImport={() => setDismissedJobId(job.id)} />;
 }

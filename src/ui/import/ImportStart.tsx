@@ -7,10 +7,16 @@ import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { ListRow } from '@/ui/components/ListRow';
 import { ScrollScreen } from '@/ui/components/Screen';
+import { CsvImportCard } from '@/ui/csv/CsvImportCard';
 import { DiscogsLinkCard } from '@/ui/import/DiscogsLinkCard';
 
+interface ImportStartProps {
+  onFileAccepted: () => void;
+  onShowLastImport?: () => void;
+}
+
 /** Offers the sources from which a collection can be imported. */
-export function ImportStart({ onShowLastImport }: { onShowLastImport?: () => void }) {
+export function ImportStart({ onFileAccepted, onShowLastImport }: ImportStartProps) {
   const { t } = useTranslation();
   return (
     <ScrollScreen>
@@ -21,6 +27,7 @@ export function ImportStart({ onShowLastImport }: { onShowLastImport?: () => voi
         message={t('imports.start.message')}
       />
       <DiscogsLinkCard startsImport />
+      <CsvImportCard onStarted={onFileAccepted} />
       {onShowLastImport && (
         <ListCard>
           <ListRow
