@@ -4,8 +4,9 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useAccount } from '@/providers/UserProvider';
 import { useConfirmedSignOut } from '@/ui/account/useConfirmedSignOut';
@@ -16,8 +17,12 @@ import { ListCard } from '@/ui/components/Card';
 import { ListRow } from '@/ui/components/ListRow';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
+import { useExportCsv } from '@/ui/csv/useExportCsv';
 import { DiscogsLinkCard } from '@/ui/import/DiscogsLinkCard';
+import { ReminderSettings } from '@/ui/listening/ReminderSettings';
 import { useUnsentCount } from '@/ui/sync/useUnsentCount';
+import { useColors } from '@/ui/theme';
+import { showErrorToast } from '@/ui/toast';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -42,6 +47,9 @@ export function SettingsScreen() {
       <Section title={t('account.settings.linkedAccount')}>
         <DiscogsLinkCard />
       </Section>
+      <Section title={t('account.settings.listening')}>
+        <ReminderSettings />
+      </Section>
       <Section title={t('account.settings.account')}>
         <ListCard>
           <ListRow title={t('account.email.label')} subtitle={account.email} />
@@ -63,6 +71,8 @@ export function SettingsScreen() {
 
 function CollectionSettings() {
   const { t } = useTranslation();
+  const colors = useColors();
+  const exportCsv = useExportCsv();
   const count = useUnsentCount();
   return (
     <ListCard>
@@ -71,6 +81,14 @@ function CollectionSettings() {
         title={t('account.settings.import')}
         subtitle={t('account.settings.importDetail')}
         onPress={() => router.push('/import')}
+      />
+      <ListRow
+        icon={Share}
+        title={t('account.settings.export')}
+        subtitle={t('account.settings.exportDetail')}
+        trailing={exportCsv.isPending && <ActivityIndicator color={colors.textMuted} />}
+        isDisabled={exportCsv.isPending}
+        onPress={() => exportCsv.mutate(undefined, { onError: showErrorToast })}
       />
       <ListRow
         icon={count > 0 ? CloudUpload : CloudCheck}

@@ -129,6 +129,15 @@ describe('Edit profile', () => {
 });
 
 describe('Settings', () => {
+  test('a failed export says why', async () => {
+    const { api } = await renderApp('/settings');
+    api.isReachable = false;
+
+    await pressButton(/Export as CSV/);
+
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+  });
+
   test('sign-out with nothing unsent does not ask', async () => {
     const { services } = await renderApp('/settings');
 
