@@ -3,6 +3,7 @@ import { Redirect, router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/providers/SessionProvider';
 import { hasErrorCode } from '@/services/api/errors';
@@ -18,6 +19,7 @@ import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { getErrorText } from '@/ui/errors';
 import { playHaptic } from '@/ui/haptics';
+import { TOUCH_TARGET } from '@/ui/tokens';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -113,12 +115,15 @@ interface ResendButtonProps {
 function ResendButton({ enabledAtMs, ...button }: ResendButtonProps) {
   const { t } = useTranslation();
   const count = useSecondsUntil(enabledAtMs);
+  if (count === 0)
+    return <Button {...button} label={t('account.code.resend')} variant="secondary" />;
   return (
-    <Button
-      {...button}
-      label={count > 0 ? t('account.code.resendCountdown', { count }) : t('account.code.resend')}
-      variant="secondary"
-      isDisabled={count > 0}
-    />
+    <View style={styles.countdown}>
+      <AppText color="textMuted">{t('account.code.resendCountdown', { count })}</AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: TOUCH_TARGET + 2, alignItems: 'center', justifyContent: 'center' },
+});

@@ -53,6 +53,7 @@ export function EmailScreen() {
         label={t('account.email.label')}
         placeholder={t('account.email.placeholder')}
         hint={t('account.email.hint')}
+        onChange={() => sendCode.isError && sendCode.reset()}
         autoFocus
         autoCapitalize="none"
         autoComplete="email"

@@ -11,6 +11,8 @@ import { Column, Row } from '@/ui/components/Layout';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
+const MAX_HEADING_HANDLE_LENGTH = 15;
+
 interface ProfileStatistic {
   label: string;
   /** Null while it is not known. */
@@ -38,13 +40,14 @@ export function ProfileHeader({
 }: PropsWithChildren<ProfileHeaderProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLongHandle = (handle ?? '').length > MAX_HEADING_HANDLE_LENGTH;
   const date = formatDate(joinedAt, { month: 'long', year: 'numeric' });
   return (
     <Card>
       <Row gap="md">
         <Avatar handle={handle} url={avatarUrl} size={68} />
         <Column isFlexible>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant={isLongHandle ? 'bodyStrong' : 'heading'}>
             @{handle}
           </AppText>
           <AppText variant="detail" color="textMuted">

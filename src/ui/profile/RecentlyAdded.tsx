@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { getDefaultSort, sortRecords } from '@/core/recordSort';
 import { useCollection, useOwnedRecords } from '@/hooks/useCollection';
 import { useRequestSync, useSyncError } from '@/hooks/useSync';
 import { ListCard } from '@/ui/components/Card';
@@ -28,10 +29,7 @@ export function RecentlyAdded() {
   const rowWidth = useWindowDimensions().width - 2 * GUTTER;
   const coverSize = Math.floor((rowWidth - (COLUMN_COUNT - 1) * SPACING.sm) / COLUMN_COUNT);
   const newestRecords = useMemo(
-    () =>
-      [...records]
-        .sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at))
-        .slice(0, COVER_COUNT),
+    () => sortRecords(records, getDefaultSort('added')).slice(0, COVER_COUNT),
     [records],
   );
 
