@@ -12,13 +12,13 @@ export const recaps = {
   tileLabel: '{{period}} recap, {{spins}}',
   share: 'Share',
   shareFailed: 'The card couldn’t be shared. Try again.',
+  cardStyle: 'Card style',
   styles: { spotlight: 'Spotlight card', mosaic: 'Mosaic card', sleeve: 'Sleeve card' },
   card: {
     handle: '@{{handle}}',
     topGenre: 'Top genre',
     multiplier: '{{count, number}}×',
     streak: '{{count, number}}-day streak',
-    onRepeat: 'On the turntable',
     headline: {
       week: 'My week on vinyl · {{period}}',
       month: 'My {{period}} on vinyl',
@@ -43,7 +43,8 @@ export const recaps = {
     fewer: '−{{spins}}',
     noChange: 'No change',
     daysPlayed: '{{playedCount, number}} of {{dayCount, number}}',
-    daysPlayedLabel: 'days played',
+    daysPlayedLabel_one: 'day played',
+    daysPlayedLabel_other: 'days played',
     topArtists: 'Top artists',
     genreMix: 'Genre mix',
     otherGenres: 'Other',
@@ -51,7 +52,7 @@ export const recaps = {
     firstPlays: 'First-time plays',
     firstPlayCount_one: '{{count, number}} record got its first spin.',
     firstPlayCount_other: '{{count, number}} records got their first spin.',
-    noFirstPlays: 'All old favourites. Every record here had been played before.',
+    noFirstPlays: 'All old favorites. Every record here had been played before.',
   },
   empty: {
     title: 'No spins this period',

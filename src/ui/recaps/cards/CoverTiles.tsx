@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { CoverLayout } from '@/ui/recaps/cards/coverLayouts';
+import { useCardUnit } from '@/ui/recaps/ShareCardFrame';
+
+interface CoverTilesProps {
+  layout: CoverLayout;
+  /** `size` is in card units. */
+  renderTile: (index: number, size: number) => ReactNode;
+}
+
+/** Places tiles by `layout`. Where two overlap, the higher rank is in front. */
+export function CoverTiles({ layout: { tiles, height }, renderTile }: CoverTilesProps) {
+  const unit = useCardUnit();
+  return (
+    <View style={{ height: height * unit }}>
+      {tiles.map(([left, top, size], index) => (
+        <View
+          key={index}
+          style={{
+            position: 'absolute',
+            left: left * unit,
+            top: top * unit,
+            zIndex: tiles.length - index,
+          }}
+        >
+          {renderTile(index, size)}
+        </View>
+      ))}
+    </View>
+  );
+}
