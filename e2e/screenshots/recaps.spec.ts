@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
+import { addWeeks } from 'date-fns/addWeeks';
 
+import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
 import { addCatalogRecord, addSpins, CARD_STYLE_NAMES, shareCard } from '../support/recaps';
 import { saveScreenshots } from '../support/screenshots';
-import { addRecord } from '../support/users';
+import { addRecord, type TestUser } from '../support/users';
 
 const TITLES = [
   'Lagos Night Bus',
@@ -16,8 +18,8 @@ const TITLES = [
   'Afterglow',
   'Red Weather',
 ];
-const SPIN_TIME = new Date('2025-09-17T12:00:00Z');
-const WEEK_PATH = '/recaps?kind=week&date=2025-09-17';
+const FIRST_SPIN_TIME = new Date('2025-09-17T12:00:00Z');
+const FIRST_WEEK_PATH = '/recaps?kind=week&date=2025-09-17';
 const LAST_YEAR_PATH = `/recaps?kind=year&date=${new Date().getFullYear() - 1}-01-01`;
 
 async function saveExportedCards(page: Page, name: string) {
@@ -28,16 +30,32 @@ async function saveExportedCards(page: Page, name: string) {
   }
 }
 
-for (const recordCount of [1, 2, 3, 4, 5, 6, 9]) {
-  test(`cards with ${recordCount} records`, async ({ app, page, user }) => {
-    for (const [index, title] of TITLES.slice(0, recordCount).entries()) {
-      const record = await addCatalogRecord(user, title);
-      await addSpins(user, record.id, recordCount + 1 - index, SPIN_TIME);
+/** Gives each record count a week of its own, and saves that week's cards as NAME-COUNT. */
+async function saveCardsByRecordCount(
+  { app, page, user }: { app: AppDriver; page: Page; user: TestUser },
+  name: string,
+  recordIds: string[],
+  recordCounts: number[],
+) {
+  test.slow();
+  for (const [weekIndex, recordCount] of recordCounts.entries()) {
+    for (const [index, recordId] of recordIds.slice(0, recordCount).entries()) {
+      const spinCount = Math.max(1, Math.min(recordCount, 5) + 1 - index);
+      await addSpins(user, recordId, spinCount, addWeeks(FIRST_SPIN_TIME, weekIndex));
     }
-    await app.openAs(user, WEEK_PATH);
-    await saveExportedCards(page, String(recordCount));
-  });
+  }
+  await app.openAs(user, FIRST_WEEK_PATH);
+  for (const recordCount of recordCounts) {
+    await saveExportedCards(page, `${name}-${recordCount}`);
+    await page.getByRole('button', { name: 'Next week' }).click();
+  }
 }
+
+test('cards by record count', async ({ app, page, user }) => {
+  const records = await Promise.all(TITLES.map((title) => addCatalogRecord(user, title)));
+  const recordIds = records.map(({ id }) => id);
+  await saveCardsByRecordCount({ app, page, user }, 'records', recordIds, [1, 2, 3, 4, 5, 6, 9]);
+});
 
 const LONG_RECORDS = [
   {
@@ -50,28 +68,28 @@ const LONG_RECORDS = [
   { artist: '산울림 밴드', title: 'Donaudampfschifffahrtsgesellschaft' },
 ];
 
-for (const recordCount of [1, 3, 5]) {
-  test(`cards with ${recordCount} long names and no covers`, async ({ app, page, user }) => {
-    for (const [index, names] of LONG_RECORDS.slice(0, recordCount).entries()) {
-      const record = await addRecord(user, {
-        ...names,
-        genres: ['Folk, World, & Country'],
-        variant: 'Red',
-      });
-      await addSpins(user, record.id, 40 - 6 * index, SPIN_TIME);
-    }
-    await app.openAs(user, WEEK_PATH);
-    await saveExportedCards(page, `long-${recordCount}`);
-  });
-}
+test('cards with long names and no covers', async ({ app, page, user }) => {
+  const records = await Promise.all(
+    LONG_RECORDS.map((names) =>
+      addRecord(user, { ...names, genres: ['Folk, World, & Country'], variant: 'Red' }),
+    ),
+  );
+  const recordIds = records.map(({ id }) => id);
+  await saveCardsByRecordCount({ app, page, user }, 'long', recordIds, [1, 3, 5]);
+});
 
-test('a year', async ({ app, mara, page }) => {
+test('the cards of a year', async ({ app, mara, page }) => {
+  test.slow();
   await app.openAs(mara, LAST_YEAR_PATH);
   await saveExportedCards(page, 'year');
   for (const styleName of CARD_STYLE_NAMES) {
     await page.getByRole('radio', { name: styleName }).click();
     await saveScreenshots(page, `recaps-${styleName.toLowerCase()}`);
   }
+});
+
+test('the details of a year', async ({ app, mara, page }) => {
+  await app.openAs(mara, LAST_YEAR_PATH);
   await page
     .getByText('days played')
     .evaluate((element) => element.parentElement?.scrollIntoView());

@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, use } from 'react';
-import { type StyleSheet, Text, type TextProps, View } from 'react-native';
+import { type StyleSheet, Text, type TextProps, type TextStyle, View } from 'react-native';
 
 import { FixedScheme, useColors } from '@/ui/theme';
 import { FONTS } from '@/ui/typography';
@@ -66,13 +66,13 @@ interface CardTextProps extends TextProps {
 /** Text that ignores the system text size. It is one line unless `numberOfLines` is given. */
 export function CardText({ size, font = 'regular', style, ...props }: CardTextProps) {
   const fontSize = size * useCardUnit();
-  const color = useColors().text;
-  return (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={1}
-      style={[{ fontFamily: FONTS[font], fontSize, lineHeight: fontSize * 1.25, color }, style]}
-      {...props}
-    />
-  );
+  const textStyle: TextStyle = {
+    fontFamily: FONTS[font],
+    fontSize,
+    lineHeight: fontSize * 1.25,
+    color: useColors().text,
+    // Keeps a right-to-left title in line with the others.
+    textAlign: 'left',
+  };
+  return <Text allowFontScaling={false} numberOfLines={1} style={[textStyle, style]} {...props} />;
 }

@@ -118,7 +118,7 @@ const useStyles = createCardStyles((unit) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 * unit },
   count: { flexDirection: 'row', alignItems: 'baseline' },
   // The padding keeps the last digit, which negative spacing pushes out of its box, unclipped.
-  digits: { letterSpacing: -2.5 * unit, paddingRight: 6 * unit },
+  digits: { letterSpacing: -1.6 * unit, paddingRight: 6 * unit },
   genre: { flex: 1, alignItems: 'flex-end', gap: 3 * unit, paddingTop: 10 * unit },
   genreName: { textAlign: 'right' },
   tag: {
@@ -127,5 +127,5 @@ const useStyles = createCardStyles((unit) => ({
     borderRadius: 4 * unit,
     backgroundColor: LIGHT_COLORS.accent,
   },
-  tagText: { color: LIGHT_COLORS.onAccent },
+  tagText: { color: LIGHT_COLORS.onAccent, textAlign: 'center' },
 }));

@@ -10,7 +10,6 @@ interface CoverTilesProps {
   renderTile: (index: number, size: number) => ReactNode;
 }
 
-/** Places tiles by `layout`. Where two overlap, the higher rank is in front. */
 export function CoverTiles({ layout: { tiles, height }, renderTile }: CoverTilesProps) {
   const unit = useCardUnit();
   return (
@@ -22,7 +21,6 @@ export function CoverTiles({ layout: { tiles, height }, renderTile }: CoverTiles
             position: 'absolute',
             left: left * unit,
             top: top * unit,
-            zIndex: tiles.length - index,
           }}
         >
           {renderTile(index, size)}

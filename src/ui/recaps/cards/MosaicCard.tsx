@@ -88,7 +88,8 @@ function Ranking({ entries }: { entries: readonly RankedRecord[] }) {
             {index + 1}
           </CardText>
           <CardText font="bold" size={14} style={styles.names}>
-            {record.title} <CardText size={14}>{record.artist}</CardText>
+            {record.title}
+            <CardText size={14}> · {record.artist}</CardText>
           </CardText>
           <SpinMultiplier count={spinCount} size={14} />
         </View>

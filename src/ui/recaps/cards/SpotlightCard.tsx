@@ -60,6 +60,6 @@ function SpotlightContent({ recap, handleText }: Omit<RecapCardProps, 'width'>) 
 
 const useStyles = createCardStyles((unit) => ({
   content: { flex: 1, padding: CARD_PADDING * unit },
-  summary: { height: 118 * unit, justifyContent: 'center' },
+  summary: { height: 110 * unit, justifyContent: 'center' },
   cover: { borderRadius: 3 * unit, boxShadow: `0 ${4 * unit}px ${16 * unit}px #00000059` },
 }));

@@ -18,7 +18,7 @@ function createRow(count: number, size: number, top: number, left = 0): Tile[] {
 /** Returns the covers of the Spotlight card, which span the 312 units inside its padding. */
 export function getSpotlightLayout(recordCount: number): CoverLayout {
   if (recordCount === 1) return createLayout([0, 0, 312]);
-  if (recordCount === 2) return createLayout([0, 0, 220], [142, 118, 170]);
+  if (recordCount === 2) return createLayout([0, 0, 228], [162, 144, 150]);
   if (recordCount === 4)
     return createLayout([0, 0, 231], [237, 0, 73], [237, 79, 73], [237, 158, 73]);
   return createLayout([0, 0, 206], [212, 0, 100], [212, 106, 100]);
