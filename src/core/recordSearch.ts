@@ -32,7 +32,7 @@ function filterByTerm(entries: readonly SearchEntry[], term: string): SearchEntr
   const acrossWords = new RegExp(`(?:^|\\s)${[...term].join(' ?')}`);
   return entries.filter(
     ({ text, compactText }) =>
-      text.includes(term) || (compactText.includes(term) && acrossWords.test(text)),
+      compactText.includes(term) && (text.includes(term) || acrossWords.test(text)),
   );
 }
 

@@ -57,10 +57,10 @@ function sortByText(
   records: readonly CollectionRecord[],
   field: TextSortField,
 ): CollectionRecord[] {
-  return records
-    .map((record) => ({ record, key: getTextSortKeys(record)[field] }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1))
-    .map(({ record }) => record);
+  // Without a JIT, sorting the unique keys natively is faster than calling a comparator.
+  const recordsByKey = new Map<string, CollectionRecord>();
+  for (const record of records) recordsByKey.set(getTextSortKeys(record)[field], record);
+  return [...recordsByKey.keys()].sort().map((key) => recordsByKey.get(key) as CollectionRecord);
 }
 
 const sortByArtist = memoizeByIdentity((records: readonly CollectionRecord[]) =>
