@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOwnedRecords } from '@/hooks/useCollection';
+import { useCollection, useOwnedRecords } from '@/hooks/useCollection';
+import { useSyncError } from '@/hooks/useSync';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { ImportStatusBanner } from '@/ui/import/ImportStatusBanner';
 import { StreakRiskBanner } from '@/ui/listening/StreakRiskBanner';
@@ -19,11 +20,13 @@ interface CollectionOverviewProps {
 export function CollectionOverview({ tab, onTabChange }: CollectionOverviewProps) {
   const { t } = useTranslation();
   const hasRecords = useOwnedRecords().length > 0;
+  const syncError = useSyncError();
+  const isLoading = useCollection((state) => !state.hasSynced) && !syncError;
   return (
     <>
       <SyncBanner />
       <ImportStatusBanner />
-      {hasRecords && <ValueCard />}
+      {(hasRecords || isLoading) && <ValueCard />}
       {hasRecords && <StreakRiskBanner />}
       <SegmentedControl
         options={COLLECTION_TABS.map((value) => ({ value, label: t(`collection.tabs.${value}`) }))}

@@ -149,7 +149,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 2,
     marginTop: SPACING.xs,
   },
-  tileMark: { position: 'absolute', top: COVER_INSET, right: COVER_INSET },
+  tileMark: { position: 'absolute', bottom: COVER_INSET, left: COVER_INSET },
   selectedOutline: {
     position: 'absolute',
     inset: 0,

@@ -29,6 +29,8 @@ export function RecordsTab({ overview }: { overview: ReactNode }) {
   const listRef = useRef<FlashListRef<CollectionRecord>>(null);
   const searchRef = useRef<TextInput>(null);
   const hasRecords = query.ownedRecords.length > 0;
+  // The results of a search or a filter get the whole screen.
+  const isOverviewVisible = !hasRecords || !(isSearching || query.hasFilter);
 
   const { setSearchText } = query;
   const stopSearch = useCallback(() => {
@@ -88,8 +90,7 @@ export function RecordsTab({ overview }: { overview: ReactNode }) {
         onHeaderVisibilityChange={setIsToolbarVisible}
         header={
           <>
-            {/* While searching, the results need the space above the keyboard. */}
-            {!isSearching && overview}
+            {isOverviewVisible && overview}
             {hasRecords && (
               <RecordToolbar
                 query={query}
