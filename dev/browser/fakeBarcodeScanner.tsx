@@ -11,7 +11,9 @@ function FakePreview({ onScan }: ScannerPreviewProps) {
     window.addEventListener('barcode', handleBarcode);
     return () => window.removeEventListener('barcode', handleBarcode);
   }, [onScan]);
-  return <View style={[StyleSheet.absoluteFill, { backgroundColor: '#3A3631' }]} />;
+  return (
+    <View testID="fake-camera" style={[StyleSheet.absoluteFill, { backgroundColor: '#3A3631' }]} />
+  );
 }
 
 export const fakeBarcodeScanner: BarcodeScanner = {

@@ -26,7 +26,7 @@ function openScan(): void {
   router.navigate('/scan');
 }
 
-export function AddRecordScreen() {
+export function AddRecordScreen({ initialText }: { initialText?: string }) {
   const { t } = useTranslation();
   const addRelease = useAddRelease();
   const account = useAccount();
@@ -37,6 +37,7 @@ export function AddRecordScreen() {
       <Stack.Screen options={{ title: t('catalog.addTitle') }} />
       {isCatalogAvailable ? (
         <CatalogSearch
+          initialText={initialText}
           onSelect={addRelease}
           intro={<Intro />}
           fieldAction={

@@ -42,7 +42,7 @@ export function ReleaseList(props: ReleaseListProps) {
         <ListCardItem isFirst={index === 0} isLast={index === releases.length - 1}>
           <ReleaseRow
             release={release}
-            isCurrentMatch={release.release_id === currentReleaseId}
+            currentReleaseId={currentReleaseId}
             onPress={() => onSelect(release)}
           />
         </ListCardItem>

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
@@ -19,19 +18,20 @@ import { type ColorName, SPACING } from '@/ui/tokens';
 
 interface ReleaseRowProps {
   release: ReleaseSummary;
-  /** Marks the release that the record being matched already has, which cannot be chosen. */
-  isCurrentMatch?: boolean;
+  /** The release of the record being matched, which cannot be chosen again. */
+  currentReleaseId?: number | null;
   onPress: () => void;
 }
 
 const COVER_SIZE = 64;
 
 /** A catalog result, with everything that tells it apart from the album's other pressings. */
-export function ReleaseRow({ release, isCurrentMatch, onPress }: ReleaseRowProps) {
+export function ReleaseRow({ release, currentReleaseId, onPress }: ReleaseRowProps) {
   const { t } = useTranslation();
   const { copies, otherPressings } = getOwnership(useOwnedRecords(), release);
-  const origin = joinDetails([release.year, release.country, release.format]);
-  const labelDetails = joinDetails([release.label, release.catno]);
+  const isCurrentMatch = release.release_id === currentReleaseId;
+  const ownsOtherPressing = otherPressings.some((record) => record.release_id !== currentReleaseId);
+  const origin = joinDetails([release.year, release.country, release.label, release.catno]);
 
   const row = (
     <Row gap="md" style={styles.row}>
@@ -45,7 +45,7 @@ export function ReleaseRow({ release, isCurrentMatch, onPress }: ReleaseRowProps
         <AppText variant="detail" numberOfLines={1} style={styles.artist}>
           {release.artist}
         </AppText>
-        {[origin, labelDetails].filter(Boolean).map((line) => (
+        {[origin, release.format].filter(Boolean).map((line) => (
           <AppText key={line} variant="detail" color="textMuted" numberOfLines={3}>
             {line}
           </AppText>
@@ -71,11 +71,10 @@ export function ReleaseRow({ release, isCurrentMatch, onPress }: ReleaseRowProps
             }
           />
         )}
-        {copies.length === 0 && otherPressings.length > 0 && (
+        {copies.length === 0 && ownsOtherPressing && (
           <OwnershipNote icon={Layers} color="textMuted" text={t('catalog.otherPressingOwned')} />
         )}
       </Column>
-      {!isCurrentMatch && <Icon icon={ChevronRight} color="textMuted" />}
     </Row>
   );
   return isCurrentMatch ? row : <Touchable onPress={() => onPress()}>{row}</Touchable>;

@@ -15,7 +15,6 @@ import { getArtworkPalette } from '@/ui/artworkPalettes';
 import { AppText } from '@/ui/components/AppText';
 import { Cover, getCoverUrls } from '@/ui/components/Cover';
 import { Disc } from '@/ui/components/Disc';
-import { Column } from '@/ui/components/Layout';
 import { DURATION_MS } from '@/ui/motion';
 import { DARK_HEADER_HEIGHT } from '@/ui/record/DarkHeader';
 import { formatPressing } from '@/ui/record/formatPressing';
@@ -27,12 +26,10 @@ const MAX_COVER_SIZE = 280;
 const DISC_OFFSET_RATIO = 0.46;
 const DISC_SLIDE_DURATION_MS = 650;
 const LONG_TITLE_LENGTH = 40;
-/** Dark enough for the buttons at the top and the text at the bottom, even over a white cover. */
-const SCRIM_COLORS = [
-  `${DARK_COLORS.background}85`,
-  `${DARK_COLORS.background}C4`,
-  DARK_COLORS.background,
-] as const;
+const SCRIM = DARK_COLORS.background;
+/** Dark enough behind the header's buttons and behind the text, even over a white cover. */
+const ARTWORK_SCRIM_COLORS = [`${SCRIM}80`, `${SCRIM}33`, `${SCRIM}B3`] as const;
+const TEXT_SCRIM_COLORS = [`${SCRIM}B3`, `${SCRIM}F2`, SCRIM] as const;
 
 /** The cover and disc over the blurred cover, with the record's name. Dark in both schemes. */
 export function RecordHero({ record, spinCount }: { record: CollectionRecord; spinCount: number }) {
@@ -50,7 +47,7 @@ export function RecordHero({ record, spinCount }: { record: CollectionRecord; sp
 
   return (
     <FixedScheme scheme="dark">
-      <View style={[styles.hero, { paddingTop: top + DARK_HEADER_HEIGHT, backgroundColor }]}>
+      <View style={[styles.hero, { backgroundColor }]}>
         {!!coverUrl && (
           <Image
             accessibilityLabel=""
@@ -62,9 +59,13 @@ export function RecordHero({ record, spinCount }: { record: CollectionRecord; sp
             style={[StyleSheet.absoluteFill, styles.backdrop]}
           />
         )}
-        <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
-        <Artwork record={record} size={coverSize} spinCount={spinCount} />
-        <Column>
+        <LinearGradient
+          colors={ARTWORK_SCRIM_COLORS}
+          style={{ paddingTop: top + DARK_HEADER_HEIGHT }}
+        >
+          <Artwork record={record} size={coverSize} spinCount={spinCount} />
+        </LinearGradient>
+        <LinearGradient colors={TEXT_SCRIM_COLORS} style={styles.text}>
           <AppText
             role="heading"
             variant={record.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
@@ -77,7 +78,7 @@ export function RecordHero({ record, spinCount }: { record: CollectionRecord; sp
               {pressing}
             </AppText>
           )}
-        </Column>
+        </LinearGradient>
       </View>
     </FixedScheme>
   );
@@ -114,9 +115,10 @@ function Artwork(props: { record: CollectionRecord; size: number; spinCount: num
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: SPACING.lg, padding: GUTTER, paddingBottom: SPACING.xxl, overflow: 'hidden' },
+  hero: { overflow: 'hidden' },
+  text: { padding: GUTTER, paddingBottom: SPACING.xxl },
   // A blur fades at the picture's edges, which the enlargement moves out of view.
-  backdrop: { transform: [{ scale: 1.4 }] },
+  backdrop: { transform: [{ scale: 1.8 }] },
   artwork: { alignSelf: 'center', justifyContent: 'center' },
   disc: { position: 'absolute', right: 0 },
   sleeve: { alignSelf: 'flex-start', borderRadius: RADIUS.cover, boxShadow: '4px 8px 24px #0007' },
