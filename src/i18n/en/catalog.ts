@@ -44,9 +44,4 @@ export const catalog = {
   tracklist: 'Tracklist',
   identifiers: 'Identifiers',
   detailsUnavailable: 'The tracklist and identifiers can’t be loaded right now.',
-  errors: {
-    catalog_not_configured: 'This Ringwear server isn’t connected to Discogs.',
-    catalog_unavailable: 'Discogs isn’t answering right now. Try again in a moment.',
-    catalog_busy: 'Discogs is busy. Try again in a minute.',
-  },
 } as const;
