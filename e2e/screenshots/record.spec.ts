@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { getData } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { addBlueHours, addPhotoFromLibrary, BLUE_HOURS } from '../support/records';
 import { saveScreenshots } from '../support/screenshots';
 import { addRecord } from '../support/users';
 
-/** The seeded login first downloads its whole collection and two years of spins. */
-const FIRST_SYNC_TIMEOUT_MS = 60_000;
 const LONG_RECORD = {
   artist: 'The Greater Northumberland Amateur Radio Orchestra & Пётр Вознесенский',
   title: 'Music for Waiting Rooms, Night Ferries and Other Places Between Places (Volume Two)',
@@ -30,11 +27,14 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }
 
-test('record detail', async ({ app, mara, page }) => {
-  const { records } = await getData(mara.api.GET('/sync'));
-  const record = records.find(({ release_id }) => release_id === BLUE_HOURS.original);
-  await app.openAs(mara, `/record/${record?.id}`);
-  await page.getByText(/^Median of/).waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
+test('record detail', async ({ app, page, user }) => {
+  const record = await addBlueHours(user, BLUE_HOURS.original, {
+    media_grade: 'NM',
+    sleeve_grade: 'VG+',
+    purchase_price: '26.00',
+  });
+  await app.openAs(user, `/record/${record.id}`);
+  await expect(page.getByText(/^Median of/)).toBeVisible();
   await saveScreenshots(page, 'record-detail');
 
   await scrollToHeading(page, 'Tracklist');
