@@ -15,7 +15,7 @@ export function DiscogsExportSteps() {
   const { browser } = useServices();
   const styles = useStyles();
   return (
-    <Column>
+    <Column gap="md">
       {STEP_NAMES.map((name, index) => (
         <Row key={name} style={styles.step}>
           <AppText variant="bodyStrong" style={styles.number}>
