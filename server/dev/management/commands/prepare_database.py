@@ -18,6 +18,7 @@ class Command(BaseCommand):
         parser.add_argument(
             "--reset", action="store_true", help="First drop the database and its queued tasks."
         )
+        parser.add_argument("--no-seed", action="store_true")
 
     def handle(self, *args: Any, **options: Any) -> None:
         database_name = str(connection.settings_dict["NAME"])
@@ -28,7 +29,8 @@ class Command(BaseCommand):
                     redis.delete(key)
             create_missing_database(postgres, database_name)
         call_command("migrate", verbosity=0)
-        call_command("seed")
+        if not options["no_seed"]:
+            call_command("seed")
 
 
 def connect_to_redis() -> Redis:
