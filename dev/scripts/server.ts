@@ -79,7 +79,7 @@ export function buildServerCommands(
   mkdirSync(path.join(SERVER_DIRECTORY, 'var'), { recursive: true });
   const api = [
     `uvicorn config.asgi:application --host ${addresses.bindHost} --port ${addresses.apiPort}`,
-    '--lifespan off --log-level warning',
+    '--lifespan off --log-level warning --timeout-keep-alive 75 --ws-per-message-deflate false',
     options.reload ? '--reload --reload-dir config --reload-dir ringwear' : '',
   ].join(' ');
   const celery = 'celery --app config.celery --quiet';

@@ -27,6 +27,31 @@ class PageSerializer(PlainSerializer):
     next_cursor = serializers.CharField(allow_null=True)
 
 
+def get_cursor_signer(rows: QuerySet[Any, Any], sort_field: str) -> signing.Signer:
+    return signing.Signer(salt=f"{rows.model._meta.label}.{sort_field}")
+
+
+def order_from_cursor(
+    rows: QuerySet[Any, Any],
+    *,
+    sort_field: str,
+    cursor: str | None = None,
+    is_ascending: bool = False,
+) -> QuerySet[Any, Any]:
+    """Return the rows that come after cursor, in order. No row may have a null sort_field."""
+    after, direction = ("gt", "") if is_ascending else ("lt", "-")
+    if cursor:
+        try:
+            sort_value, row_id = get_cursor_signer(rows, sort_field).unsign_object(cursor)
+        except signing.BadSignature as error:
+            raise ValidationError({"cursor": ["Not a cursor of this list."]}) from error
+        rows = rows.filter(
+            Q(**{f"{sort_field}__{after}e": sort_value}),
+            Q(**{f"{sort_field}__{after}": sort_value}) | Q(**{f"id__{after}": row_id}),
+        )
+    return rows.order_by(f"{direction}{sort_field}", f"{direction}id")
+
+
 def get_page(
     rows: QuerySet[Any, Any],
     *,
@@ -35,20 +60,11 @@ def get_page(
     cursor: str | None = None,
     is_ascending: bool = False,
 ) -> dict[str, Any]:
-    """Return `{results, next_cursor}`. rows yields models or dicts, never a null sort_field."""
-    signer = signing.Signer(salt=f"{rows.model._meta.label}.{sort_field}")
-    after, direction = ("gt", "") if is_ascending else ("lt", "-")
-    if cursor:
-        try:
-            sort_value, row_id = signer.unsign_object(cursor)
-        except signing.BadSignature as error:
-            raise ValidationError({"cursor": ["Not a cursor of this list."]}) from error
-        rows = rows.filter(
-            Q(**{f"{sort_field}__{after}e": sort_value}),
-            Q(**{f"{sort_field}__{after}": sort_value}) | Q(**{f"id__{after}": row_id}),
-        )
-    results = list(rows.order_by(f"{direction}{sort_field}", f"{direction}id")[: limit + 1])
+    """Return `{results, next_cursor}`. rows yields models or dicts."""
+    rows = order_from_cursor(rows, sort_field=sort_field, cursor=cursor, is_ascending=is_ascending)
+    results = list(rows[: limit + 1])
     if len(results) <= limit:
         return {"results": results, "next_cursor": None}
     last_position = [str(get_attribute(results[limit - 1], [name])) for name in (sort_field, "id")]
-    return {"results": results[:limit], "next_cursor": signer.sign_object(last_position)}
+    next_cursor = get_cursor_signer(rows, sort_field).sign_object(last_position)
+    return {"results": results[:limit], "next_cursor": next_cursor}
