@@ -14,9 +14,15 @@ async function fetchDataUrl(url: string): Promise<string> {
   });
 }
 
+/** Metro forbids caching of its fonts, so they are kept here for sharing offline. */
+const fontDataUrls = new Map<string, string>();
+
 async function getSelfContainedRule(rule: CSSRule): Promise<string> {
   const fontUrl = rule instanceof CSSFontFaceRule && /url\("(.+?)"\)/.exec(rule.cssText)?.[1];
-  return fontUrl ? rule.cssText.replace(fontUrl, await fetchDataUrl(fontUrl)) : rule.cssText;
+  if (!fontUrl) return rule.cssText;
+  const dataUrl = fontDataUrls.get(fontUrl) ?? (await fetchDataUrl(fontUrl));
+  fontDataUrls.set(fontUrl, dataUrl);
+  return rule.cssText.replace(fontUrl, dataUrl);
 }
 
 /** Returns a copy of `element` that includes the page's styles, fonts and images. */
