@@ -67,7 +67,10 @@ test('running and interrupted', async ({ app, discogs, page, user }) => {
   await captureWhenVisible(page, 'Discogs isn’t answering', 'paused');
 
   await overrideJob(page, user, { state: 'running', pause_reason: null });
-  await app.open('/import');
+  await app.open('/');
+  await captureWhenVisible(page, '300/450', 'banner');
+
+  await page.getByRole('button', { name: /^Importing/ }).click();
   await captureWhenVisible(page, 'The import keeps going', 'running');
 
   await overrideJob(page, user, { state: 'running', pause_reason: null, is_waiting: true });
