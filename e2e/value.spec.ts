@@ -3,7 +3,12 @@ import type { Page } from '@playwright/test';
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
 import type { TestUser } from './support/users';
-import { addCatalogRecord, fetchPrices, formatDollars, withholdValuations } from './support/valuations';
+import {
+  addCatalogRecord,
+  fetchPrices,
+  formatDollars,
+  withholdValuations,
+} from './support/valuations';
 
 async function fetchTotal(user: TestUser): Promise<number> {
   return Number((await getData(user.api.GET('/collection/value'))).total_value);
@@ -25,7 +30,11 @@ test('values fill in without a refresh', async ({ app, page, user }) => {
   await expect(getTotal(page, await fetchTotal(user))).toBeVisible();
 });
 
-test('a grade given offline moves the total at once and syncs later', async ({ app, page, user }) => {
+test('a grade given offline moves the total at once and syncs later', async ({
+  app,
+  page,
+  user,
+}) => {
   const record = await addCatalogRecord(user, 'Haru Mori Garden Music');
   const [, , veryGoodPlusPrice = 0] = await fetchPrices(user, record.release_id);
   await app.openAs(user, '/value');
@@ -50,26 +59,37 @@ test('grading all ungraded records leaves an existing grade alone', async ({ app
   await page.getByRole('dialog').getByText('Very Good', { exact: true }).click();
 
   await expect
-    .poll(async () => (await getData(user.api.GET('/records'))).results.map((row) => row.media_grade))
+    .poll(async () =>
+      (await getData(user.api.GET('/records'))).results.map((row) => row.media_grade),
+    )
     .toEqual(['VG', 'M']);
 });
 
-test('the app and the server agree on the total of a large collection', async ({ app, mara, page }) => {
+test('the app and the server agree on the total of a large collection', async ({
+  app,
+  mara,
+  page,
+}) => {
   await app.openAs(mara, '/value');
 
   await expect(getTotal(page, await fetchTotal(mara))).toBeVisible();
 });
 
-test('touching the chart shows the total of that day', async ({ app, mara, page }) => {
+test('dragging to the start of the chart selects the first day', async ({ app, mara, page }) => {
   const { snapshots } = await getData(mara.api.GET('/collection/value/history'));
   await app.openAs(mara, '/value');
   await page.getByRole('tab', { name: 'All' }).click();
 
-  await page.getByRole('img', { name: /Chart of total value/ }).hover({ position: { x: 0.1, y: 60 } });
+  const chart = page.getByRole('img', { name: /Chart of total value/ });
+  await chart.hover({ position: { x: 150, y: 60 } });
   await page.mouse.down();
+  await chart.hover({ position: { x: 90, y: 60 } });
+  await chart.hover({ position: { x: 1, y: 60 } });
 
   const firstDay = new Date(snapshots[0]?.date ?? '');
-  await expect(page.getByText(firstDay.toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' }))).toBeVisible();
+  await expect(
+    page.getByText(firstDay.toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' })),
+  ).toBeVisible();
 });
 
 test('history seen once opens without the server', async ({ app, mara, page }) => {

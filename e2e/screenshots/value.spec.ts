@@ -16,7 +16,10 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
-async function addPricedRecord(user: TestUser, ...details: [string, Parameters<typeof addRecord>[1]?]) {
+async function addPricedRecord(
+  user: TestUser,
+  ...details: [string, Parameters<typeof addRecord>[1]?]
+) {
   const record = await addCatalogRecord(user, ...details);
   await fetchPrices(user, record.release_id);
   return record;
@@ -54,7 +57,10 @@ test('value screen offline, at the narrowest width', async ({ app, mara, page })
 });
 
 test('value screen while loading', async ({ app, page, user }) => {
-  await page.route((url) => url.pathname === '/sync', () => undefined);
+  await page.route(
+    (url) => url.pathname === '/sync',
+    () => undefined,
+  );
   await app.openAs(user, '/value');
   await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
   await saveScreenshots(page, 'value-loading');
@@ -89,7 +95,7 @@ test('first day and grading queue', async ({ app, page, user }) => {
 
   await page.getByRole('button', { name: /Very Good Plus/ }).click();
   await expect(page.getByText('1 to go')).toBeVisible();
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await page.getByRole('button', { name: 'Skip', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
   await saveScreenshots(page, 'value-grading-done');
 });
@@ -148,7 +154,9 @@ test('record with a community value and price changes', async ({ app, mara, page
   const { risers } = await getData(mara.api.GET('/collection/value/movers'));
   await app.open(`/record/${risers[0]?.record_id}`);
   await page.getByRole('button', { name: /Price changes/ }).click();
-  await page.getByRole('img', { name: /Value at each grade/ }).evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
+  await page
+    .getByRole('img', { name: /Value at each grade/ })
+    .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
   await saveScreenshots(page, 'value-record-changes');
 });
 

@@ -1,4 +1,8 @@
-import { calculateCollectionValue, getUngradedRange, listGradingQueue } from '@/core/collectionValue';
+import {
+  calculateCollectionValue,
+  getUngradedRange,
+  listGradingQueue,
+} from '@/core/collectionValue';
 import { toDecimalAmount } from '@/core/money';
 import { toValuation } from '@/services/sync/pullChanges';
 import { buildRecord, buildValuation } from '@dev/api/rows';
@@ -23,7 +27,9 @@ test.each(vectors)('$name', ({ records, valuations, expected }) => {
 
 test('the total is split between community medians and estimates', () => {
   const valuations = indexValuations([{ release_id: 1, sale_counts: [0, 3, 0, 0, 0, 0, 0, 0] }]);
-  const records = ['NM', 'VG', 'VG'].map((grade) => buildRecord({ release_id: 1, media_grade: grade }));
+  const records = ['NM', 'VG', 'VG'].map((grade) =>
+    buildRecord({ release_id: 1, media_grade: grade }),
+  );
 
   expect(calculateCollectionValue(records, valuations)).toMatchObject({
     community: { amount: 7000, recordCount: 1 },

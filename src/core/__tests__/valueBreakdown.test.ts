@@ -8,7 +8,9 @@ function buildValuedRecord(amount, fields) {
 
 test('valued records are ordered by value and omit the unvalued', () => {
   const valuations = new Map([[1, toValuation(buildValuation({ release_id: 1 }))]]);
-  const records = ['VG', null, 'M'].map((grade) => buildRecord({ release_id: 1, media_grade: grade }));
+  const records = ['VG', null, 'M'].map((grade) =>
+    buildRecord({ release_id: 1, media_grade: grade }),
+  );
 
   expect(listValuedRecords(records, valuations).map(({ amount }) => amount)).toEqual([8000, 5000]);
 });
@@ -28,7 +30,9 @@ test('a record counts in each of its genres, or under none', () => {
 });
 
 test('decades are chronological, with unknown years last', () => {
-  const groups = sumByDecade([null, 1970, 1969, 1960].map((year) => buildValuedRecord(100, { year })));
+  const groups = sumByDecade(
+    [null, 1970, 1969, 1960].map((year) => buildValuedRecord(100, { year })),
+  );
 
   expect(groups.map(({ key, amount }) => [key, amount])).toEqual([
     [1960, 200],

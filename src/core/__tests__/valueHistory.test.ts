@@ -22,7 +22,9 @@ test.each([
 });
 
 test('a period starts with the last snapshot at or before its first day', () => {
-  const snapshots = ['2027-01-01', '2027-02-20', '2027-03-10'].map((date) => buildSnapshot(date, 1));
+  const snapshots = ['2027-01-01', '2027-02-20', '2027-03-10'].map((date) =>
+    buildSnapshot(date, 1),
+  );
 
   const points = selectPeriod(snapshots, 'month', { date: TODAY, amount: 1 });
 

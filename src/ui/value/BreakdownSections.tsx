@@ -37,6 +37,7 @@ export function MostValuableSection({ valuedRecords }: BreakdownProps) {
           <RecordRow
             key={record.id}
             record={record}
+            subtitle={record.artist}
             trailing={<GradeAndValue record={record} />}
             onPress={() => router.push(`/record/${record.id}`)}
           />

@@ -7,7 +7,7 @@ import type { MediaGrade, Valuation } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { ListCard } from '@/ui/components/Card';
 import { GradeChip } from '@/ui/components/GradeChip';
-import { Column } from '@/ui/components/Layout';
+import { Column, Row } from '@/ui/components/Layout';
 import { PriceTag } from '@/ui/components/PriceTag';
 import { Touchable } from '@/ui/components/Touchable';
 import { SPACING, TOUCH_TARGET } from '@/ui/tokens';
@@ -28,12 +28,14 @@ export function GradeButtons({ valuation, onPress }: GradeButtonsProps) {
             <GradeChip label={grade} />
           </Column>
           <Column isFlexible>
-            <AppText variant="detailStrong">{t(`common.grade.names.${grade}`)}</AppText>
+            <Row style={styles.nameRow}>
+              <AppText variant="detailStrong">{t(`common.grade.names.${grade}`)}</AppText>
+              {valuation && <PriceTag value={getValueAtGrade(valuation, grade)} />}
+            </Row>
             <AppText variant="caption" color="textMuted">
               {t(`common.grade.mediaMeanings.${grade}`)}
             </AppText>
           </Column>
-          {valuation && <PriceTag value={getValueAtGrade(valuation, grade)} />}
         </Touchable>
       ))}
     </ListCard>
@@ -46,7 +48,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.sm - 2,
+    paddingVertical: SPACING.sm,
   },
-  chip: { minWidth: 38, alignItems: 'flex-start' },
+  // A row keeps its height with any price or none, so that the grades never move.
+  nameRow: { minHeight: 22, justifyContent: 'space-between' },
+  chip: { minWidth: 42, alignItems: 'flex-start' },
 });

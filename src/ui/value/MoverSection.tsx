@@ -36,20 +36,20 @@ export function MoverSection({ direction, period }: MoverSectionProps) {
   if (movers.length === 0) return null;
 
   return (
-    <Section
-      title={joinDetails([t(`value.movers.${direction}`), t(`value.periods.labels.${period}`)])}
-      action={action}
-    >
+    <Section title={t(`value.movers.${direction}`)} action={action}>
       <ListCard>
         {visibleItems.map(({ record, previous, current }) => (
           <RecordRow
             key={record.id}
             record={record}
             subtitle={record.artist}
-            detail={t('value.movers.prices', {
-              previous: formatRounded(previous),
-              current: formatRounded(current),
-            })}
+            detail={joinDetails([
+              t('value.movers.prices', {
+                previous: formatRounded(previous),
+                current: formatRounded(current),
+              }),
+              t(`value.periods.names.${period}`),
+            ])}
             trailing={<ChangeText amount={current - previous} variant="bodyStrong" />}
             onPress={() => router.push(`/record/${record.id}`)}
           />

@@ -12,6 +12,7 @@ import { useColors } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { AreaLine } from '@/ui/value/AreaLine';
 import {
+  CHART_INSET,
   countDays,
   findNearestPoint,
   getAmountDomain,
@@ -31,11 +32,7 @@ interface ValueChartProps {
 }
 
 export const CHART_HEIGHT = 140;
-const AXIS_LABEL_PROPS = {
-  variant: 'caption',
-  color: 'textMuted',
-  maxFontSizeMultiplier: 1.2,
-} as const;
+const AXIS_LINE_HEIGHT = 16;
 const MAX_DAY_LABEL_SPAN = 200;
 const SCRUB_THRESHOLD = 8;
 
@@ -78,31 +75,53 @@ export function ValueChart({ points, selectedDate, onSelect }: ValueChartProps) 
   });
 
   return (
-    <Column accessible role="img" aria-label={description} gap="xs">
-      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          style={styles.plot}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          {width > 0 && (
-            <Svg width={width} height={CHART_HEIGHT}>
-              {ticks.map(({ amount, y }) => (
-                <Line key={amount} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
-              ))}
-              <AreaLine points={plottedPoints} baseline={ticks[0]?.y ?? CHART_HEIGHT} />
-              {selectedPoint && <Cursor {...selectedPoint} />}
-            </Svg>
-          )}
-          {ticks.slice(1).map(({ amount, y }) => (
-            <AppText key={amount} {...AXIS_LABEL_PROPS} style={[styles.amountLabel, { top: y }]}>
-              {formatRounded(amount)}
-            </AppText>
-          ))}
-        </View>
-      </GestureDetector>
-      <DateAxis firstDate={firstPoint.date} lastDate={lastPoint.date} />
-    </Column>
+    <Row accessible role="img" aria-label={description} style={styles.chart}>
+      <AmountAxis amounts={ticks.map(({ amount }) => amount)} />
+      <Column isFlexible gap="xs">
+        <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+          <View
+            collapsable={false}
+            style={styles.plot}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          >
+            {width > 0 && (
+              <Svg width={width} height={CHART_HEIGHT}>
+                {ticks.map(({ amount, y }) => (
+                  <Line key={amount} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+                ))}
+                <AreaLine points={plottedPoints} baseline={ticks[0]?.y ?? CHART_HEIGHT} />
+                {selectedPoint && <Cursor {...selectedPoint} />}
+              </Svg>
+            )}
+          </View>
+        </GestureDetector>
+        <DateAxis firstDate={firstPoint.date} lastDate={lastPoint.date} />
+      </Column>
+    </Row>
+  );
+}
+
+function AxisLabel({ children }: { children: string }) {
+  return (
+    <AppText
+      variant="caption"
+      color="textMuted"
+      maxFontSizeMultiplier={1.1}
+      style={styles.axisLabel}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+function AmountAxis({ amounts }: { amounts: readonly number[] }) {
+  const { formatRounded } = useMoneyFormat();
+  return (
+    <View style={styles.amountAxis}>
+      {amounts.map((amount) => (
+        <AxisLabel key={amount}>{formatRounded(amount)}</AxisLabel>
+      ))}
+    </View>
   );
 }
 
@@ -125,9 +144,9 @@ function DateAxis({ firstDate, lastDate }: { firstDate: string; lastDate: string
   return (
     <Row gap="xs" style={styles.dateAxis}>
       {getDateTicks(firstDate, lastDate).map((date) => (
-        <AppText key={date} {...AXIS_LABEL_PROPS}>
+        <AxisLabel key={date}>
           {date === lastDate ? t('value.chart.today') : formatDay(date, options)}
-        </AppText>
+        </AxisLabel>
       ))}
     </Row>
   );
@@ -135,6 +154,15 @@ function DateAxis({ firstDate, lastDate }: { firstDate: string; lastDate: string
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT },
-  amountLabel: { position: 'absolute', marginTop: SPACING.xs - 2, pointerEvents: 'none' },
+  chart: { alignItems: 'flex-start', marginTop: SPACING.xs },
+  axisLabel: { fontSize: 12, lineHeight: AXIS_LINE_HEIGHT },
+  // Centres the first and last labels on their grid lines.
+  amountAxis: {
+    height: CHART_HEIGHT - 2 * CHART_INSET + AXIS_LINE_HEIGHT,
+    marginTop: CHART_INSET - AXIS_LINE_HEIGHT / 2,
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   dateAxis: { justifyContent: 'space-between' },
 });

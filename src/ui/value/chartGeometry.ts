@@ -17,7 +17,7 @@ export interface PlottedPoint extends ValuePoint {
 }
 
 /** Keeps the dot on a point inside the drawing. */
-const CHART_INSET = 6;
+export const CHART_INSET = 6;
 const MIN_TICK_STEP = 100;
 const MAX_TICK_INTERVAL_COUNT = 3;
 const MAX_DATE_TICK_COUNT = 4;

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { findNearestPoint, getAmountTicks, getDateTicks, plotPoints } from '@/ui/value/chartGeometry';
+import {
+  findNearestPoint,
+  getAmountTicks,
+  getDateTicks,
+  plotPoints,
+} from '@/ui/value/chartGeometry';
 
 const SIZE = { width: 106, height: 100 };
 const POINTS = ['2027-01-01', '2027-01-02', '2027-01-11'].map((date) => ({ date, amount: 500 }));

@@ -61,7 +61,10 @@ describe('the value card', () => {
   });
 
   test('says when Discogs estimates are unavailable', async () => {
-    await renderApp('/', createApi([GRADED], { account: buildAccount({ estimates_available: false }) }));
+    await renderApp(
+      '/',
+      createApi([GRADED], { account: buildAccount({ estimates_available: false }) }),
+    );
 
     expect(screen.getByText(/Discogs estimates aren’t available/)).toBeOnTheScreen();
   });
@@ -136,7 +139,11 @@ describe('grading all records', () => {
 
     await press('Undo');
 
-    expect([GRADED, COMMON, RARE].map((record) => getGrade(api, record))).toEqual(['NM', null, null]);
+    expect([GRADED, COMMON, RARE].map((record) => getGrade(api, record))).toEqual([
+      'NM',
+      null,
+      null,
+    ]);
   });
 });
 
