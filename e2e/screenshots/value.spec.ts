@@ -147,7 +147,7 @@ test('value screen without Discogs credentials', async ({ app, page, user }) => 
 
 test('record with a community value and price changes', async ({ app, mara, page }) => {
   const { results } = await getData(mara.api.GET('/records'));
-  await app.openAs(mara, `/record/${results[9]?.id}`);
+  await app.openAs(mara, `/record/${results[0]?.id}`);
   await expect(page.getByText(/Median of \d+ sales/)).toBeVisible();
   await saveScreenshots(page, 'value-record');
 

@@ -56,6 +56,8 @@ export function UnvaluedScreen({ cause }: { cause: UnvaluedCause }) {
           <FlashList
             data={records}
             keyExtractor={({ id }) => id}
+            // Arriving prices reorder the rows, which must not scroll the header away.
+            maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             contentContainerStyle={{
               paddingHorizontal: GUTTER,

@@ -95,7 +95,7 @@ export function ValueChart({ points, selectedDate, onSelect }: ValueChartProps) 
             )}
           </View>
         </GestureDetector>
-        <DateAxis firstDate={firstPoint.date} lastDate={lastPoint.date} />
+        <DateAxis firstDate={firstPoint.date} lastDate={lastPoint.date} width={width} />
       </Column>
     </Row>
   );
@@ -135,7 +135,13 @@ function Cursor({ x, y }: { x: number; y: number }) {
   );
 }
 
-function DateAxis({ firstDate, lastDate }: { firstDate: string; lastDate: string }) {
+interface DateAxisProps {
+  firstDate: string;
+  lastDate: string;
+  width: number;
+}
+
+function DateAxis({ firstDate, lastDate, width }: DateAxisProps) {
   const { t } = useTranslation();
   const options: Intl.DateTimeFormatOptions =
     countDays(firstDate, lastDate) > MAX_DAY_LABEL_SPAN
@@ -143,7 +149,7 @@ function DateAxis({ firstDate, lastDate }: { firstDate: string; lastDate: string
       : { month: 'short', day: 'numeric' };
   return (
     <Row gap="xs" style={styles.dateAxis}>
-      {getDateTicks(firstDate, lastDate).map((date) => (
+      {getDateTicks(firstDate, lastDate, width).map((date) => (
         <AxisLabel key={date}>
           {date === lastDate ? t('value.chart.today') : formatDay(date, options)}
         </AxisLabel>

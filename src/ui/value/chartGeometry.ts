@@ -21,6 +21,7 @@ export const CHART_INSET = 6;
 const MIN_TICK_STEP = 100;
 const MAX_TICK_INTERVAL_COUNT = 3;
 const MAX_DATE_TICK_COUNT = 4;
+const DATE_LABEL_WIDTH = 60;
 
 export function getAmountDomain(points: readonly ValuePoint[]): AmountDomain {
   const amounts = points.map(({ amount }) => amount);
@@ -44,10 +45,11 @@ export function countDays(firstDate: string, lastDate: string): number {
   return getDayNumber(lastDate) - getDayNumber(firstDate);
 }
 
-/** Returns evenly spaced, distinct days from `firstDate` to `lastDate`. */
-export function getDateTicks(firstDate: string, lastDate: string): string[] {
+/** Returns evenly spaced, distinct days from `firstDate` to `lastDate` that fit in `width`. */
+export function getDateTicks(firstDate: string, lastDate: string, width: number): string[] {
   const dayCount = countDays(firstDate, lastDate);
-  const intervalCount = Math.min(MAX_DATE_TICK_COUNT - 1, dayCount);
+  const fittingCount = Math.max(2, Math.floor(width / DATE_LABEL_WIDTH));
+  const intervalCount = Math.min(MAX_DATE_TICK_COUNT - 1, fittingCount - 1, dayCount);
   return Array.from({ length: intervalCount + 1 }, (_, index) => {
     const dayOffset = Math.round((dayCount * index) / intervalCount);
     return addLocalDays(firstDate, dayOffset);

@@ -30,7 +30,11 @@ test('two to five amount ticks enclose any domain', () => {
 });
 
 test('a two-day history has two date ticks', () => {
-  expect(getDateTicks('2027-01-01', '2027-01-02')).toEqual(['2027-01-01', '2027-01-02']);
+  expect(getDateTicks('2027-01-01', '2027-01-02', 300)).toEqual(['2027-01-01', '2027-01-02']);
+});
+
+test('a narrow chart has fewer date ticks', () => {
+  expect(getDateTicks('2027-01-01', '2027-01-31', 200)).toHaveLength(3);
 });
 
 test('points are spaced by date', () => {
