@@ -75,21 +75,18 @@ test('the app and the server agree on the total of a large collection', async ({
   await expect(getTotal(page, await fetchTotal(mara))).toBeVisible();
 });
 
-test('dragging to the start of the chart selects the first day', async ({ app, mara, page }) => {
+test('dragging along the chart shows the total of a past day', async ({ app, mara, page }) => {
   const { snapshots } = await getData(mara.api.GET('/collection/value/history'));
-  await app.openAs(mara, '/value');
-  await page.getByRole('tab', { name: 'All' }).click();
-
   const chart = page.getByRole('img', { name: /Chart of total value/ });
-  await chart.hover({ position: { x: 150, y: 60 } });
-  await page.mouse.down();
-  await chart.hover({ position: { x: 90, y: 60 } });
-  await chart.hover({ position: { x: 1, y: 60 } });
+  await app.openAs(mara, '/value');
 
-  const firstDay = new Date(snapshots[0]?.date ?? '');
-  await expect(
-    page.getByText(firstDay.toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' })),
-  ).toBeVisible();
+  await chart.hover({ position: { x: 200, y: 60 } });
+  await page.mouse.down();
+  await chart.hover({ position: { x: 100, y: 60 } });
+
+  const dayText = await page.getByText(/^\w{3} \d+, \d{4}$/).innerText();
+  const snapshot = snapshots.find(({ date }) => Date.parse(date) === Date.parse(`${dayText} UTC`));
+  await expect(getTotal(page, Number(snapshot?.total_value))).toBeVisible();
 });
 
 test('history seen once opens without the server', async ({ app, mara, page }) => {
