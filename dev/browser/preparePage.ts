@@ -8,6 +8,8 @@ export function preparePage(): void {
   const style = document.createElement('style');
   style.textContent = `
     input, textarea { outline: none; }
+    /* A covered screen keeps its layout, as on a phone. Without one, FlashList mounts every row. */
+    [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
     * { scrollbar-width: none; }
   `;
   document.head.append(style);
