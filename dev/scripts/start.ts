@@ -31,7 +31,10 @@ Ringwear is running. Ctrl-C stops everything.
   Preview       ${addresses.appUrl}
   API           ${addresses.apiUrl}
 
-  Test login    ${TEST_LOGIN_EMAIL} has a full collection; any other address starts a new account
+  Test logins   ${TEST_LOGIN_EMAIL} has a full collection
+                theo@example.com and ines@example.com are collectors whom she follows
+                moderator@example.com has the Moderator tab
+                Any other address starts a new account
   Sign-in code  Printed here, and shown at ${addresses.fakeServicesUrl}/mail
 `);
 }
