@@ -1690,6 +1690,12 @@ components:
           pattern: ^[!"$-~]+$
       required:
       - return_url
+    MarketState:
+      enum:
+      - none
+      - listed
+      - reserved
+      type: string
     Media:
       type: object
       description: An uploaded photo.
@@ -2015,6 +2021,8 @@ components:
           type: boolean
         source:
           $ref: '#/components/schemas/RecordSource'
+        market_state:
+          $ref: '#/components/schemas/MarketState'
         created_at:
           type: string
           format: date-time
@@ -2052,6 +2060,7 @@ components:
       - genres
       - id
       - label
+      - market_state
       - master_id
       - media_grade
       - notes
@@ -2074,8 +2083,15 @@ components:
           items:
             type: string
             format: uuid
+        rejection_codes:
+          type: array
+          items:
+            type: string
+          description: The error code of each element of rejected_record_ids, in the
+            same order.
       required:
       - rejected_record_ids
+      - rejection_codes
     RecordCreateRequest:
       type: object
       description: Requires id, and either release_id or both artist and title.
@@ -2680,6 +2696,8 @@ components:
           type: boolean
         source:
           $ref: '#/components/schemas/RecordSource'
+        market_state:
+          $ref: '#/components/schemas/MarketState'
         created_at:
           type: string
           format: date-time
@@ -2715,6 +2733,7 @@ components:
       - genres
       - id
       - label
+      - market_state
       - master_id
       - media_grade
       - notes

@@ -106,11 +106,11 @@ export class FakeApi extends FakeRouter {
     );
     this.on('patch', '/records', ({ body: { record_ids: recordIds, ...changes } }) => {
       recordIds?.forEach((id) => records.update(id, () => changes));
-      return { rejected_record_ids: [] };
+      return { rejected_record_ids: [], rejection_codes: [] };
     });
     this.on('post', '/records/bulk-delete', ({ body }) => {
       body.record_ids.forEach((id) => records.update(id, () => ({ deleted: true })));
-      return { rejected_record_ids: [] };
+      return { rejected_record_ids: [], rejection_codes: [] };
     });
     this.on('post', '/records/{record_id}/photos', ({ params, body }) =>
       records.update(params.record_id, ({ photos }) => ({

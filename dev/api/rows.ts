@@ -35,6 +35,7 @@ export function buildRecord(fields: Partial<CollectionRecord> = {}): CollectionR
     id: randomUUID(),
     deleted: false,
     source: 'manual',
+    market_state: 'none',
     created_at: CREATED_AT,
     release_id: null,
     master_id: null,

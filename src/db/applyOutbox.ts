@@ -71,6 +71,7 @@ export function applyOutbox(
           id: operation.recordId,
           deleted: false,
           source: operation.fields.release_id === null ? 'manual' : 'search',
+          market_state: 'none',
           created_at: editedAt,
           barcodes: null,
           photos: [],

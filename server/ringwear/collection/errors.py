@@ -35,3 +35,15 @@ class CursorAheadError(APIException):
     status_code = 409
     default_code = "cursor_ahead"
     default_detail = "cursor exceeds the latest version. Sync again from cursor 0."
+
+
+class RecordListedError(APIException):
+    status_code = 409
+    default_code = "record_listed"
+    default_detail = "A listed record cannot be deleted, re-matched or left without a grade."
+
+
+class RecordReservedError(APIException):
+    status_code = 409
+    default_code = "record_reserved"
+    default_detail = "A reserved record cannot be deleted, and its pressing and grades are fixed."

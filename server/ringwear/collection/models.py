@@ -5,7 +5,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from ringwear.accounts.models import User
-from ringwear.catalog.models import Pressing, Release
+from ringwear.catalog.models import PRESSING_FIELD_NAMES, Pressing, Release
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.media.models import Media
 
@@ -45,6 +45,17 @@ class RecordSource(models.TextChoices):
     MANUAL = "manual"
 
 
+class MarketState(models.TextChoices):
+    NONE = "none"
+    LISTED = "listed"
+    RESERVED = "reserved"
+
+
+GRADE_FIELD_NAMES = ["media_grade", "sleeve_grade"]
+# What another user learns of a record in the market.
+DESCRIPTION_FIELD_NAMES = ["release_id", *PRESSING_FIELD_NAMES, *GRADE_FIELD_NAMES]
+
+
 class Record(EditableRow, Pressing):
     """One owned copy. A user may own several copies of a release."""
 
@@ -60,10 +71,15 @@ class Record(EditableRow, Pressing):
     shelf_location = models.CharField(max_length=100, default="")
     purchase_price = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     purchase_currency = models.CharField(max_length=3, default="")
+    market_state = models.CharField(max_length=10, choices=MarketState, default=MarketState.NONE)
 
     class Meta:
         constraints = [
             models.UniqueConstraint(name="record_version_unique", fields=["owner", "version"]),
+            models.CheckConstraint(
+                name="record_in_market_not_deleted",
+                condition=Q(deleted=False) | Q(market_state=MarketState.NONE),
+            ),
         ]
         indexes = [
             models.Index(

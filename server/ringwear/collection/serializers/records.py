@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from ringwear.collection.models import RecordSource
+from ringwear.collection.models import MarketState, RecordSource
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.common.pagination import PageSerializer
@@ -41,6 +41,7 @@ class SyncedRecordSerializer(RecordFieldsSerializer):
     id = serializers.UUIDField()
     deleted = serializers.BooleanField()
     source = serializers.ChoiceField(RecordSource.choices)  # type: ignore[assignment]
+    market_state = serializers.ChoiceField(MarketState.choices)
     created_at = serializers.DateTimeField()
     cover_url = serializers.CharField(allow_null=True)
     thumbnail_url = serializers.CharField(allow_null=True)
@@ -105,6 +106,10 @@ class RecordBulkUpdateSerializer(RecordIdsSerializer):
 
 class RecordBulkResultSerializer(PlainSerializer):
     rejected_record_ids = serializers.ListField(child=serializers.UUIDField())
+    rejection_codes = serializers.ListField(
+        child=serializers.CharField(),
+        help_text="The error code of each element of rejected_record_ids, in the same order.",
+    )
 
 
 class RecordPhotoSerializer(PlainSerializer):

@@ -4,8 +4,8 @@ A writer holds its user's counter until it commits, so versions become visible i
 and a phone that follows them misses no row.
 """
 
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import ExitStack, contextmanager
 from datetime import datetime
 from typing import Any, TypeVar
 from uuid import UUID
@@ -18,6 +18,8 @@ from ringwear.common.bulk import insert_rows
 from ringwear.common.errors import IdConflictError
 
 Row = TypeVar("Row", bound=SyncedRow)
+# Locked counters by owner id.
+Counters = Mapping[UUID, SyncCounter]
 
 BATCH_SIZE = 1000
 
@@ -30,10 +32,22 @@ def lock_collection(owner_id: UUID) -> Iterator[SyncCounter]:
         yield counter
 
 
+@contextmanager
+def lock_collections(*owner_ids: UUID) -> Iterator[Counters]:
+    """Like lock_collection for several users. Locking in id order prevents deadlocks."""
+    with ExitStack() as stack:
+        yield {
+            owner_id: stack.enter_context(lock_collection(owner_id))
+            for owner_id in sorted(set(owner_ids))
+        }
+
+
 def save_rows(counter: SyncCounter, rows: Sequence[SyncedRow]) -> None:
     """Insert or update rows, all of one model, and give each its own new version."""
     if not rows:
         return
+    # A nested lock_collection of the same owner advances the row through another instance.
+    counter.refresh_from_db(fields=["version"])
     for row in rows:
         counter.version += 1
         row.version = counter.version

@@ -64,7 +64,10 @@ def test_bulk_edit_applies_to_own_records_and_reports_the_rest(client, record):
 
     response = client.patch("/records", body)
 
-    assert response.json() == {"rejected_record_ids": [str(foreign_record.id)]}
+    assert response.json() == {
+        "rejected_record_ids": [str(foreign_record.id)],
+        "rejection_codes": ["not_found"],
+    }
     assert client.get(f"/records/{record.id}").json()["shelf_location"] == "A3"
 
 

@@ -29,6 +29,14 @@ def build_record_response(record_id: UUID, status: int = 200) -> Response:
     return Response(RecordSerializer(record).data, status=status)
 
 
+def build_bulk_response(rejections: services.Rejections) -> Response:
+    result = {
+        "rejected_record_ids": list(rejections),
+        "rejection_codes": [error.default_code for error in rejections.values()],
+    }
+    return Response(RecordBulkResultSerializer(result).data)
+
+
 class RecordListView(APIView):
     @extend_schema(
         operation_id="list_records",
@@ -65,14 +73,14 @@ class RecordListView(APIView):
     )
     def patch(self, request: Request) -> Response:
         changes = RecordBulkUpdateSerializer.parse(request.data)
-        rejected_ids = services.update_records(
+        rejections = services.update_records(
             owner_id=get_user_id(request),
             record_ids=changes.pop("record_ids"),
             edited_at=changes.pop("edited_at", None),
             keep_existing_grades=changes.pop("keep_existing_grades", False),
             changes=changes,
         )
-        return Response(RecordBulkResultSerializer({"rejected_record_ids": rejected_ids}).data)
+        return build_bulk_response(rejections)
 
 
 class RecordBulkDeleteView(APIView):
@@ -83,8 +91,7 @@ class RecordBulkDeleteView(APIView):
     )
     def post(self, request: Request) -> Response:
         fields = RecordIdsSerializer.parse(request.data)
-        rejected_ids = services.delete_records(owner_id=get_user_id(request), **fields)
-        return Response(RecordBulkResultSerializer({"rejected_record_ids": rejected_ids}).data)
+        return build_bulk_response(services.delete_records(owner_id=get_user_id(request), **fields))
 
 
 class RecordDetailView(APIView):

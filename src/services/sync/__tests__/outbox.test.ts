@@ -130,7 +130,10 @@ describe('a refused create', () => {
 });
 
 test('the rejected part of a bulk edit stays as a failed entry', async () => {
-  api.on('patch', '/records', () => ({ rejected_record_ids: ['deleted'] }));
+  api.on('patch', '/records', () => ({
+    rejected_record_ids: ['deleted'],
+    rejection_codes: ['not_found'],
+  }));
   await device.records.updateMany([record.id, 'deleted'], { shelf_location: 'A3' });
 
   await device.sync();

@@ -1,0 +1,3 @@
+from ringwear.market.models import listings, orders, trades
+
+__all__ = ["listings", "orders", "trades"]
