@@ -79,6 +79,7 @@ test('dragging along the chart shows the total of a past day', async ({ app, mar
   const { snapshots } = await getData(mara.api.GET('/collection/value/history'));
   const chart = page.getByRole('img', { name: /Chart of total value/ });
   await app.openAs(mara, '/value');
+  await expect(page.getByText(/from community sales/)).toBeVisible();
 
   await chart.hover({ position: { x: 200, y: 60 } });
   await page.mouse.down();
