@@ -3,6 +3,7 @@ import uuid
 import pytest
 from rest_framework.test import APIClient
 
+from dev.fake_payments.gateway import use_in_process_gateway
 from ringwear.accounts.tests.factories import UserFactory, create_client
 
 
@@ -25,3 +26,10 @@ def client(user):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def fake_payments(settings):
+    """An empty FakeGateway that is the payment provider."""
+    with use_in_process_gateway() as gateway:
+        yield gateway

@@ -21,6 +21,11 @@ app.conf.beat_schedule = {
         "schedule": 5,
         "options": {"expires": 5},
     },
+    "reconcile-payments": {
+        "task": "ringwear.payments.tasks.reconcile_payments",
+        "schedule": 30,
+        "options": {"expires": 30},
+    },
     "run-nightly-valuation": {
         "task": "ringwear.valuations.tasks.run_nightly_valuation",
         "schedule": crontab(hour=3, minute=0),

@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("ringwear.imports.urls")),
     path("", include("ringwear.valuations.urls")),
     path("", include("ringwear.notifications.urls")),
+    path("", include("ringwear.payments.urls")),
     path("", include("ringwear.social.urls")),
     path("", include("ringwear.market.urls")),
     path("", include("ringwear.chat.urls")),

@@ -1,4 +1,4 @@
-"""Serves the fake Discogs and the fake SMTP server: python -m dev.serve_fakes."""
+"""Serves the fake Discogs, payment provider and SMTP server: python -m dev.serve_fakes."""
 
 import logging
 import os
@@ -10,6 +10,8 @@ from werkzeug.serving import make_server
 from dev import addresses
 from dev.fake_discogs.app import create_app
 from dev.fake_discogs.state import DEFAULT_REQUESTS_PER_MINUTE, FakeDiscogs
+from dev.fake_payments import views as payment_views
+from dev.fake_payments.gateway import FakeGateway
 from dev.fake_smtp.inbox import Inbox
 from dev.fake_smtp.views import create_blueprint
 
@@ -30,6 +32,8 @@ def serve_fakes() -> None:
     inbox = Inbox()
     app = create_app(create_fake_discogs())
     app.register_blueprint(create_blueprint(inbox))
+    gateway = FakeGateway(f"{addresses.FAKE_SERVICES_URL}{payment_views.URL_PREFIX}")
+    app.register_blueprint(payment_views.create_blueprint(gateway))
     smtp_server = Controller(
         inbox,
         hostname=addresses.LOOPBACK_HOST,

@@ -21,6 +21,7 @@ DEFAULT_ENVIRONMENT = {
     "DISCOGS_TOKEN": "fake-server-token",
     "DISCOGS_API_URL": FAKE_SERVICES_URL,
     "DISCOGS_AUTHORIZE_URL": f"{FAKE_SERVICES_URL}/oauth/authorize",
+    "PAYMENT_PROVIDER": "dev.fake_payments.client.FakePaymentProvider",
     "APP_URL_PREFIXES": "ringwear://,exp://,http://",
 }
 for variable_name, default_value in DEFAULT_ENVIRONMENT.items():
@@ -30,6 +31,7 @@ from config import settings as production_settings  # noqa: E402
 from config.settings import *  # noqa: E402, F403
 
 INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "dev"]
+FAKE_PAYMENTS_URL = f"{FAKE_SERVICES_URL}/payments"
 # The browser preview runs on another origin. A phone needs no CORS headers.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
