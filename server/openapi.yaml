@@ -804,6 +804,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /payments/availability:
+    get:
+      operationId: get_payment_availability
+      description: Tell whether this deployment has a payment provider.
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentAvailability'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts:
+    get:
+      operationId: list_payouts
+      description: List the caller's earnings, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - payouts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/totals:
+    get:
+      operationId: list_payout_totals
+      description: Sum the caller's earnings, one row per currency.
+      tags:
+      - payouts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PayoutTotal'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /records:
     get:
       operationId: list_records
@@ -1913,6 +1992,92 @@ components:
       - unlinked
       - server_error
       type: string
+    PaymentAvailability:
+      type: object
+      properties:
+        is_available:
+          type: boolean
+      required:
+      - is_available
+    PaymentSubject:
+      enum:
+      - order
+      - trade
+      type: string
+    Payout:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject_kind:
+          $ref: '#/components/schemas/PaymentSubject'
+        subject_id:
+          type: string
+          format: uuid
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        transfer_reference:
+          type: string
+      required:
+      - amount
+      - created_at
+      - currency
+      - description
+      - fee
+      - id
+      - paid_at
+      - subject_id
+      - subject_kind
+      - transfer_reference
+    PayoutPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payout'
+      required:
+      - next_cursor
+      - results
+    PayoutTotal:
+      type: object
+      properties:
+        currency:
+          type: string
+        due:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        paid:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      required:
+      - currency
+      - due
+      - paid
     PriceChange:
       type: object
       properties:
