@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from ringwear.common.rate_limits import enforce_rate_limit
+from ringwear.notifications.models import Notification, NotificationKind
+from ringwear.notifications.services import notify_user
+from ringwear.social.models import Post
+from ringwear.social.services.posts import describe_post, lock_visible_post
+
+LIKE_RATE = "1000/hour"
+
+
+@transaction.atomic
+def like_post(*, user_id: UUID, post_id: UUID) -> Post:
+    enforce_rate_limit(LIKE_RATE, action="like", subject=user_id)
+    post = lock_visible_post(viewer_id=user_id, post_id=post_id)
+    _, is_new = post.likes.get_or_create(user_id=user_id)
+    if is_new:
+        post.like_count += 1
+        post.save(update_fields=["like_count"])
+        notify_author_once(post, user_id)
+    return post
+
+
+@transaction.atomic
+def unlike_post(*, user_id: UUID, post_id: UUID) -> Post:
+    post = lock_visible_post(viewer_id=user_id, post_id=post_id)
+    deleted_count, _ = post.likes.filter(user_id=user_id).delete()
+    post.like_count -= deleted_count
+    post.save(update_fields=["like_count"])
+    return post
+
+
+def notify_author_once(post: Post, liker_id: UUID) -> None:
+    kind = NotificationKind.POST_LIKED
+    if Notification.objects.filter(kind=kind, actor_id=liker_id, target_id=post.id).exists():
+        return
+    notify_user(
+        recipient_id=post.author_id,
+        kind=kind,
+        actor_id=liker_id,
+        target_id=post.id,
+        subject=describe_post(post),
+    )
