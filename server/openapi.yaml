@@ -373,6 +373,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /comments/{comment_id}:
+    delete:
+      operationId: delete_comment
+      parameters:
+      - in: path
+        name: comment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /gear:
     get:
       operationId: list_gear
@@ -876,6 +899,309 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/PayoutTotal'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts:
+    get:
+      operationId: list_posts
+      description: List the caller's feed, one author's posts or a prompt's answers,
+        newest first.
+      parameters:
+      - in: query
+        name: author
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 20
+        description: A handle.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: prompt_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_post
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{post_id}:
+    get:
+      operationId: get_post
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_post
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{post_id}/comments:
+    get:
+      operationId: list_comments
+      description: List a post's comments, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_comment
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{post_id}/like:
+    put:
+      operationId: like_post
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostLike'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unlike_post
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostLike'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /prompts/{prompt_id}:
+    get:
+      operationId: get_prompt
+      parameters:
+      - in: path
+        name: prompt_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prompts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prompt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /prompts/daily:
+    get:
+      operationId: get_daily_prompt
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: The phone's calendar day.
+        required: true
+      tags:
+      - prompts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prompt'
           description: ''
         default:
           description: An error.
@@ -1637,6 +1963,56 @@ components:
       - record_count
       - total_value
       - valued_record_count
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 500
+        post_id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author
+      - created_at
+      - id
+      - post_id
+      - text
+    CommentCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - id
+      - text
+    CommentPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+      required:
+      - next_cursor
+      - results
     CsvUploadRequest:
       type: object
       properties:
@@ -2244,6 +2620,139 @@ components:
       - currency
       - due
       - paid
+    Post:
+      type: object
+      properties:
+        is_liked:
+          type: boolean
+          description: Whether the caller likes the post.
+        like_count:
+          type: integer
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        text:
+          type: string
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          nullable: true
+        record:
+          allOf:
+          - $ref: '#/components/schemas/PostRecord'
+          nullable: true
+        is_now_playing:
+          type: boolean
+        prompt:
+          allOf:
+          - $ref: '#/components/schemas/PromptSummary'
+          nullable: true
+        comment_count:
+          type: integer
+        hidden:
+          type: boolean
+          description: Under review, and visible only to its author.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author
+      - comment_count
+      - created_at
+      - hidden
+      - id
+      - is_liked
+      - is_now_playing
+      - like_count
+      - photo
+      - prompt
+      - record
+      - text
+    PostCreateRequest:
+      type: object
+      description: Requires id, and at least one of text, photo_id and record_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 1000
+        photo_id:
+          type: string
+          format: uuid
+          nullable: true
+        record_id:
+          type: string
+          format: uuid
+          nullable: true
+        prompt_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_now_playing:
+          type: boolean
+          description: Requires record_id. It logs no spin; POST /spins does.
+      required:
+      - id
+    PostLike:
+      type: object
+      properties:
+        is_liked:
+          type: boolean
+          description: Whether the caller likes the post.
+        like_count:
+          type: integer
+      required:
+      - is_liked
+      - like_count
+    PostPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+      required:
+      - next_cursor
+      - results
+    PostRecord:
+      type: object
+      description: The public fields of a linked record, as they were when the post
+        was made.
+      properties:
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        variant:
+          type: string
+        cover_url:
+          type: string
+          nullable: true
+        thumbnail_url:
+          type: string
+          nullable: true
+      required:
+      - artist
+      - cover_url
+      - release_id
+      - thumbnail_url
+      - title
+      - variant
+      - year
     PriceChange:
       type: object
       properties:
@@ -2286,6 +2795,40 @@ components:
       required:
       - next_cursor
       - results
+    Prompt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        text:
+          type: string
+        answer_count:
+          type: integer
+          description: The answers that the caller may see.
+      required:
+      - answer_count
+      - date
+      - id
+      - text
+    PromptSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        text:
+          type: string
+      required:
+      - date
+      - id
+      - text
     Record:
       type: object
       description: A record or its tombstone, as phones store it.
