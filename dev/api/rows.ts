@@ -17,6 +17,7 @@ export function buildAccount(fields: Partial<Account> = {}): Account {
     role: 'user',
     collection_public: false,
     setup_completed: true,
+    suspended: false,
     created_at: CREATED_AT,
     streak_days: 0,
     last_spin_date: null,

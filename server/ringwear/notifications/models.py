@@ -16,6 +16,7 @@ class NotificationKind(models.TextChoices):
     POST_RESTORED = "post_restored"
     CONTENT_REMOVED = "content_removed"
     ACCOUNT_SUSPENDED = "account_suspended"
+    ACCOUNT_REINSTATED = "account_reinstated"
     ORDER_SOLD = "order_sold"
     ORDER_SHIP_REMINDER = "order_ship_reminder"
     ORDER_SHIPPED = "order_shipped"
@@ -33,6 +34,10 @@ class NotificationKind(models.TextChoices):
     TRADE_DISPUTED = "trade_disputed"
 
 
+# Entries about an order or a trade. They are also e-mailed, and a block does not stop them.
+MARKET_KINDS = [kind for kind in NotificationKind if kind.startswith(("order_", "trade_"))]
+
+
 class Notification(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     recipient = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
@@ -46,4 +51,41 @@ class Notification(models.Model):
     read_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [models.Index(name="notification_list", fields=["recipient", "created_at", "id"])]
+        constraints = [
+            # Following or liking again does not notify again.
+            models.UniqueConstraint(
+                name="notification_not_repeated",
+                fields=["recipient", "actor", "kind", "target_id"],
+                condition=models.Q(kind__in=[NotificationKind.FOLLOW, NotificationKind.POST_LIKED]),
+            ),
+        ]
+        indexes = [
+            models.Index(name="notification_list", fields=["recipient", "created_at", "id"]),
+            models.Index(
+                name="notification_unread",
+                fields=["recipient"],
+                condition=models.Q(read_at__isnull=True),
+            ),
+        ]
+
+
+class NotificationSettings(models.Model):
+    """What a user receives. A user without a row has the defaults."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    follows = models.BooleanField(default=True)
+    likes = models.BooleanField(default=True)
+    comments = models.BooleanField(default=True)
+    orders = models.BooleanField(default=True)
+    trades = models.BooleanField(default=True)
+    market_email = models.BooleanField(default=True)
+
+    def allows_kind(self, kind: NotificationKind) -> bool:
+        """Moderation notices have no setting and are always allowed."""
+        if kind in MARKET_KINDS:
+            return self.orders if kind.startswith("order_") else self.trades
+        return {
+            NotificationKind.FOLLOW: self.follows,
+            NotificationKind.POST_LIKED: self.likes,
+            NotificationKind.POST_COMMENTED: self.comments,
+        }.get(kind, True)

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from ringwear.profiles.views import account, auth
+from ringwear.profiles.views import account, auth, blocks, follows, users
 
 urlpatterns = [
     path("auth/start", auth.SignInStartView.as_view()),
@@ -9,4 +9,11 @@ urlpatterns = [
     path("auth/sign-out", auth.SignOutView.as_view()),
     path("account", account.AccountView.as_view()),
     path("account/handle-availability", account.HandleAvailabilityView.as_view()),
+    path("blocks", blocks.BlockListView.as_view()),
+    path("users/<slug:handle>", users.ProfileView.as_view()),
+    path("users/<slug:handle>/records", users.PublicRecordListView.as_view()),
+    path("users/<slug:handle>/follow", follows.FollowView.as_view()),
+    path("users/<slug:handle>/followers", follows.FollowerListView.as_view()),
+    path("users/<slug:handle>/following", follows.FolloweeListView.as_view()),
+    path("users/<slug:handle>/block", blocks.BlockView.as_view()),
 ]

@@ -22,6 +22,7 @@ class AccountSerializer(PlainSerializer):
     role = serializers.ChoiceField(Role.choices, source="user.role")
     collection_public = serializers.BooleanField(source="user.collection_public")
     setup_completed = serializers.BooleanField(source="user.setup_completed")
+    suspended = serializers.BooleanField()
     created_at = serializers.DateTimeField(source="user.created_at")
     streak_days = serializers.IntegerField(help_text="0 after a whole day without a spin.")
     last_spin_date = serializers.DateField(allow_null=True)

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 from ringwear.accounts.selectors import is_handle_available
 from ringwear.accounts.services.users import update_user
 from ringwear.common.callers import get_user_id
-from ringwear.profiles.selectors import get_account
+from ringwear.profiles.selectors.account import get_account
 from ringwear.profiles.serializers.account import (
     AccountSerializer,
     AccountUpdateSerializer,

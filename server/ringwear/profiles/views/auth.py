@@ -6,7 +6,7 @@ from ringwear.accounts.services.sessions import create_session, refresh_session,
 from ringwear.accounts.services.sign_in import send_sign_in_code, verify_sign_in_code
 from ringwear.common.callers import get_client_ip
 from ringwear.common.views import PublicView
-from ringwear.profiles.selectors import get_account
+from ringwear.profiles.selectors.account import get_account
 from ringwear.profiles.serializers.auth import (
     RefreshTokenSerializer,
     SignInSerializer,

@@ -10,10 +10,12 @@ from ringwear.collection.streaks import get_streak
 
 def get_account(user_id: UUID) -> dict[str, Any]:
     """Return what the signed-in user may see of their account and of the deployment."""
+    user = User.objects.select_related("avatar").get(id=user_id)
     link = CatalogLink.objects.filter(user_id=user_id).first()
     streak = get_streak(user_id)
     return {
-        "user": User.objects.select_related("avatar").get(id=user_id),
+        "user": user,
+        "suspended": user.suspended_at is not None,
         "streak_days": streak.days,
         "last_spin_date": streak.last_spin_date,
         "catalog_linked": link is not None,

@@ -1,0 +1,37 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, Q, QuerySet
+from django.db.models.functions import Coalesce
+from django.http import Http404
+
+from ringwear.accounts.models import User
+from ringwear.collection.models import Record
+from ringwear.collection.selectors import get_owned_records
+
+# Equal for all pressings of an album. Negation keeps release ids apart from master ids.
+ALBUM_KEY = Coalesce("release__master_id", -F("release_id"))
+SEARCH_FIELD_NAMES = ["artist", "title", "label", "catno"]
+
+
+def filter_common_records(records: QuerySet[Record], viewer_id: UUID) -> QuerySet[Record]:
+    """Keep the records of which viewer_id owns any pressing."""
+    viewer_album_keys = get_owned_records(viewer_id).values(album_key=ALBUM_KEY)
+    return records.alias(album_key=ALBUM_KEY).filter(album_key__in=viewer_album_keys)
+
+
+def get_public_records(
+    *, viewer_id: UUID, owner: User, search: str, in_common: bool
+) -> QuerySet[Record, Any]:
+    """Return the records of owner that match every word of search. A private collection is 404."""
+    if not owner.collection_public:
+        raise Http404
+    records = get_owned_records(owner.id)
+    if in_common:
+        records = filter_common_records(records, viewer_id)
+    for word in search.split():
+        matches = [(f"{name}__icontains", word) for name in SEARCH_FIELD_NAMES]
+        records = records.filter(Q(*matches, _connector=Q.OR))
+    return records.annotate(
+        cover_url=F("release__cover_url"), thumbnail_url=F("release__thumbnail_url")
+    ).values()
