@@ -169,6 +169,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /blocks:
+    get:
+      operationId: list_blocked_users
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /catalog/link:
     post:
       operationId: complete_catalog_link
@@ -820,6 +854,126 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: list_notifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: mark_notifications_read
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationReadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/settings:
+    get:
+      operationId: get_notification_settings
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: update_notification_settings
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/unread-count:
+    get:
+      operationId: count_unread_notifications
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCount'
           description: ''
         default:
           description: An error.
@@ -1767,6 +1921,251 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /users/{handle}:
+    get:
+      operationId: get_profile
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{handle}/block:
+    put:
+      operationId: block_user
+      description: Hide both users from each other and remove the follows between
+        them.
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unblock_user
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{handle}/follow:
+    put:
+      operationId: follow_user
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unfollow_user
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{handle}/followers:
+    get:
+      operationId: list_followers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{handle}/following:
+    get:
+      operationId: list_following
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{handle}/records:
+    get:
+      operationId: list_public_records
+      description: List a public collection, most recently added first. A private
+        one is a 404.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: handle
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: in_common
+        schema:
+          type: boolean
+          default: false
+        description: Only albums of which the caller owns a pressing.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicRecordPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /valuations:
     get:
       operationId: list_valuations
@@ -1897,6 +2296,8 @@ components:
           type: boolean
         setup_completed:
           type: boolean
+        suspended:
+          type: boolean
         created_at:
           type: string
           format: date-time
@@ -1941,6 +2342,21 @@ components:
       - role
       - setup_completed
       - streak_days
+      - suspended
+    BlockPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+      required:
+      - next_cursor
+      - results
     CatalogLink:
       type: object
       properties:
@@ -2042,6 +2458,35 @@ components:
       - code
       - detail
       - fields
+    FollowEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        user:
+          $ref: '#/components/schemas/ProfileUser'
+        is_following:
+          type: boolean
+          description: Whether the caller follows user.
+      required:
+      - id
+      - is_following
+      - user
+    FollowPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowEntry'
+      required:
+      - next_cursor
+      - results
     Gear:
       type: object
       properties:
@@ -2389,6 +2834,118 @@ components:
       required:
       - fallers
       - risers
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        target_id:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - actor
+      - created_at
+      - id
+      - kind
+      - read_at
+      - subject
+      - target_id
+    NotificationCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
+    NotificationKind:
+      enum:
+      - follow
+      - post_liked
+      - post_commented
+      - post_hidden
+      - post_restored
+      - content_removed
+      - account_suspended
+      - account_reinstated
+      - order_sold
+      - order_ship_reminder
+      - order_shipped
+      - order_completed
+      - order_cancelled
+      - order_disputed
+      - order_refunded
+      - trade_proposed
+      - trade_countered
+      - trade_accepted
+      - trade_declined
+      - trade_shipped
+      - trade_completed
+      - trade_cancelled
+      - trade_disputed
+      type: string
+    NotificationPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - next_cursor
+      - results
+    NotificationReadRequest:
+      type: object
+      properties:
+        until:
+          type: string
+          format: date-time
+          description: created_at of the newest entry that was shown.
+      required:
+      - until
+    NotificationSettings:
+      type: object
+      properties:
+        follows:
+          type: boolean
+        likes:
+          type: boolean
+        comments:
+          type: boolean
+        orders:
+          type: boolean
+        trades:
+          type: boolean
+        market_email:
+          type: boolean
+          description: Also e-mail order and trade entries.
+      required:
+      - comments
+      - follows
+      - likes
+      - market_email
+      - orders
+      - trades
     PatchedAccountUpdateRequest:
       type: object
       properties:
@@ -2434,6 +2991,22 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedNotificationSettingsRequest:
+      type: object
+      properties:
+        follows:
+          type: boolean
+        likes:
+          type: boolean
+        comments:
+          type: boolean
+        orders:
+          type: boolean
+        trades:
+          type: boolean
+        market_email:
+          type: boolean
+          description: Also e-mail order and trade entries.
     PatchedRecordBulkUpdateRequest:
       type: object
       description: Requires record_ids.
@@ -2795,6 +3368,78 @@ components:
       required:
       - next_cursor
       - results
+    Profile:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/ProfileUser'
+        streak_days:
+          type: integer
+          description: As of the current day of user.
+        follower_count:
+          type: integer
+        following_count:
+          type: integer
+        is_following:
+          type: boolean
+          description: Whether the caller follows user.
+        is_follower:
+          type: boolean
+          description: Whether user follows the caller.
+        record_count:
+          type: integer
+          nullable: true
+          description: Null when private.
+        common_record_count:
+          type: integer
+          nullable: true
+          description: Null when private, and on the caller's own profile.
+      required:
+      - common_record_count
+      - follower_count
+      - following_count
+      - is_follower
+      - is_following
+      - record_count
+      - streak_days
+      - user
+    ProfileUser:
+      type: object
+      description: The public fields of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        seller_rating:
+          type: number
+          format: double
+          nullable: true
+        rating_count:
+          type: integer
+        bio:
+          type: string
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - avatar_url
+      - bio
+      - created_at
+      - genres
+      - handle
+      - id
+      - rating_count
+      - seller_rating
     Prompt:
       type: object
       properties:
@@ -2829,6 +3474,70 @@ components:
       - date
       - id
       - text
+    PublicRecord:
+      type: object
+      description: All that other users see of a record in a public collection.
+      properties:
+        id:
+          type: string
+          format: uuid
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        label:
+          type: string
+        catno:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        variant:
+          type: string
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        cover_url:
+          type: string
+          nullable: true
+        thumbnail_url:
+          type: string
+          nullable: true
+      required:
+      - artist
+      - catno
+      - cover_url
+      - id
+      - label
+      - media_grade
+      - release_id
+      - sleeve_grade
+      - thumbnail_url
+      - title
+      - variant
+      - year
+    PublicRecordPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicRecord'
+      required:
+      - next_cursor
+      - results
     Record:
       type: object
       description: A record or its tombstone, as phones store it.
