@@ -1,11 +1,13 @@
 import uuid
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
 from ringwear.accounts.models import User
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, Pressing, Release
+from ringwear.collection.search import build_search_vector
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.media.models import Media
 
@@ -51,6 +53,7 @@ class MarketState(models.TextChoices):
     RESERVED = "reserved"
 
 
+IS_LISTED = Q(market_state=MarketState.LISTED)
 GRADE_FIELD_NAMES = ["media_grade", "sleeve_grade"]
 # What another user learns of a record in the market.
 DESCRIPTION_FIELD_NAMES = ["release_id", *PRESSING_FIELD_NAMES, *GRADE_FIELD_NAMES]
@@ -92,6 +95,14 @@ class Record(EditableRow, Pressing):
                 fields=["owner", "release"],
                 include=["media_grade"],
                 condition=Q(deleted=False),
+            ),
+            GinIndex(build_search_vector(), name="record_listed_search", condition=IS_LISTED),
+            GinIndex(name="record_listed_genres", fields=["genres"], condition=IS_LISTED),
+            models.Index(
+                name="record_listed",
+                fields=["id"],
+                include=["media_grade", "genres"],
+                condition=IS_LISTED,
             ),
         ]
 

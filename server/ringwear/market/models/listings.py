@@ -4,7 +4,8 @@ import uuid
 from decimal import Decimal
 
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from ringwear.accounts.models import User
@@ -13,6 +14,9 @@ from ringwear.media.models import Media
 
 MIN_PRICE = Decimal(1)
 MAX_PRICE = Decimal(100_000)
+# Sort keys that put the listings without a price last.
+ASCENDING_PRICE_KEY = Coalesce("price", MAX_PRICE + 1)
+DESCENDING_PRICE_KEY = Coalesce("price", MIN_PRICE - 1)
 
 
 class ListingKind(models.TextChoices):
@@ -76,6 +80,18 @@ class Listing(models.Model):
             models.Index(
                 name="listing_by_price",
                 fields=["price", "id"],
+                condition=Q(state=ListingState.ACTIVE),
+            ),
+            models.Index(
+                ASCENDING_PRICE_KEY,
+                F("id"),
+                name="listing_by_lowest_price",
+                condition=Q(state=ListingState.ACTIVE),
+            ),
+            models.Index(
+                DESCENDING_PRICE_KEY,
+                F("id"),
+                name="listing_by_highest_price",
                 condition=Q(state=ListingState.ACTIVE),
             ),
             models.Index(name="listing_by_seller", fields=["seller", "created_at", "id"]),

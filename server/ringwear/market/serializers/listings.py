@@ -6,7 +6,7 @@ from rest_framework import serializers
 from ringwear.accounts.serializers import RatedUserSerializer
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.grades import MediaGrade, SleeveGrade
-from ringwear.common.pagination import PageSerializer
+from ringwear.common.pagination import PageQuerySerializer, PageSerializer
 from ringwear.common.serializers import MoneyField, PlainSerializer
 from ringwear.market.models.listings import (
     MAX_PRICE,
@@ -14,6 +14,7 @@ from ringwear.market.models.listings import (
     ListingKind,
     ListingState,
 )
+from ringwear.market.selectors.listings import ListingSort
 from ringwear.media.serializers import MediaSerializer
 from ringwear.valuations.serializers import ReleaseValuationSerializer
 
@@ -54,6 +55,10 @@ class ListingSummarySerializer(PlainSerializer):
     sleeve_grade = serializers.ChoiceField(
         SleeveGrade.choices, source="record.sleeve_grade", allow_null=True
     )
+
+
+class MarketQuerySerializer(PageQuerySerializer):
+    sort = serializers.ChoiceField(ListingSort.choices, default=ListingSort.NEWEST)
 
 
 class ListingPageSerializer(PageSerializer):

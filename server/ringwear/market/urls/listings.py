@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringwear.market.views import listings as views
+
+urlpatterns = [
+    path("listings", views.ListingListView.as_view()),
+    path("listings/mine", views.OwnListingListView.as_view()),
+    path("listings/<uuid:listing_id>", views.ListingDetailView.as_view()),
+]
