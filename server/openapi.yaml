@@ -807,6 +807,283 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /listings:
+    get:
+      operationId: list_listings
+      description: List the active listings. Both price orders put trade-only listings
+        last.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: genre
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - Blues
+            - Brass & Military
+            - Children's
+            - Classical
+            - Electronic
+            - Folk, World, & Country
+            - Funk / Soul
+            - Hip Hop
+            - Jazz
+            - Latin
+            - Non-Music
+            - Pop
+            - Reggae
+            - Rock
+            - Stage & Screen
+        explode: true
+        style: form
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - both
+          - sale
+          - trade
+        description: |+
+          A listing of kind both matches every value.
+
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: max_price
+        schema:
+          type: number
+      - in: query
+        name: min_grade
+        schema:
+          type: string
+          enum:
+          - F
+          - G
+          - G+
+          - M
+          - NM
+          - P
+          - VG
+          - VG+
+        description: |+
+          The worst media_grade to include.
+
+      - in: query
+        name: min_price
+        schema:
+          type: number
+      - in: query
+        name: q
+        schema:
+          type: string
+        description: Beginnings of words in the artist, title, label, catno or variant.
+      - in: query
+        name: release_id
+        schema:
+          type: number
+      - in: query
+        name: seller
+        schema:
+          type: string
+        description: A handle.
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - lowest_price
+          - highest_price
+          type: string
+          default: newest
+          minLength: 1
+      tags:
+      - listings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_listing
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ListingCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/{listing_id}:
+    get:
+      operationId: get_listing
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: update_listing
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedListingTermsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Listing'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: withdraw_listing
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - listings
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /listings/mine:
+    get:
+      operationId: list_own_listings
+      description: List the caller's listings, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: state
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - active
+            - reserved
+            - sold
+            - withdrawn
+        explode: true
+        style: form
+      tags:
+      - listings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /media:
     post:
       operationId: create_media
@@ -2756,6 +3033,271 @@ components:
           pattern: ^[!"$-~]+$
       required:
       - return_url
+    Listing:
+      type: object
+      description: What a list shows of a listing. The grades are null only on a withdrawn
+        listing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        seller:
+          $ref: '#/components/schemas/RatedUser'
+        kind:
+          $ref: '#/components/schemas/ListingKind'
+        state:
+          $ref: '#/components/schemas/ListingState'
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        shipping_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        country:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        record_id:
+          type: string
+          format: uuid
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        cover_url:
+          type: string
+          nullable: true
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        revision:
+          type: string
+          description: Changes whenever a term of the listing does.
+        is_own:
+          type: boolean
+        condition_notes:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        label:
+          type: string
+        catno:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        pressing_country:
+          type: string
+        format:
+          type: string
+        variant:
+          type: string
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+        valuation:
+          allOf:
+          - $ref: '#/components/schemas/ReleaseValuation'
+          nullable: true
+      required:
+      - artist
+      - catno
+      - condition_notes
+      - country
+      - cover_url
+      - created_at
+      - currency
+      - format
+      - genres
+      - id
+      - is_own
+      - kind
+      - label
+      - media_grade
+      - photos
+      - pressing_country
+      - price
+      - record_id
+      - release_id
+      - revision
+      - seller
+      - shipping_price
+      - sleeve_grade
+      - state
+      - thumbnail_url
+      - title
+      - valuation
+      - variant
+      - year
+    ListingCreateRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ListingKind'
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+          description: Required unless kind is trade.
+        shipping_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        country:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 12
+          minItems: 2
+        condition_notes:
+          type: string
+          maxLength: 1000
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          description: Regrades the record.
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          description: Regrades the record.
+        id:
+          type: string
+          format: uuid
+        record_id:
+          type: string
+          format: uuid
+      required:
+      - country
+      - id
+      - kind
+      - photo_ids
+      - record_id
+      - shipping_price
+    ListingKind:
+      enum:
+      - sale
+      - trade
+      - both
+      type: string
+    ListingPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingSummary'
+      required:
+      - next_cursor
+      - results
+    ListingState:
+      enum:
+      - active
+      - reserved
+      - sold
+      - withdrawn
+      type: string
+    ListingSummary:
+      type: object
+      description: What a list shows of a listing. The grades are null only on a withdrawn
+        listing.
+      properties:
+        id:
+          type: string
+          format: uuid
+        seller:
+          $ref: '#/components/schemas/RatedUser'
+        kind:
+          $ref: '#/components/schemas/ListingKind'
+        state:
+          $ref: '#/components/schemas/ListingState'
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        shipping_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        country:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        record_id:
+          type: string
+          format: uuid
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        cover_url:
+          type: string
+          nullable: true
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+      required:
+      - artist
+      - country
+      - cover_url
+      - created_at
+      - currency
+      - id
+      - kind
+      - media_grade
+      - price
+      - record_id
+      - release_id
+      - seller
+      - shipping_price
+      - sleeve_grade
+      - state
+      - thumbnail_url
+      - title
     MarketState:
       enum:
       - none
@@ -2991,6 +3533,43 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedListingTermsRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ListingKind'
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+          description: Required unless kind is trade.
+        shipping_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        country:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 12
+          minItems: 2
+        condition_notes:
+          type: string
+          maxLength: 1000
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          description: Regrades the record.
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          description: Regrades the record.
     PatchedNotificationSettingsRequest:
       type: object
       properties:
@@ -3538,6 +4117,31 @@ components:
       required:
       - next_cursor
       - results
+    RatedUser:
+      type: object
+      description: A user with their rating in the market.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        seller_rating:
+          type: number
+          format: double
+          nullable: true
+        rating_count:
+          type: integer
+      required:
+      - avatar_url
+      - handle
+      - id
+      - rating_count
+      - seller_rating
     Record:
       type: object
       description: A record or its tombstone, as phones store it.
@@ -4507,3 +5111,4 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+...
