@@ -1,0 +1,3 @@
+from ringwear.moderation.urls import community, market
+
+urlpatterns = [*community.urlpatterns, *market.urlpatterns]
