@@ -1921,6 +1921,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: create_report
+      description: Report content to the moderators. A repeat returns the caller's
+        earlier report.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /rooms:
     get:
       operationId: list_rooms
@@ -4577,6 +4611,75 @@ components:
       - release_id
       - sale_counts
       - updated_at
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        target_type:
+          $ref: '#/components/schemas/ReportTargetType'
+        target_id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/ReportCategory'
+        reason:
+          type: string
+        state:
+          $ref: '#/components/schemas/ReportState'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - category
+      - created_at
+      - id
+      - reason
+      - state
+      - target_id
+      - target_type
+    ReportCategory:
+      enum:
+      - spam
+      - abuse
+      - inappropriate
+      - fraud
+      - other
+      type: string
+    ReportCreateRequest:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/ReportTargetType'
+        target_id:
+          type: string
+          format: uuid
+        category:
+          allOf:
+          - $ref: '#/components/schemas/ReportCategory'
+          default: other
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - target_id
+      - target_type
+    ReportState:
+      enum:
+      - open
+      - actioned
+      - dismissed
+      type: string
+    ReportTargetType:
+      enum:
+      - post
+      - comment
+      - listing
+      - user
+      - message
+      type: string
     Role:
       enum:
       - user
