@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db import transaction
 
 from ringwear.common.rate_limits import enforce_rate_limit
-from ringwear.notifications.models import Notification, NotificationKind
+from ringwear.notifications.models import NotificationKind
 from ringwear.notifications.services import notify_user
 from ringwear.social.models import Post
 from ringwear.social.services.posts import describe_post, lock_visible_post
@@ -19,7 +19,13 @@ def like_post(*, user_id: UUID, post_id: UUID) -> Post:
     if is_new:
         post.like_count += 1
         post.save(update_fields=["like_count"])
-        notify_author_once(post, user_id)
+        notify_user(
+            recipient_id=post.author_id,
+            kind=NotificationKind.POST_LIKED,
+            actor_id=user_id,
+            target_id=post_id,
+            subject=describe_post(post),
+        )
     return post
 
 
@@ -30,16 +36,3 @@ def unlike_post(*, user_id: UUID, post_id: UUID) -> Post:
     post.like_count -= deleted_count
     post.save(update_fields=["like_count"])
     return post
-
-
-def notify_author_once(post: Post, liker_id: UUID) -> None:
-    kind = NotificationKind.POST_LIKED
-    if Notification.objects.filter(kind=kind, actor_id=liker_id, target_id=post.id).exists():
-        return
-    notify_user(
-        recipient_id=post.author_id,
-        kind=kind,
-        actor_id=liker_id,
-        target_id=post.id,
-        subject=describe_post(post),
-    )

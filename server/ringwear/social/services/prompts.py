@@ -18,14 +18,19 @@ def get_daily_prompt(local_date: datetime.date) -> Prompt:
 
 
 @transaction.atomic
-def set_prompt(*, date: datetime.date, text: str) -> Prompt:
+def set_prompt(*, date: datetime.date, text: str, is_custom: bool = True) -> Prompt:
     prompt, _ = Prompt.objects.select_for_update().get_or_create(date=date)
     if text != prompt.text and Post.objects.filter(prompt=prompt).exists():
         raise PromptAnsweredError
     prompt.text = text
-    prompt.is_custom = True
+    prompt.is_custom = is_custom
     prompt.save()
     return prompt
+
+
+def clear_prompt(*, date: datetime.date) -> Prompt:
+    """Return date to the rotation."""
+    return set_prompt(date=date, text=get_rotation_text(date), is_custom=False)
 
 
 def get_prompt_calendar(*, start_date: datetime.date, day_count: int) -> list[Prompt]:

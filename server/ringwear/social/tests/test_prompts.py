@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from ringwear.social.errors import PromptAnsweredError
 from ringwear.social.prompt_rotation import ROTATION
-from ringwear.social.services.prompts import get_prompt_calendar, set_prompt
+from ringwear.social.services.prompts import clear_prompt, get_prompt_calendar, set_prompt
 from ringwear.social.tests.factories import PostFactory, PromptFactory
 
 
@@ -46,6 +46,15 @@ def test_answer_count_omits_hidden_answers(client):
 
 def test_future_prompt_is_not_found(client):
     assert client.get(f"/prompts/{PromptFactory(date=get_date(2)).id}").status_code == 404
+
+
+def test_cleared_prompt_returns_to_the_rotation(db):
+    set_prompt(date=get_date(), text="Mono or stereo?")
+
+    prompt = clear_prompt(date=get_date())
+
+    assert prompt.text in ROTATION
+    assert not prompt.is_custom
 
 
 def test_answered_prompt_keeps_its_text(db):

@@ -1,0 +1,80 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/core/types';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useIsOnline } from '@/providers/SessionProvider';
+import { useAccount } from '@/providers/UserProvider';
+import { ActionSheet, type SheetAction } from '@/ui/components/ActionSheet';
+import { IconButton } from '@/ui/components/IconButton';
+import { ReportSheet } from '@/ui/moderation/ReportSheet';
+import { showErrorToast } from '@/ui/toast';
+import { SPACING } from '@/ui/tokens';
+
+interface ContentMenuProps {
+  type: 'post' | 'comment';
+  content: { id: string; author: Schemas['UserSummary'] };
+  /** Called after the user has confirmed. A rejection is shown as a toast. */
+  onDelete: () => Promise<unknown>;
+}
+
+/** Offers Delete on the user's own post or comment, and Report on anyone else's. */
+export function ContentMenu({ type, content: { id, author }, onDelete }: ContentMenuProps) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isReportOpen, setIsReportOpen] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    const shouldDelete = await confirm({
+      title: t(`feed.menu.${type}.deleteTitle`),
+      message: t(`feed.menu.${type}.deleteMessage`),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (shouldDelete) await onDelete();
+  }
+
+  const deleteAction: SheetAction = {
+    title: t(`feed.menu.${type}.delete`),
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => confirmDeletion().catch(showErrorToast),
+  };
+  const reportAction: SheetAction = {
+    title: t(`feed.menu.${type}.report`),
+    icon: Flag,
+    onPress: () => setIsReportOpen(true),
+  };
+
+  return (
+    <View style={styles.menu}>
+      <IconButton
+        icon={Ellipsis}
+        accessibilityLabel={t(`feed.menu.${type}.open`, { handle: author.handle })}
+        isDisabled={!isOnline}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        title={t(`feed.menu.${type}.title`, { handle: author.handle })}
+        actions={[author.id === account.id ? deleteAction : reportAction]}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      <ReportSheet
+        targetType={type}
+        targetId={id}
+        isOpen={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ menu: { marginRight: -SPACING.md } });

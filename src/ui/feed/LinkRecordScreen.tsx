@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import { Stack } from 'expo-router';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { searchRecords } from '@/core/recordSearch';
+import { getDefaultSort, sortRecords } from '@/core/recordSort';
+import { getSpinStatisticsByRecordId } from '@/core/spinStatistics';
+import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
+import { ListCardItem } from '@/ui/components/Card';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { RecordRow } from '@/ui/components/RecordRow';
+import { SearchField } from '@/ui/components/SearchField';
+import { ListSkeleton } from '@/ui/components/Skeleton';
+import { type DraftContext, useDraft } from '@/ui/feed/useDraft';
+import { SpinsLoader } from '@/ui/listening/SpinsLoader';
+import { goBack } from '@/ui/navigation/goBack';
+import { GUTTER, SPACING } from '@/ui/tokens';
+
+/** Lists the collection, most recently played first. Choosing a record links it to the draft. */
+export function LinkRecordScreen({ context }: { context: DraftContext }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { updateDraft } = useDraft(context);
+  const records = useOwnedRecords();
+  const spinStatistics = getSpinStatisticsByRecordId(useSpins());
+  const [query, setQuery] = useState('');
+  const sortedRecords = useMemo(
+    () => sortRecords(records, getDefaultSort('lastPlayed'), { spinStatistics }),
+    [records, spinStatistics],
+  );
+  const matches = useMemo(() => searchRecords(sortedRecords, query), [query, sortedRecords]);
+  const emptyCause = records.length > 0 ? 'noMatch' : 'noRecords';
+
+  return (
+    <>
+      <Stack.Screen options={{ title: t('feed.compose.linkRecord') }} />
+      <SpinsLoader skeleton={<ListSkeleton />}>
+        {records.length > 0 && (
+          <View style={styles.search}>
+            <SearchField
+              placeholder={t('feed.compose.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+        )}
+        <FlashList
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
+              <RecordRow
+                record={item}
+                onPress={() => {
+                  updateDraft({ recordId: item.id });
+                  goBack();
+                }}
+              />
+            </ListCardItem>
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon={records.length > 0 ? SearchX : Disc3}
+              title={t(`feed.compose.${emptyCause}Title`)}
+              message={t(`feed.compose.${emptyCause}Message`)}
+            />
+          }
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
+        />
+      </SpinsLoader>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

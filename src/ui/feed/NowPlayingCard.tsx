@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Schemas } from '@/core/types';
+import { joinDetails } from '@/i18n/format';
+import { getArtworkPalette } from '@/ui/artworkPalettes';
+import { AppText } from '@/ui/components/AppText';
+import { Cover, getCoverUrls } from '@/ui/components/Cover';
+import { SleeveWithDisc } from '@/ui/components/Disc';
+import { Column, Row } from '@/ui/components/Layout';
+import { FixedScheme } from '@/ui/theme';
+import { DARK_COLORS, RADIUS, SPACING } from '@/ui/tokens';
+
+const COVER_WIDTH_RATIO = 0.27;
+const MAX_COVER_SIZE = 140;
+
+interface NowPlayingCardProps {
+  record: Schemas['PostRecord'];
+  isSpinning: boolean;
+}
+
+/** The sleeve and its disc over the blurred cover. Dark in both schemes. */
+export function NowPlayingCard({ record, isSpinning }: NowPlayingCardProps) {
+  const { width } = useWindowDimensions();
+  const coverSize = Math.min(Math.round(width * COVER_WIDTH_RATIO), MAX_COVER_SIZE);
+  const [backdropUrl] = getCoverUrls(record, 0);
+  const { background } = getArtworkPalette(record.artist + record.title);
+  return (
+    <FixedScheme scheme="dark">
+      <Row gap="md" style={[styles.card, { backgroundColor: background }]}>
+        {!!backdropUrl && (
+          <Image
+            accessibilityLabel=""
+            accessible={false}
+            source={backdropUrl}
+            recyclingKey={backdropUrl}
+            blurRadius={30}
+            cachePolicy="memory-disk"
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+        )}
+        <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+        <SleeveWithDisc size={coverSize} variant={record.variant} isSpinning={isSpinning}>
+          <View aria-hidden style={styles.sleeve}>
+            <Cover source={record} size={coverSize} />
+          </View>
+        </SleeveWithDisc>
+        <Column isFlexible>
+          <AppText variant="heading" numberOfLines={3} style={styles.title}>
+            {record.title}
+          </AppText>
+          <AppText variant="detailStrong" numberOfLines={2}>
+            {record.artist}
+          </AppText>
+          <AppText variant="detail" numberOfLines={2}>
+            {joinDetails([record.year, record.variant])}
+          </AppText>
+        </Column>
+      </Row>
+    </FixedScheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md, borderRadius: RADIUS.control, overflow: 'hidden' },
+  // A blur fades at the picture's edges, which the enlargement moves out of view.
+  backdrop: { transform: [{ scale: 1.8 }] },
+  // Dark enough for light text at 4.5:1 over a white cover.
+  scrim: { backgroundColor: `${DARK_COLORS.background}A8` },
+  sleeve: { alignSelf: 'flex-start', borderRadius: RADIUS.cover, boxShadow: '2px 2px 10px #0008' },
+  title: { marginBottom: SPACING.xs, fontSize: 18, lineHeight: 21 },
+});
