@@ -6,7 +6,10 @@ from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
 
+from ringwear.common.search import SearchText, build_search_index
+
 HANDLE_PATTERN = r"^[a-z0-9_]{3,20}$"
+USER_SEARCH_TEXT = SearchText("handle")
 
 
 class Role(models.TextChoices):
@@ -44,6 +47,7 @@ class User(AbstractBaseUser):
             models.Index(
                 name="user_suspended", fields=["id"], condition=models.Q(suspended_at__isnull=False)
             ),
+            build_search_index("user_search", USER_SEARCH_TEXT),
         ]
         constraints = [
             models.CheckConstraint(

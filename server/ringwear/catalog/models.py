@@ -1,9 +1,13 @@
 import uuid
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 
 from ringwear.accounts.models import User
+from ringwear.common.search import SearchText, build_search_index
+
+RELEASE_SEARCH_TEXT = SearchText("artist", "title", "label", "catno")
 
 
 class Pressing(models.Model):
@@ -43,6 +47,13 @@ class Release(Pressing):
     tracklist = models.JSONField(default=list)
     # [{type, value, description}]
     identifiers = models.JSONField(default=list)
+
+    class Meta:
+        indexes = [
+            build_search_index("release_search", RELEASE_SEARCH_TEXT),
+            models.Index(name="release_by_artist", fields=["artist"]),
+            GinIndex(name="release_by_genre", fields=["genres"]),
+        ]
 
 
 class CatalogLink(models.Model):

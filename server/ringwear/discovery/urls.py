@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringwear.discovery import views
+
+urlpatterns = [
+    path("discover", views.SuggestionsView.as_view()),
+    path("search", views.SearchView.as_view()),
+]
