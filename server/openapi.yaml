@@ -430,6 +430,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /discover:
+    get:
+      operationId: get_suggestions
+      description: Return the pressings, collectors and rooms that match the caller's
+        taste, best first.
+      tags:
+      - discover
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Suggestions'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /gear:
     get:
       operationId: list_gear
@@ -2121,6 +2143,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /search:
+    get:
+      operationId: search_everything
+      description: Return the best matches among the stored releases, the collectors
+        and the rooms.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      tags:
+      - search
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /spins:
     get:
       operationId: list_spins
@@ -2690,6 +2742,41 @@ components:
       - record_count
       - total_value
       - valued_record_count
+    CollectorResult:
+      type: object
+      description: What any list shows of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        genres:
+          type: array
+          items:
+            type: string
+        is_following:
+          type: boolean
+      required:
+      - avatar_url
+      - genres
+      - handle
+      - id
+      - is_following
+    CollectorSuggestion:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        reason:
+          $ref: '#/components/schemas/SuggestionReason'
+      required:
+      - reason
+      - user
     Comment:
       type: object
       properties:
@@ -3939,6 +4026,16 @@ components:
       - title
       - variant
       - year
+    PressingSuggestion:
+      type: object
+      properties:
+        release:
+          $ref: '#/components/schemas/ReleaseSummary'
+        reason:
+          $ref: '#/components/schemas/SuggestionReason'
+      required:
+      - reason
+      - release
     PriceChange:
       type: object
       properties:
@@ -4742,6 +4839,35 @@ components:
       required:
       - next_cursor
       - results
+    RoomSuggestion:
+      type: object
+      properties:
+        room:
+          $ref: '#/components/schemas/Room'
+        reason:
+          $ref: '#/components/schemas/SuggestionReason'
+      required:
+      - reason
+      - room
+    SearchResults:
+      type: object
+      properties:
+        releases:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReleaseSummary'
+        collectors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CollectorResult'
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/Room'
+      required:
+      - collectors
+      - releases
+      - rooms
     SignIn:
       type: object
       properties:
@@ -4951,6 +5077,59 @@ components:
       required:
       - next_cursor
       - results
+    SuggestionReason:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/SuggestionReasonCode'
+        artist:
+          type: string
+          description: Set for owned_artist.
+        count:
+          type: integer
+          description: The caller's records by artist, or the number of shared artists.
+        genres:
+          type: array
+          items:
+            type: string
+          description: Set for shared_genres.
+      required:
+      - artist
+      - code
+      - count
+      - genres
+    SuggestionReasonCode:
+      enum:
+      - owned_artist
+      - shared_artists
+      - shared_genres
+      - open_room
+      type: string
+    Suggestions:
+      type: object
+      properties:
+        pressings:
+          type: array
+          items:
+            $ref: '#/components/schemas/PressingSuggestion'
+        collectors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CollectorSuggestion'
+        rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomSuggestion'
+        joined_rooms:
+          type: array
+          items:
+            $ref: '#/components/schemas/Room'
+          description: The rooms that the caller joined last.
+      required:
+      - collectors
+      - joined_rooms
+      - pressings
+      - rooms
     SyncPage:
       type: object
       properties:
