@@ -63,7 +63,8 @@ function sortByText(
   return [...recordsByKey.keys()].sort().map((key) => recordsByKey.get(key) as CollectionRecord);
 }
 
-const sortByArtist = memoizeByIdentity((records: readonly CollectionRecord[]) =>
+/** Also the order of ties in the value and spin sorts. */
+export const sortByArtist = memoizeByIdentity((records: readonly CollectionRecord[]) =>
   sortByText(records, 'artist'),
 );
 

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { EMPTY_FILTER, filterRecords, listChosenOptions } from '@/core/recordFilter';
 import { getSearchEntry, searchRecords } from '@/core/recordSearch';
-import { getDefaultSort, getTextSortKeys, sortRecords } from '@/core/recordSort';
+import { getDefaultSort, getTextSortKeys, sortByArtist, sortRecords } from '@/core/recordSort';
 import { getSpinStatisticsByRecordId } from '@/core/spinStatistics';
 import type { CollectionRecord } from '@/core/types';
 import { useCollection, useOwnedRecords } from '@/hooks/useCollection';
@@ -15,7 +15,7 @@ const DEFAULT_SORT = getDefaultSort('added');
 /** About one frame of work. */
 const KEY_BATCH_SIZE = 500;
 
-/** Builds the search and sort keys after rendering, so that the first keystroke finds them cached. */
+/** Builds the search and sort keys after rendering, so that the first search or sort has them. */
 function usePrecomputedKeys(records: readonly CollectionRecord[]): void {
   useEffect(() => {
     function buildBatch(startIndex: number): void {
@@ -24,7 +24,9 @@ function usePrecomputedKeys(records: readonly CollectionRecord[]): void {
         getSearchEntry(record);
         getTextSortKeys(record);
       }
-      if (endIndex < records.length) timer = setTimeout(() => buildBatch(endIndex));
+      timer = setTimeout(() =>
+        endIndex < records.length ? buildBatch(endIndex) : sortByArtist(records),
+      );
     }
     let timer = setTimeout(() => buildBatch(0));
     return () => clearTimeout(timer);
