@@ -1,7 +1,8 @@
 import pytest
 from django.core.management import call_command
 
-from dev.seed import TEST_LOGIN_EMAIL
+from dev.seed import TEST_LOGIN_EMAIL, step_10_collection
+from dev.tests.seeding import run_seed_steps
 from ringwear.catalog.models import Release
 from ringwear.catalog.services.releases import fetch_release_details
 from ringwear.collection.models import Record
@@ -17,7 +18,7 @@ def test_seeding_twice_gives_the_test_login_one_collection():
 
 
 def test_seeded_release_matches_the_fake_discogs(fake_discogs):
-    call_command("seed")
+    run_seed_steps(step_10_collection)
     seeded = Release.objects.exclude(barcodes=[]).earliest("id")
 
     fetched = fetch_release_details(seeded.id, is_interactive=True)

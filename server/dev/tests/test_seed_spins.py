@@ -1,14 +1,14 @@
 from datetime import datetime, timedelta
 from itertools import groupby
 
-from django.core.management import call_command
-
+from dev.seed import step_10_collection, step_30_spins
 from dev.seed.step_30_spins import get_machine_time_zone
+from dev.tests.seeding import run_seed_steps
 from ringwear.collection.models import Spin
 
 
 def test_seeded_streaks_are_31_days_at_most_and_12_days_until_yesterday(db):
-    call_command("seed")
+    run_seed_steps(step_10_collection, step_30_spins)
 
     dates = sorted(set(Spin.objects.values_list("local_date", flat=True)))
     runs = groupby(enumerate(dates), key=lambda entry: entry[1].toordinal() - entry[0])
