@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { ServicesProvider } from '@/providers/ServicesProvider';
 import type { Services } from '@/services/device/services';
+import { SystemScheme } from '@/ui/theme';
 
 // The root layout hides the splash screen once the fonts and the stored session have loaded.
 void SplashScreen.preventAutoHideAsync();
@@ -12,7 +13,9 @@ const routes = require.context('../app');
 export function App({ services }: { services: Services }) {
   return (
     <ServicesProvider services={services}>
-      <ExpoRoot context={routes} />
+      <SystemScheme>
+        <ExpoRoot context={routes} />
+      </SystemScheme>
     </ServicesProvider>
   );
 }

@@ -23,10 +23,8 @@ export async function fetchPrices(user: TestUser, releaseId: number | null): Pro
 /** Makes every release look unpriced to the app, until the returned function is called. */
 export async function withholdValuations(page: Page): Promise<() => Promise<void>> {
   const isValuationList = (url: URL) => url.pathname === '/valuations';
-  await page.route(isValuationList, async (route) => {
-    const json = { results: [], next_cursor: null, next_updated_since: new Date(0) };
-    await route.fulfill({ response: await route.fetch(), json });
-  });
+  const json = { results: [], next_cursor: null, next_updated_since: new Date(0) };
+  await page.route(isValuationList, (route) => route.fulfill({ json }));
   return () => page.unroute(isValuationList);
 }
 

@@ -19,7 +19,7 @@ export interface Changes {
 export interface SyncPosition {
   cursor: number;
   valuationsUpdatedSince: string | null;
-  /** Whether a pull has ever reached the end of the changes. */
+  /** Whether the rows and their valuations have ever been pulled to the end. */
   isComplete: boolean;
 }
 

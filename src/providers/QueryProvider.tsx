@@ -24,7 +24,9 @@ export function QueryProvider({ children }: PropsWithChildren) {
       focusManager.setFocused(appState === 'active'),
     );
     const unsubscribe = connection.store.subscribe(({ isOnline }, previousState) => {
-      if (isOnline && !previousState.isOnline) void queryClient.invalidateQueries();
+      if (isOnline && !previousState.isOnline) {
+        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+      }
     });
     return () => {
       appStateSubscription.remove();

@@ -6,16 +6,21 @@ import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/ui/tokens';
 
 type Scheme = 'light' | 'dark';
 
-const FixedSchemeContext = createContext<Scheme | null>(null);
+const SchemeContext = createContext<Scheme>('light');
 
 /** Draws its children in `scheme`, whatever the system setting. */
 export function FixedScheme({ scheme, children }: PropsWithChildren<{ scheme: Scheme }>) {
-  return <FixedSchemeContext value={scheme}>{children}</FixedSchemeContext>;
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+}
+
+/** Draws its children in the system's scheme, with one subscription for all of them. */
+export function SystemScheme({ children }: PropsWithChildren) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }
 
 export function useIsDark(): boolean {
-  const systemScheme = useColorScheme();
-  return (use(FixedSchemeContext) ?? systemScheme) === 'dark';
+  return use(SchemeContext) === 'dark';
 }
 
 export function useColors(): Colors {

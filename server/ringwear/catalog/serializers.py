@@ -1,12 +1,12 @@
 from typing import Any
 
-from django.conf import settings
 from rest_framework import serializers
 
 from ringwear.catalog.barcodes import normalize_barcode
 from ringwear.catalog.models import Release
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.pagination import PageSerializer
+from ringwear.common.return_urls import ReturnUrlField
 from ringwear.common.serializers import PlainSerializer
 
 
@@ -74,14 +74,7 @@ class ReleaseSerializer(ReleaseSummarySerializer):
 
 
 class LinkStartSerializer(PlainSerializer):
-    return_url = serializers.RegexField(
-        r'^[!"$-~]+$', max_length=500, help_text="A deep link of the app, without a fragment."
-    )
-
-    def validate_return_url(self, return_url: str) -> str:
-        if not return_url.startswith(tuple(settings.APP_URL_PREFIXES)):
-            raise serializers.ValidationError("Does not start with one of APP_URL_PREFIXES.")
-        return return_url
+    return_url = ReturnUrlField()
 
 
 class LinkConsentSerializer(PlainSerializer):

@@ -12,8 +12,7 @@ export async function pullRows(collection: LocalCollection, api: ApiClient): Pro
       const page = await unwrap(api.GET('/sync', { params: { query } }));
       const { records, gear, spins, cursor } = page;
       hasMore = page.has_more;
-      const isComplete = collection.position.isComplete || !hasMore;
-      await collection.saveChanges({ records, gear, spins }, { cursor, isComplete });
+      await collection.saveChanges({ records, gear, spins }, { cursor });
     } catch (error) {
       if (!hasErrorCode(error, 'cursor_ahead')) throw error;
       await collection.resetCache();
@@ -21,6 +20,7 @@ export async function pullRows(collection: LocalCollection, api: ApiClient): Pro
   }
 }
 
+/** Follows `pullRows`, and so completes a sync. */
 export async function pullValuations(collection: LocalCollection, api: ApiClient): Promise<void> {
   const updatedSince = collection.position.valuationsUpdatedSince ?? undefined;
   const fetchPage = (cursor?: string) =>
@@ -35,7 +35,7 @@ export async function pullValuations(collection: LocalCollection, api: ApiClient
   }
   await collection.saveChanges(
     { valuations: getChangedValuations(collection, rows) },
-    { valuationsUpdatedSince },
+    { valuationsUpdatedSince, isComplete: true },
   );
 }
 

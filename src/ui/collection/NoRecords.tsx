@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EMPTY_FILTER } from '@/core/recordFilter';
-import { FirstSyncGate } from '@/ui/collection/FirstSyncGate';
 import { useGridLayout } from '@/ui/collection/useGridLayout';
 import type { RecordQuery } from '@/ui/collection/useRecordQuery';
 import { Button } from '@/ui/components/Button';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column, Row } from '@/ui/components/Layout';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/ui/tokens';

@@ -13,11 +13,11 @@ import { getSpinStatisticsByRecordId } from '@/core/spinStatistics';
 import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
 import { ListCardItem } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { RecordRow } from '@/ui/components/RecordRow';
 import { SearchField } from '@/ui/components/SearchField';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { type DraftContext, useDraft } from '@/ui/feed/useDraft';
-import { SpinsLoader } from '@/ui/listening/SpinsLoader';
 import { goBack } from '@/ui/navigation/goBack';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
@@ -39,7 +39,7 @@ export function LinkRecordScreen({ context }: { context: DraftContext }) {
   return (
     <>
       <Stack.Screen options={{ title: t('feed.compose.linkRecord') }} />
-      <SpinsLoader skeleton={<ListSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ListSkeleton />}>
         {records.length > 0 && (
           <View style={styles.search}>
             <SearchField
@@ -76,7 +76,7 @@ export function LinkRecordScreen({ context }: { context: DraftContext }) {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
         />
-      </SpinsLoader>
+      </FirstSyncGate>
     </>
   );
 }

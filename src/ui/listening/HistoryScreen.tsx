@@ -13,13 +13,13 @@ import { Button } from '@/ui/components/Button';
 import { ListCardItem } from '@/ui/components/Card';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Row } from '@/ui/components/Layout';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { formatDay } from '@/ui/listening/formatDay';
 import { type HistoryItem, listHistoryItems } from '@/ui/listening/historyItems';
 import { SpinRow } from '@/ui/listening/SpinRow';
-import { SpinsLoader } from '@/ui/listening/SpinsLoader';
 import { SyncBanner } from '@/ui/sync/SyncBanner';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
@@ -31,7 +31,7 @@ export function HistoryScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t('listening.history.title') }} />
-      <SpinsLoader skeleton={<ListSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ListSkeleton />}>
         <FlashList
           data={items}
           keyExtractor={(item) => (item.type === 'day' ? item.date : item.spin.id)}
@@ -43,7 +43,7 @@ export function HistoryScreen() {
           ListEmptyComponent={NoSpinsState}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
         />
-      </SpinsLoader>
+      </FirstSyncGate>
     </>
   );
 }

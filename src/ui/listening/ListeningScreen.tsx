@@ -8,6 +8,7 @@ import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
 import { useRequestSync } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { ListCard } from '@/ui/components/Card';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column, Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -19,7 +20,6 @@ import { DaySheet } from '@/ui/listening/DaySheet';
 import { MilestoneBadges } from '@/ui/listening/MilestoneBadges';
 import { NoRecordsState } from '@/ui/listening/NoRecordsState';
 import { ReminderSettings } from '@/ui/listening/ReminderSettings';
-import { SpinsLoader } from '@/ui/listening/SpinsLoader';
 import { StreakSummary } from '@/ui/listening/StreakSummary';
 import { SuggestionCard } from '@/ui/listening/SuggestionCard';
 import { RecapTiles } from '@/ui/recaps/RecapTiles';
@@ -31,9 +31,9 @@ export function ListeningScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t('listening.title') }} />
-      <SpinsLoader skeleton={<ListeningSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ListeningSkeleton />}>
         <ListeningContent />
-      </SpinsLoader>
+      </FirstSyncGate>
     </>
   );
 }

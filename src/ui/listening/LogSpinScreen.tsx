@@ -14,6 +14,7 @@ import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
 import type { SpinDay } from '@/repositories/spins';
 import { ListCardItem } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
 import { RecordRow } from '@/ui/components/RecordRow';
@@ -21,7 +22,6 @@ import { SearchField } from '@/ui/components/SearchField';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { NoRecordsState } from '@/ui/listening/NoRecordsState';
-import { SpinsLoader } from '@/ui/listening/SpinsLoader';
 import { useLogSpin } from '@/ui/listening/useLogSpin';
 import { goBack } from '@/ui/navigation/goBack';
 import { GUTTER, SPACING } from '@/ui/tokens';
@@ -46,7 +46,7 @@ export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
   return (
     <>
       <Stack.Screen options={{ title: t('listening.picker.title') }} />
-      <SpinsLoader skeleton={<ListSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ListSkeleton />}>
         {records.length > 0 && (
           <Column gap="md" style={styles.controls}>
             <SegmentedControl
@@ -84,7 +84,7 @@ export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
           ListEmptyComponent={records.length > 0 ? NoMatchesState : NoRecordsState}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
         />
-      </SpinsLoader>
+      </FirstSyncGate>
     </>
   );
 }

@@ -10,13 +10,13 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column } from '@/ui/components/Layout';
 import { ProgressBar } from '@/ui/components/ProgressBar';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { Confetti } from '@/ui/listening/Confetti';
 import { MilestoneCard } from '@/ui/listening/MilestoneCard';
-import { SpinsLoader } from '@/ui/listening/SpinsLoader';
 import { useStreak } from '@/ui/listening/useStreak';
 import { CARD_SIZE } from '@/ui/recaps/ShareCardFrame';
 import { useShareCard } from '@/ui/recaps/useShareCard';
@@ -29,7 +29,8 @@ const CARD_HEIGHT_FRACTION = 0.58;
 export function MilestoneScreen({ milestone }: { milestone: Milestone }) {
   const dates = listMilestoneDates(useSpins(), milestone);
   return (
-    <SpinsLoader
+    <FirstSyncGate
+      isScreen
       skeleton={
         <Skeleton>
           <SkeletonBlock height={480} radius={RADIUS.card} />
@@ -41,7 +42,7 @@ export function MilestoneScreen({ milestone }: { milestone: Milestone }) {
       ) : (
         <Progress milestone={milestone} />
       )}
-    </SpinsLoader>
+    </FirstSyncGate>
   );
 }
 

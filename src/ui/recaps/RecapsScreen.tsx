@@ -8,14 +8,14 @@ import type { LocalDate } from '@/core/localDate';
 import { calculateRecap } from '@/core/recap';
 import { getPeriod, type PeriodKind } from '@/core/recapPeriod';
 import { useCollection, useSpins } from '@/hooks/useCollection';
-import { useRequestSync, useSyncError } from '@/hooks/useSync';
+import { useRequestSync } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { getFirstWeekday } from '@/i18n/firstWeekday';
 import { useAccount } from '@/providers/UserProvider';
 import { Button } from '@/ui/components/Button';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { ErrorState } from '@/ui/components/ErrorState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
@@ -83,18 +83,19 @@ export function RecapsScreen({ initialKind, initialDate }: RecapsScreenProps) {
             <RecapDetails recap={recap} />
           </>
         )}
-        {!hasCard && (hasSynced ? <NoSpins isPast={period.endDate < today} /> : <FirstSyncState />)}
+        {!hasCard && (
+          <FirstSyncGate skeleton={<CardSkeleton />}>
+            <NoSpins isPast={period.endDate < today} />
+          </FirstSyncGate>
+        )}
       </ScrollScreen>
       {exportView}
     </>
   );
 }
 
-function FirstSyncState() {
-  const syncError = useSyncError();
-  const requestSync = useRequestSync();
+function CardSkeleton() {
   const previewSize = usePreviewSize();
-  if (syncError) return <ErrorState error={syncError} onRetry={requestSync} />;
   return (
     <View style={styles.skeleton}>
       <Skeleton>

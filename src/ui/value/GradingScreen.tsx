@@ -14,6 +14,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Cover } from '@/ui/components/Cover';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column, Row } from '@/ui/components/Layout';
 import { ProgressBar } from '@/ui/components/ProgressBar';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -21,7 +22,6 @@ import { ListSkeleton } from '@/ui/components/Skeleton';
 import { goBack } from '@/ui/navigation/goBack';
 import { AmountRow } from '@/ui/value/AmountRow';
 import { GradeButtons } from '@/ui/value/GradeButtons';
-import { SyncedContent } from '@/ui/value/SyncedContent';
 import { type GradingQueue, useGradingQueue } from '@/ui/value/useGradingQueue';
 
 const COVER_SIZE = 112;
@@ -59,7 +59,7 @@ export function GradingScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t('value.queue.title') }} />
-      <SyncedContent skeleton={<ListSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ListSkeleton />}>
         <ScrollScreen footer={footer}>
           {record ? (
             <>
@@ -71,7 +71,7 @@ export function GradingScreen() {
             <Outcome queue={queue} />
           )}
         </ScrollScreen>
-      </SyncedContent>
+      </FirstSyncGate>
     </>
   );
 }

@@ -21,6 +21,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ListCardItem } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column } from '@/ui/components/Layout';
 import { GradeAndValue, RecordRow } from '@/ui/components/RecordRow';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -29,7 +30,6 @@ import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { GUTTER, SPACING } from '@/ui/tokens';
 import { formatValueRange } from '@/ui/value/format';
 import { GradingActions } from '@/ui/value/GradingActions';
-import { SyncedContent } from '@/ui/value/SyncedContent';
 import { useCauseTexts } from '@/ui/value/useCauseTexts';
 import { useCollectionValue } from '@/ui/value/useCollectionValue';
 
@@ -49,7 +49,7 @@ export function UnvaluedScreen({ cause }: { cause: UnvaluedCause }) {
   return (
     <>
       <Stack.Screen options={{ title }} />
-      <SyncedContent skeleton={<ListSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ListSkeleton />}>
         {records.length === 0 ? (
           <NoRecordsLeft />
         ) : (
@@ -76,7 +76,7 @@ export function UnvaluedScreen({ cause }: { cause: UnvaluedCause }) {
             )}
           />
         )}
-      </SyncedContent>
+      </FirstSyncGate>
     </>
   );
 }

@@ -16,6 +16,7 @@ import { Card } from '@/ui/components/Card';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { DiscogsAttribution } from '@/ui/components/DiscogsAttribution';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { ListSkeleton, Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
@@ -31,7 +32,6 @@ import { HistoryCard, HistorySkeleton } from '@/ui/value/HistoryCard';
 import { MoverSection } from '@/ui/value/MoverSection';
 import { useRefreshValue } from '@/ui/value/queries';
 import { SourceSection, UnvaluedSection } from '@/ui/value/SourceSection';
-import { SyncedContent } from '@/ui/value/SyncedContent';
 import { TotalText } from '@/ui/value/TotalText';
 import { UngradedSummary } from '@/ui/value/UngradedSummary';
 import { useCollectionValue } from '@/ui/value/useCollectionValue';
@@ -43,12 +43,12 @@ export function ValueScreen() {
   return (
     <>
       <Stack.Screen options={{ title: t('value.title') }} />
-      <SyncedContent skeleton={<ValueSkeleton />}>
+      <FirstSyncGate isScreen skeleton={<ValueSkeleton />}>
         <ScrollScreen refreshControl={refreshControl}>
           <OfflineBanner areEditsSaved />
           {hasRecords ? <ValueContent /> : <NoRecords />}
         </ScrollScreen>
-      </SyncedContent>
+      </FirstSyncGate>
     </>
   );
 }
