@@ -26,6 +26,11 @@ app.conf.beat_schedule = {
         "schedule": 30,
         "options": {"expires": 30},
     },
+    "process-expired-deadlines": {
+        "task": "ringwear.market.tasks.process_expired_deadlines",
+        "schedule": 60,
+        "options": {"expires": 60},
+    },
     "run-nightly-valuation": {
         "task": "ringwear.valuations.tasks.run_nightly_valuation",
         "schedule": crontab(hour=3, minute=0),

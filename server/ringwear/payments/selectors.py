@@ -16,6 +16,15 @@ def get_paid_subject_ids() -> QuerySet[Payment, UUID]:
     return paid_payments.values_list("subject_id", flat=True)
 
 
+def get_refunded_subject_ids() -> QuerySet[Payment, UUID]:
+    return Payment.objects.filter(refund__isnull=False).values_list("subject_id", flat=True)
+
+
+def get_payment_reference(subject_id: UUID) -> str:
+    """Return the provider's id of the live attempt of subject_id, or an empty string."""
+    return get_live_payments(subject_id).values_list("provider_reference", flat=True).first() or ""
+
+
 def get_payment_status(subject_id: UUID) -> PaymentProgress:
     payment = get_live_payments(subject_id).select_related("refund").first()
     if payment is None:

@@ -1,3 +1,3 @@
-from ringwear.market.models import listings, orders, trades
+from ringwear.market.models import disputes, listings, orders, ratings, trades
 
-__all__ = ["listings", "orders", "trades"]
+__all__ = ["disputes", "listings", "orders", "ratings", "trades"]

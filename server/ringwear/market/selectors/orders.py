@@ -1,0 +1,69 @@
+from uuid import UUID
+
+from django.db.models import Case, Q, QuerySet, TextField, Value, When
+from django.db.models.functions import Cast, Concat
+
+from ringwear.market.models.orders import (
+    FUNDED_ORDER_STATES,
+    OPEN_ORDER_STATES,
+    Order,
+    OrderAddress,
+    OrderGroup,
+    OrderState,
+)
+
+GROUP_RANKS = {OrderGroup.NEEDS_ACTION: "3", OrderGroup.IN_PROGRESS: "2", OrderGroup.CLOSED: "1"}
+
+
+def get_visible_orders(user_id: UUID) -> QuerySet[Order]:
+    """Return the orders to which user_id is a party. Blocks and suspension do not hide them."""
+    return Order.objects.filter(Q(buyer_id=user_id) | Q(seller_id=user_id))
+
+
+def get_open_orders(user_id: UUID) -> QuerySet[Order]:
+    return get_visible_orders(user_id).filter(state__in=OPEN_ORDER_STATES)
+
+
+def build_needs_action_filter(user_id: UUID) -> Q:
+    """Match the orders that are cancelled unless user_id acts."""
+    is_to_pay = Q(buyer_id=user_id, state=OrderState.PENDING_PAYMENT)
+    return is_to_pay | Q(seller_id=user_id, state=OrderState.PAID)
+
+
+def get_grouped_orders(user_id: UUID) -> QuerySet[Order]:
+    """Return the visible orders with `group`, and a `sort_key` of group rank, then created_at."""
+    group = Case(
+        When(build_needs_action_filter(user_id), then=Value(OrderGroup.NEEDS_ACTION)),
+        When(state__in=OPEN_ORDER_STATES, then=Value(OrderGroup.IN_PROGRESS)),
+        default=Value(OrderGroup.CLOSED),
+    )
+    rank = Case(*(When(group=name, then=Value(rank)) for name, rank in GROUP_RANKS.items()))
+    sort_key = Concat(rank, Cast("created_at", TextField()), output_field=TextField())
+    orders = get_visible_orders(user_id).annotate(group=group).annotate(sort_key=sort_key)
+    return orders.select_related("release", "buyer__avatar", "seller__avatar").defer(
+        "release__tracklist", "release__identifiers"
+    )
+
+
+def get_order_details(user_id: UUID) -> QuerySet[Order]:
+    return (
+        get_grouped_orders(user_id)
+        .select_related("address", "dispute__opener__avatar")
+        .prefetch_related(
+            "events",
+            "order_photos__media",
+            "ratings__rater__avatar",
+            "dispute__dispute_photos__media",
+        )
+    )
+
+
+def get_visible_address(order: Order, user_id: UUID) -> dict[str, str] | None:
+    """Return ship_to to the buyer always, and to the seller from payment until the order closes."""
+    is_visible = user_id == order.buyer_id or order.state in FUNDED_ORDER_STATES
+    return order.address.ship_to if is_visible and hasattr(order, "address") else None
+
+
+def get_latest_address(user_id: UUID) -> dict[str, str] | None:
+    addresses = OrderAddress.objects.filter(owner_id=user_id).order_by("-order__created_at")
+    return addresses.values_list("ship_to", flat=True).first()

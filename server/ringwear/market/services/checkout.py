@@ -1,0 +1,144 @@
+"""From a listing to a paid order."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+
+from ringwear.catalog.models import PRESSING_FIELD_NAMES
+from ringwear.collection.services.versions import lock_collections
+from ringwear.common.errors import IdConflictError
+from ringwear.market.errors.orders import (
+    ListingNotForSaleError,
+    OrderTermsChangedError,
+    OwnListingError,
+    TooManyUnpaidOrdersError,
+)
+from ringwear.market.fees import calculate_seller_fee
+from ringwear.market.models.listings import Listing, ListingState
+from ringwear.market.models.orders import (
+    Order,
+    OrderAction,
+    OrderAddress,
+    OrderEventKind,
+    OrderPhoto,
+    OrderState,
+)
+from ringwear.market.selectors.listings import get_visible_listings
+from ringwear.market.selectors.orders import get_visible_orders
+from ringwear.market.services.order_states import (
+    apply_event,
+    lock_order,
+    lock_order_for_action,
+    notify_party,
+)
+from ringwear.market.services.reservations import reserve_records
+from ringwear.notifications.models import NotificationKind
+from ringwear.payments.models import PaymentSubject
+from ringwear.payments.provider import require_payment_provider
+from ringwear.payments.services.payments import (
+    is_paid,
+    open_payment,
+    refresh_payment,
+    start_checkout,
+)
+
+MAX_UNPAID_ORDER_COUNT = 3
+COPIED_RECORD_FIELD_NAMES = [*PRESSING_FIELD_NAMES, "release_id", "media_grade", "sleeve_grade"]
+
+
+def create_order(
+    *,
+    order_id: UUID,
+    buyer_id: UUID,
+    listing_id: UUID,
+    expected_total: Decimal,
+    ship_to: dict[str, str],
+    expected_revision: str | None = None,
+) -> Order:
+    """Reserve a listing for buyer_id on the terms that they saw."""
+    if order := find_repeated_order(order_id, buyer_id):
+        return order
+    require_payment_provider()
+    listings = get_visible_listings(buyer_id).filter(id=listing_id)
+    seller_id = get_object_or_404(listings).seller_id
+    if seller_id == buyer_id:
+        raise OwnListingError
+    with lock_collections(buyer_id, seller_id) as counters:
+        if order := find_repeated_order(order_id, buyer_id):
+            return order
+        listing = get_object_or_404(listings.select_for_update())
+        order = build_order(order_id, buyer_id, listing)
+        if order.total != expected_total or expected_revision not in (None, listing.revision):
+            raise OrderTermsChangedError
+        unpaid_orders = Order.objects.filter(buyer_id=buyer_id, state=OrderState.PENDING_PAYMENT)
+        if unpaid_orders.count() >= MAX_UNPAID_ORDER_COUNT:
+            raise TooManyUnpaidOrdersError
+        reserve_records(counters, [listing.record_id])
+        order.save(force_insert=True)
+        apply_event(order, OrderEventKind.CREATED)
+        OrderAddress.objects.create(order=order, owner_id=buyer_id, ship_to=ship_to)
+        OrderPhoto.objects.bulk_create(
+            OrderPhoto(order=order, media_id=photo.media_id)
+            for photo in listing.listing_photos.all()
+        )
+        return order
+
+
+def find_repeated_order(order_id: UUID, buyer_id: UUID) -> Order | None:
+    order = Order.objects.filter(id=order_id).first()
+    if order and order.buyer_id != buyer_id:
+        raise IdConflictError
+    return order
+
+
+def build_order(order_id: UUID, buyer_id: UUID, listing: Listing) -> Order:
+    """Return an unsaved order with the terms of listing, which must be for sale."""
+    if listing.state != ListingState.ACTIVE or listing.price is None:
+        raise ListingNotForSaleError
+    return Order(
+        id=order_id,
+        buyer_id=buyer_id,
+        seller_id=listing.seller_id,
+        listing=listing,
+        record_id=listing.record_id,
+        condition_notes=listing.condition_notes,
+        item_price=listing.price,
+        shipping=listing.shipping_price,
+        fee=calculate_seller_fee(listing.price),
+        total=listing.price + listing.shipping_price,
+        currency=listing.currency,
+        **{name: getattr(listing.record, name) for name in COPIED_RECORD_FIELD_NAMES},
+    )
+
+
+def start_order_payment(*, order_id: UUID, user_id: UUID, return_url: str) -> str:
+    """Return the URL of the provider's page on which the buyer pays."""
+    # An attempt that the provider has declined or expired is replaced, not reopened.
+    refresh_order_payment(order_id=order_id, user_id=user_id)
+    lock = lock_order_for_action(order_id=order_id, user_id=user_id, action=OrderAction.PAY)
+    with lock as (order, _):
+        payment = open_payment(
+            subject_kind=PaymentSubject.ORDER,
+            subject_id=order.id,
+            payer_id=user_id,
+            amount=order.total,
+            currency=order.currency,
+            description=f"{order.artist} – {order.title}",
+            return_url=return_url,
+        )
+    return start_checkout(payment)
+
+
+def refresh_order_payment(*, order_id: UUID, user_id: UUID) -> None:
+    """Ask the provider about the order's payment, and mark the order paid if it is."""
+    get_object_or_404(get_visible_orders(user_id), id=order_id)
+    refresh_payment(order_id)
+    apply_payment(order_id)
+
+
+def apply_payment(order_id: UUID) -> None:
+    with lock_order(order_id) as (order, _):
+        if order.state == OrderState.PENDING_PAYMENT and is_paid(order.id):
+            apply_event(order, OrderEventKind.PAID)
+            notify_party(order, order.seller_id, NotificationKind.ORDER_SOLD, order.buyer_id)

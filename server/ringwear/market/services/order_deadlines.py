@@ -1,0 +1,78 @@
+"""What happens to orders without a request. Each step re-reads the order under its lock."""
+
+import logging
+from collections.abc import Callable
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from ringwear.market.models.orders import Order, OrderEventKind, OrderState
+from ringwear.market.services.checkout import apply_payment
+from ringwear.market.services.order_closing import complete_order, reverse_order
+from ringwear.market.services.order_states import apply_event, lock_order, notify_party
+from ringwear.notifications.models import NotificationKind
+from ringwear.payments.selectors import get_paid_subject_ids, get_refunded_subject_ids
+from ringwear.payments.services.payments import check_payment_before_expiry
+
+logger = logging.getLogger(__name__)
+
+
+def process_expired_orders() -> None:
+    now = timezone.now()
+    unpaid_orders = Order.objects.filter(state=OrderState.PENDING_PAYMENT)
+    process_orders(unpaid_orders.filter(id__in=get_paid_subject_ids()), apply_payment)
+    process_orders(Order.objects.filter(deadline_at__lte=now), expire_order)
+    process_orders(Order.objects.filter(reminder_at__lte=now), send_ship_reminder)
+    process_orders(get_unreported_late_refunds(), report_late_refund)
+
+
+def process_orders(orders: QuerySet[Order], process_order: Callable[[UUID], None]) -> None:
+    """Call process_order on each of orders. One that fails does not hold up the others."""
+    for order_id in orders.order_by("deadline_at").values_list("id", flat=True):
+        try:
+            process_order(order_id)
+        except Exception:
+            logger.exception("%s failed for order %s.", process_order.__name__, order_id)
+
+
+def expire_order(order_id: UUID) -> None:
+    order = Order.objects.get(id=order_id)
+    if order.state == OrderState.PENDING_PAYMENT and order.deadline_at:
+        if not check_payment_before_expiry(order_id, order.deadline_at):
+            return
+        apply_payment(order_id)
+    with lock_order(order_id) as (order, counters):
+        if order.deadline_at is None or order.deadline_at > timezone.now():
+            return
+        match order.state:
+            case OrderState.PENDING_PAYMENT:
+                reverse_order(order, counters, OrderEventKind.PAYMENT_EXPIRED)
+            case OrderState.PAID:
+                reverse_order(order, counters, OrderEventKind.SHIPPING_EXPIRED)
+            case OrderState.SHIPPED:
+                apply_event(order, OrderEventKind.DELIVERY_ASSUMED)
+            case OrderState.DELIVERED:
+                complete_order(order, counters, OrderEventKind.COMPLETED)
+
+
+def send_ship_reminder(order_id: UUID) -> None:
+    with lock_order(order_id) as (order, _):
+        if order.reminder_at:
+            order.reminder_at = None
+            order.save(update_fields=["reminder_at"])
+            notify_party(order, order.seller_id, NotificationKind.ORDER_SHIP_REMINDER)
+
+
+def get_unreported_late_refunds() -> QuerySet[Order]:
+    """Return the orders that were cancelled unpaid and whose payment then arrived."""
+    return Order.objects.filter(
+        state=OrderState.CANCELLED, paid_at=None, id__in=get_refunded_subject_ids()
+    ).exclude(events__kind=OrderEventKind.LATE_PAYMENT_REFUNDED)
+
+
+def report_late_refund(order_id: UUID) -> None:
+    with lock_order(order_id) as (order, _):
+        if get_unreported_late_refunds().filter(id=order_id).exists():
+            apply_event(order, OrderEventKind.LATE_PAYMENT_REFUNDED)
+            notify_party(order, order.buyer_id, NotificationKind.ORDER_REFUNDED)
