@@ -1160,6 +1160,142 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /moderation/disputes:
+    get:
+      operationId: list_open_disputes
+      description: List the unsettled disputes, oldest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenDisputePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/disputes/{dispute_id}/settle:
+    post:
+      operationId: settle_dispute
+      parameters:
+      - in: path
+        name: dispute_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettlementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/payouts:
+    get:
+      operationId: list_due_payouts
+      description: List the payouts without a transfer, oldest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuePayoutPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/payouts/{payout_id}/transfer:
+    post:
+      operationId: record_payout_transfer
+      parameters:
+      - in: path
+        name: payout_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutTransferRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications:
     get:
       operationId: list_notifications
@@ -1273,6 +1409,325 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationCount'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders:
+    get:
+      operationId: list_orders
+      description: 'List the caller''s purchases and sales: needing action, in progress,
+        then closed.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_order
+      description: Reserve a listing for 30 minutes.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}:
+    get:
+      operationId: get_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/cancel:
+    post:
+      operationId: cancel_order
+      description: Cancel as the buyer before paying, or as the seller before shipping.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/dispute:
+    post:
+      operationId: dispute_order
+      description: Stop the deadlines of a shipped or delivered order until a moderator
+        settles it.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/payment:
+    post:
+      operationId: start_order_payment
+      description: Return the provider's page. A repeat returns the same one unless
+        that payment failed.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckoutRequestRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/payment/refresh:
+    post:
+      operationId: refresh_order_payment
+      description: Ask the provider for the payment's status now, instead of at the
+        next periodic check.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/receive:
+    post:
+      operationId: confirm_order_received
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{order_id}/ship:
+    post:
+      operationId: ship_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderShipmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/action-count:
+    get:
+      operationId: get_order_action_count
+      description: Count the orders that the caller has to pay or ship.
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderActionCount'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/latest-address:
+    get:
+      operationId: get_latest_address
+      description: Return the address of the caller's latest purchase, to prefill
+        a form.
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestAddress'
           description: ''
         default:
           description: An error.
@@ -1655,6 +2110,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Prompt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ratings:
+    get:
+      operationId: list_ratings
+      description: List the ratings that a user has received, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: handle
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 20
+        description: The user who received the ratings.
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - ratings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatingPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: create_rating
+      description: Rate the other party of a completed or settled order or trade,
+        once.
+      tags:
+      - ratings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RatingCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rating'
           description: ''
         default:
           description: An error.
@@ -2706,6 +3231,86 @@ components:
       - setup_completed
       - streak_days
       - suspended
+    Address:
+      type: object
+      description: A postal address. Many countries have no region or postal code,
+        so both may be blank.
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        line1:
+          type: string
+          maxLength: 200
+        line2:
+          type: string
+          default: ''
+          maxLength: 200
+        city:
+          type: string
+          maxLength: 100
+        region:
+          type: string
+          default: ''
+          maxLength: 100
+        postal_code:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+          pattern: ^[A-Z]{2}$
+        phone:
+          type: string
+          default: ''
+          maxLength: 30
+      required:
+      - city
+      - country
+      - line1
+      - name
+    AddressRequest:
+      type: object
+      description: A postal address. Many countries have no region or postal code,
+        so both may be blank.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        line1:
+          type: string
+          minLength: 1
+          maxLength: 200
+        line2:
+          type: string
+          default: ''
+          maxLength: 200
+        city:
+          type: string
+          minLength: 1
+          maxLength: 100
+        region:
+          type: string
+          default: ''
+          maxLength: 100
+        postal_code:
+          type: string
+          default: ''
+          maxLength: 20
+        country:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{2}$
+        phone:
+          type: string
+          default: ''
+          maxLength: 30
+      required:
+      - city
+      - country
+      - line1
+      - name
     BlockPage:
       type: object
       description: One page of a list.
@@ -2727,6 +3332,25 @@ components:
           type: string
       required:
       - username
+    Checkout:
+      type: object
+      properties:
+        checkout_url:
+          type: string
+          description: The provider's hosted page.
+      required:
+      - checkout_url
+    CheckoutRequestRequest:
+      type: object
+      properties:
+        return_url:
+          type: string
+          minLength: 1
+          description: A deep link of the app, without a fragment.
+          maxLength: 500
+          pattern: ^[!"$-~]+$
+      required:
+      - return_url
     CollectionValue:
       type: object
       properties:
@@ -2839,6 +3463,220 @@ components:
           format: binary
       required:
       - file
+    Dispute:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        opener:
+          $ref: '#/components/schemas/UserSummary'
+        reason:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        created_at:
+          type: string
+          format: date-time
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/DisputeOutcome'
+          nullable: true
+        settlement_note:
+          type: string
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - created_at
+      - id
+      - opener
+      - outcome
+      - photos
+      - reason
+      - settled_at
+      - settlement_note
+    DisputeCreateRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        photo_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 8
+      required:
+      - reason
+    DisputeOutcome:
+      enum:
+      - refunded
+      - completed
+      type: string
+    DisputedOrder:
+      type: object
+      description: What a moderator sees of an order. It has no address.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        buyer:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        seller:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          $ref: '#/components/schemas/MediaGrade'
+        sleeve_grade:
+          $ref: '#/components/schemas/SleeveGrade'
+        condition_notes:
+          type: string
+        item_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        shipping:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        seller_payout:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        tracking:
+          type: string
+        shipped_at:
+          type: string
+          format: date-time
+      required:
+      - artist
+      - buyer
+      - condition_notes
+      - created_at
+      - currency
+      - fee
+      - id
+      - item_price
+      - listing_id
+      - media_grade
+      - photos
+      - release_id
+      - seller
+      - seller_payout
+      - shipped_at
+      - shipping
+      - sleeve_grade
+      - thumbnail_url
+      - title
+      - total
+      - tracking
+    DuePayout:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject_kind:
+          $ref: '#/components/schemas/PaymentSubject'
+        subject_id:
+          type: string
+          format: uuid
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        transfer_reference:
+          type: string
+        recipient:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        recipient_email:
+          type: string
+          nullable: true
+          description: For arranging the transfer.
+      required:
+      - amount
+      - created_at
+      - currency
+      - description
+      - fee
+      - id
+      - paid_at
+      - recipient
+      - recipient_email
+      - subject_id
+      - subject_kind
+      - transfer_reference
+    DuePayoutPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DuePayout'
+      required:
+      - next_cursor
+      - results
     Error:
       type: object
       properties:
@@ -3123,6 +3961,15 @@ components:
       - cause
       - count
       - first_row_number
+    LatestAddress:
+      type: object
+      properties:
+        address:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+      required:
+      - address
     LinkCompletionRequest:
       type: object
       properties:
@@ -3609,6 +4456,434 @@ components:
       - market_email
       - orders
       - trades
+    OpenDispute:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        opener:
+          $ref: '#/components/schemas/UserSummary'
+        reason:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        created_at:
+          type: string
+          format: date-time
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/DisputeOutcome'
+          nullable: true
+        settlement_note:
+          type: string
+        settled_at:
+          type: string
+          format: date-time
+          nullable: true
+        order:
+          allOf:
+          - $ref: '#/components/schemas/DisputedOrder'
+          nullable: true
+        is_party:
+          type: boolean
+          description: If true, the caller cannot settle it.
+      required:
+      - created_at
+      - id
+      - is_party
+      - opener
+      - order
+      - outcome
+      - photos
+      - reason
+      - settled_at
+      - settlement_note
+    OpenDisputePage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenDispute'
+      required:
+      - next_cursor
+      - results
+    Order:
+      type: object
+      description: An order as one of its parties sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        buyer:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        seller:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          $ref: '#/components/schemas/MediaGrade'
+        sleeve_grade:
+          $ref: '#/components/schemas/SleeveGrade'
+        condition_notes:
+          type: string
+        item_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        shipping:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        seller_payout:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        state:
+          $ref: '#/components/schemas/OrderState'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/OrderRole'
+          readOnly: true
+        group:
+          $ref: '#/components/schemas/OrderGroup'
+        deadline_at:
+          type: string
+          format: date-time
+          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        tracking:
+          type: string
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        shipped_at:
+          type: string
+          format: date-time
+          nullable: true
+        delivered_at:
+          type: string
+          format: date-time
+          nullable: true
+        buyer_record_id:
+          type: string
+          format: uuid
+          nullable: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderEvent'
+        dispute:
+          allOf:
+          - $ref: '#/components/schemas/Dispute'
+          nullable: true
+        ratings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rating'
+        ship_to:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+          readOnly: true
+        payment_status:
+          allOf:
+          - $ref: '#/components/schemas/PaymentProgress'
+          readOnly: true
+        payment_ref:
+          type: string
+          readOnly: true
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderAction'
+          readOnly: true
+      required:
+      - actions
+      - artist
+      - buyer
+      - buyer_record_id
+      - condition_notes
+      - created_at
+      - currency
+      - deadline_at
+      - delivered_at
+      - dispute
+      - events
+      - fee
+      - group
+      - id
+      - item_price
+      - listing_id
+      - media_grade
+      - paid_at
+      - payment_ref
+      - payment_status
+      - photos
+      - ratings
+      - release_id
+      - role
+      - seller
+      - seller_payout
+      - ship_to
+      - shipped_at
+      - shipping
+      - sleeve_grade
+      - state
+      - thumbnail_url
+      - title
+      - total
+      - tracking
+    OrderAction:
+      enum:
+      - pay
+      - cancel
+      - ship
+      - confirm_received
+      - dispute
+      - rate
+      type: string
+    OrderActionCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
+    OrderCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+        expected_total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The item and shipping prices that the buyer saw.
+        expected_revision:
+          type: string
+          minLength: 1
+          description: The listing's revision that the buyer saw.
+          maxLength: 64
+        ship_to:
+          $ref: '#/components/schemas/AddressRequest'
+      required:
+      - expected_total
+      - id
+      - listing_id
+      - ship_to
+    OrderEvent:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/OrderEventKind'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - kind
+    OrderEventKind:
+      enum:
+      - created
+      - paid
+      - shipped
+      - receipt_confirmed
+      - delivery_assumed
+      - completed
+      - disputed
+      - settled_as_completed
+      - settled_as_refunded
+      - cancelled_by_buyer
+      - cancelled_by_seller
+      - payment_expired
+      - shipping_expired
+      - late_payment_refunded
+      type: string
+    OrderGroup:
+      enum:
+      - needs_action
+      - in_progress
+      - closed
+      type: string
+    OrderPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderSummary'
+      required:
+      - next_cursor
+      - results
+    OrderRole:
+      enum:
+      - buyer
+      - seller
+      type: string
+    OrderShipmentRequest:
+      type: object
+      properties:
+        tracking:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - tracking
+    OrderState:
+      enum:
+      - pending_payment
+      - paid
+      - shipped
+      - delivered
+      - completed
+      - disputed
+      - refunded
+      - cancelled
+      type: string
+    OrderSummary:
+      type: object
+      description: An order as one of its parties sees it in a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        buyer:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        seller:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          $ref: '#/components/schemas/MediaGrade'
+        sleeve_grade:
+          $ref: '#/components/schemas/SleeveGrade'
+        condition_notes:
+          type: string
+        item_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        shipping:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        seller_payout:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        state:
+          $ref: '#/components/schemas/OrderState'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/OrderRole'
+          readOnly: true
+        group:
+          $ref: '#/components/schemas/OrderGroup'
+        deadline_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - artist
+      - buyer
+      - condition_notes
+      - created_at
+      - currency
+      - deadline_at
+      - fee
+      - group
+      - id
+      - item_price
+      - listing_id
+      - media_grade
+      - release_id
+      - role
+      - seller
+      - seller_payout
+      - shipping
+      - sleeve_grade
+      - state
+      - thumbnail_url
+      - title
+      - total
     PatchedAccountUpdateRequest:
       type: object
       properties:
@@ -3814,6 +5089,14 @@ components:
           type: boolean
       required:
       - is_available
+    PaymentProgress:
+      enum:
+      - unpaid
+      - declined
+      - paid
+      - refund_pending
+      - refunded
+      type: string
     PaymentSubject:
       enum:
       - order
@@ -3893,6 +5176,15 @@ components:
       - currency
       - due
       - paid
+    PayoutTransferRequest:
+      type: object
+      properties:
+        transfer_reference:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - transfer_reference
     Post:
       type: object
       properties:
@@ -4273,6 +5565,66 @@ components:
       - id
       - rating_count
       - seller_rating
+    Rating:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        rater:
+          $ref: '#/components/schemas/UserSummary'
+        ratee_id:
+          type: string
+          format: uuid
+        stars:
+          type: integer
+        text:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - ratee_id
+      - rater
+      - stars
+      - text
+    RatingCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+        stars:
+          type: integer
+          maximum: 5
+          minimum: 1
+        text:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - id
+      - order_id
+      - stars
+    RatingPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rating'
+      required:
+      - next_cursor
+      - results
     Record:
       type: object
       description: A record or its tombstone, as phones store it.
@@ -4868,6 +6220,18 @@ components:
       - collectors
       - releases
       - rooms
+    SettlementRequest:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/DisputeOutcome'
+        note:
+          type: string
+          default: ''
+          description: Shown to both parties.
+          maxLength: 1000
+      required:
+      - outcome
     SignIn:
       type: object
       properties:
