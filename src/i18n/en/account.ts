@@ -2,7 +2,7 @@ export const account = {
   continue: 'Continue',
   welcome: {
     title: 'Every record you own, and what it’s worth.',
-    message: 'Catalog your vinyl, follow its value and keep your listening streak. Free to join.',
+    message: 'Catalog your vinyl, keep your streak, and trade with collectors. Free to join.',
     action: 'Continue with email',
     expiredTitle: 'You’ve been signed out.',
     expiredMessage: 'Sign in again. Any unsent changes are still on this phone.',

@@ -51,6 +51,10 @@ export function useUpdateAccount() {
     async mutationFn({ avatarUri, ...changes }: AccountChanges) {
       await session.updateAccount({ ...changes, avatar_id: await resolveAvatarId(avatarUri) });
     },
+    onSuccess() {
+      void queryClient.invalidateQueries({ queryKey: ['users'] });
+      void queryClient.invalidateQueries({ queryKey: ['posts'] });
+    },
     onError(error, { handle }) {
       playHaptic('error');
       if (hasErrorCode(error, 'handle_taken')) {

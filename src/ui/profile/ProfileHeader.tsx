@@ -1,63 +1,78 @@
+import Star from 'lucide-react-native/icons/star';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Genre } from '@/core/types';
-import { formatDate, formatNumber } from '@/i18n/format';
+import type { Account, Schemas } from '@/core/types';
+import { formatDate, formatNumber, joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Avatar } from '@/ui/components/Avatar';
 import { Card, Separator } from '@/ui/components/Card';
+import { Icon } from '@/ui/components/Icon';
 import { Column, Row } from '@/ui/components/Layout';
+import { Touchable } from '@/ui/components/Touchable';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
 const MAX_HEADING_HANDLE_LENGTH = 15;
 
-interface ProfileStatistic {
+export interface ProfileStatistic {
   label: string;
   /** Null while it is not known. */
   count: number | null;
+  onPress?: () => void;
 }
 
 interface ProfileHeaderProps {
-  handle: string | null;
-  avatarUrl: string | null;
-  bio: string;
-  genres: readonly Genre[];
-  joinedAt: Date;
+  user: Pick<Account, 'handle' | 'avatar_url' | 'bio' | 'genres' | 'created_at'>;
+  rating?: Pick<Schemas['ProfileUser'], 'seller_rating' | 'rating_count'>;
+  /** Whether `user` follows the signed-in user. */
+  isFollower?: boolean;
   statistics: readonly ProfileStatistic[];
 }
 
 /** The top of any collector's profile. `children` are its actions. */
 export function ProfileHeader({
-  handle,
-  avatarUrl,
-  bio,
-  genres,
-  joinedAt,
+  user,
+  rating,
+  isFollower,
   statistics,
   children,
 }: PropsWithChildren<ProfileHeaderProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isLongHandle = (handle ?? '').length > MAX_HEADING_HANDLE_LENGTH;
-  const date = formatDate(joinedAt, { month: 'long', year: 'numeric' });
+  const isLongHandle = (user.handle ?? '').length > MAX_HEADING_HANDLE_LENGTH;
+  const date = formatDate(new Date(user.created_at), { month: 'short', year: 'numeric' });
   return (
     <Card>
       <Row gap="md">
-        <Avatar handle={handle} url={avatarUrl} size={68} />
+        <Avatar handle={user.handle} url={user.avatar_url} size={68} />
         <Column isFlexible>
           <AppText role="heading" variant={isLongHandle ? 'bodyStrong' : 'heading'}>
-            @{handle}
+            @{user.handle}
           </AppText>
           <AppText variant="detail" color="textMuted">
-            {t('account.profile.joined', { date })}
+            {joinDetails([
+              t('account.profile.joined', { date }),
+              isFollower && t('profiles.follow.followsYou'),
+            ])}
           </AppText>
+          {!!rating?.seller_rating && (
+            <Row gap="xs">
+              <Icon icon={Star} size={14} fill="text" />
+              <AppText variant="detail" style={styles.rating}>
+                {t('profiles.rating', {
+                  rating: formatNumber(Math.round(rating.seller_rating * 10) / 10),
+                  count: rating.rating_count,
+                })}
+              </AppText>
+            </Row>
+          )}
         </Column>
       </Row>
-      {!!bio && <AppText>{bio}</AppText>}
+      {!!user.bio && <AppText>{user.bio}</AppText>}
       <Row gap="xs" isWrapping>
-        {genres.map((genre) => (
+        {user.genres.map((genre) => (
           <View key={genre} style={styles.genre}>
             <AppText variant="tag">{genre}</AppText>
           </View>
@@ -65,34 +80,40 @@ export function ProfileHeader({
       </Row>
       <Separator />
       <Row isWrapping>
-        {statistics.map(({ label, count }) => {
-          const countText = count === null ? '—' : formatNumber(count);
-          return (
-            <View
-              key={label}
-              accessible
-              aria-label={`${countText} ${label}`}
-              style={styles.statistic}
-            >
-              <AppText variant="title">{countText}</AppText>
-              <AppText variant="detail" color="textMuted">
-                {label}
-              </AppText>
-            </View>
-          );
-        })}
+        {statistics.map((statistic) => (
+          <Statistic key={statistic.label} {...statistic} />
+        ))}
       </Row>
       {children}
     </Card>
   );
 }
 
+function Statistic({ label, count, onPress }: ProfileStatistic) {
+  const styles = useStyles();
+  const countText = count === null ? '—' : formatNumber(count);
+  const props = {
+    'aria-label': `${countText} ${label}`,
+    style: styles.statistic,
+    children: (
+      <>
+        <AppText variant="title">{countText}</AppText>
+        <AppText variant="detail" color={onPress ? 'accentText' : 'textMuted'}>
+          {label}
+        </AppText>
+      </>
+    ),
+  };
+  return onPress ? <Touchable {...props} onPress={onPress} /> : <View accessible {...props} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
+  rating: { flexShrink: 1 },
   genre: {
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  statistic: { flexGrow: 1, minWidth: '28%' },
+  statistic: { minWidth: '30%' },
 }));

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
@@ -13,24 +14,38 @@ import { ListRow } from '@/ui/components/ListRow';
 import { ScrollScreen, TabScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
+import { InboxButton } from '@/ui/inbox/InboxButton';
 import { StreakFlame } from '@/ui/listening/StreakFlame';
 import { useStreak } from '@/ui/listening/useStreak';
+import { getFollowStatistics } from '@/ui/profile/getFollowStatistics';
 import { ProfileHeader } from '@/ui/profile/ProfileHeader';
+import { useProfile } from '@/ui/profile/queries';
 import { RecentlyAdded } from '@/ui/profile/RecentlyAdded';
+import { RecentPosts } from '@/ui/profile/RecentPosts';
+import { SuspensionNotice } from '@/ui/profile/SuspensionNotice';
 import { RecapTiles } from '@/ui/recaps/RecapTiles';
 import { SyncBanner } from '@/ui/sync/SyncBanner';
+
+const REFRESHED_RESOURCES = ['users', 'posts', 'listings', 'notifications'];
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const session = useSession();
   const account = useAccount();
+  const handle = account.handle ?? '';
+  const profile = useProfile(handle).data;
+  const queryClient = useQueryClient();
   const requestSync = useRequestSync();
   const hasSynced = useCollection((state) => state.hasSynced);
   const recordCount = useOwnedRecords().length;
   const spinCount = useSpins().length;
   const streak = useStreak();
   const refreshControl = useRefreshControl(() =>
-    Promise.allSettled([requestSync(), session.reloadAccount()]),
+    Promise.allSettled([
+      requestSync(),
+      session.reloadAccount(),
+      ...REFRESHED_RESOURCES.map((name) => queryClient.invalidateQueries({ queryKey: [name] })),
+    ]),
   );
 
   const statistics = [
@@ -43,22 +58,23 @@ export function ProfileScreen() {
     <TabScreen
       title={t('common.tabs.profile')}
       actions={
-        <IconButton
-          icon={Settings}
-          accessibilityLabel={t('account.settings.title')}
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          <InboxButton />
+          <IconButton
+            icon={Settings}
+            accessibilityLabel={t('account.settings.title')}
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     >
       <ScrollScreen refreshControl={refreshControl}>
         <SyncBanner />
+        <SuspensionNotice />
         <ProfileHeader
-          handle={account.handle}
-          avatarUrl={account.avatar_url}
-          bio={account.bio}
-          genres={account.genres}
-          joinedAt={new Date(account.created_at)}
-          statistics={statistics}
+          user={account}
+          rating={profile?.user}
+          statistics={[...statistics, ...getFollowStatistics(handle, profile)]}
         >
           <Button
             label={t('account.profile.edit')}
@@ -86,6 +102,7 @@ export function ProfileScreen() {
         <Section title={t('account.profile.recentlyAdded')}>
           <RecentlyAdded />
         </Section>
+        <RecentPosts handle={handle} />
       </ScrollScreen>
     </TabScreen>
   );

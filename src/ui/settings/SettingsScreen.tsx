@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router, Stack } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Download from 'lucide-react-native/icons/download';
@@ -20,6 +21,8 @@ import { Section } from '@/ui/components/Section';
 import { useExportCsv } from '@/ui/csv/useExportCsv';
 import { DiscogsLinkCard } from '@/ui/import/DiscogsLinkCard';
 import { ReminderSettings } from '@/ui/listening/ReminderSettings';
+import { SuspensionNotice } from '@/ui/profile/SuspensionNotice';
+import { PrivacySettings } from '@/ui/settings/PrivacySettings';
 import { useUnsentCount } from '@/ui/sync/useUnsentCount';
 import { useColors } from '@/ui/theme';
 import { showErrorToast } from '@/ui/toast';
@@ -33,6 +36,7 @@ export function SettingsScreen() {
     <ScrollScreen>
       <Stack.Screen options={{ title: t('account.settings.title') }} />
       <OfflineBanner />
+      <SuspensionNotice />
       <ListCard>
         <ListRow
           leading={<Avatar handle={account.handle} url={account.avatar_url} size={48} />}
@@ -40,7 +44,16 @@ export function SettingsScreen() {
           subtitle={`@${account.handle}`}
           onPress={() => router.push('/settings/profile')}
         />
+        <ListRow
+          icon={Bell}
+          title={t('inbox.settings.title')}
+          subtitle={t('inbox.settings.detail')}
+          onPress={() => router.push('/settings/notifications')}
+        />
       </ListCard>
+      <Section title={t('profiles.privacy.title')}>
+        <PrivacySettings />
+      </Section>
       <Section title={t('account.settings.collection')}>
         <CollectionSettings />
       </Section>

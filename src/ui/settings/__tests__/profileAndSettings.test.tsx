@@ -84,7 +84,7 @@ describe('Edit profile', () => {
 
     await pressButton('Save');
 
-    expect(api.requests.at(-1)).toMatchObject({ method: 'patch', path: '/account' });
+    expect(api.requests.findLast(({ method }) => method !== 'get')?.path).toBe('/account');
     expect(api.account).not.toHaveProperty('avatar_id');
   });
 

@@ -1,0 +1,152 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/core/types';
+import { useAccount } from '@/providers/UserProvider';
+import { hasErrorCode } from '@/services/api/errors';
+import { AppText } from '@/ui/components/AppText';
+import { Banner } from '@/ui/components/Banner';
+import { Card } from '@/ui/components/Card';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { IconButton } from '@/ui/components/IconButton';
+import { Column, Row } from '@/ui/components/Layout';
+import { PagedList } from '@/ui/components/PagedList';
+import { QueryContent } from '@/ui/components/QueryContent';
+import { ScrollScreen } from '@/ui/components/Screen';
+import { Section } from '@/ui/components/Section';
+import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
+import { PostCard } from '@/ui/feed/PostCard';
+import { useAuthorPosts } from '@/ui/feed/queries';
+import { CollectionSections } from '@/ui/profile/CollectionSections';
+import { FindCollectorsButton } from '@/ui/profile/FindCollectorsButton';
+import { FollowButton } from '@/ui/profile/FollowButton';
+import { getFollowStatistics } from '@/ui/profile/getFollowStatistics';
+import { ProfileHeader } from '@/ui/profile/ProfileHeader';
+import { ProfileMenu } from '@/ui/profile/ProfileMenu';
+import { useProfile } from '@/ui/profile/queries';
+import { RADIUS } from '@/ui/tokens';
+
+/** A collector's profile as other users see it. */
+export function UserScreen({ handle }: { handle: string }) {
+  const { t } = useTranslation();
+  const query = useProfile(handle);
+  const isOwn = useAccount().handle === handle;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isUnavailable = hasErrorCode(query.error, 'not_found');
+  const profile = isUnavailable ? undefined : query.data;
+
+  return (
+    <>
+      <Stack.Screen
+        options={{
+          title: handle,
+          headerRight: () =>
+            profile &&
+            !isOwn && (
+              <IconButton
+                icon={Ellipsis}
+                accessibilityLabel={t('profiles.menu.open')}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            ),
+        }}
+      />
+      {profile ? (
+        <>
+          <ProfileContent profile={profile} isOwn={isOwn} />
+          <ProfileMenu
+            user={profile.user}
+            isOpen={isMenuOpen}
+            onClose={() => setIsMenuOpen(false)}
+          />
+        </>
+      ) : (
+        <ScrollScreen>
+          {isUnavailable ? (
+            <EmptyState
+              icon={UserRoundX}
+              title={t('profiles.unavailable.title')}
+              message={t('profiles.unavailable.message')}
+            >
+              <FindCollectorsButton />
+            </EmptyState>
+          ) : (
+            <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+              {() => null}
+            </QueryContent>
+          )}
+        </ScrollScreen>
+      )}
+    </>
+  );
+}
+
+function ProfileContent({ profile, isOwn }: { profile: Schemas['Profile']; isOwn: boolean }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { user } = profile;
+  const posts = useAuthorPosts(user.handle);
+  return (
+    <PagedList
+      query={posts}
+      layout="cards"
+      renderItem={(post) => <PostCard post={post} />}
+      onRefresh={() =>
+        Promise.all([
+          queryClient.invalidateQueries({ queryKey: ['users', user.handle] }),
+          queryClient.invalidateQueries({ queryKey: ['listings'] }),
+        ])
+      }
+      header={
+        <>
+          {isOwn && <Banner icon={Eye} message={t('profiles.ownPreview')} />}
+          <ProfileHeader
+            user={user}
+            rating={user}
+            isFollower={profile.is_follower}
+            statistics={[
+              ...getFollowStatistics(user.handle, profile),
+              { count: profile.streak_days, label: t('account.profile.streak') },
+            ]}
+          >
+            <FollowButton
+              handle={user.handle}
+              isFollowing={profile.is_following}
+              isCompact={false}
+            />
+          </ProfileHeader>
+          <CollectionSections profile={profile} />
+          <Section title={t('profiles.posts.title')} />
+        </>
+      }
+      emptyState={<AppText color="textMuted">{t('profiles.posts.none')}</AppText>}
+    />
+  );
+}
+
+function ProfileSkeleton() {
+  return (
+    <Skeleton>
+      <Card>
+        <Row gap="md">
+          <SkeletonBlock width={68} height={68} radius={RADIUS.pill} />
+          <Column gap="sm" isFlexible>
+            <SkeletonBlock width="55%" height={20} />
+            <SkeletonBlock width="40%" />
+          </Column>
+        </Row>
+        <SkeletonBlock width="90%" />
+        <SkeletonBlock width="60%" />
+        <SkeletonBlock height={56} />
+        <SkeletonBlock height={50} radius={RADIUS.control} />
+      </Card>
+      <SkeletonBlock width="45%" height={20} />
+      <SkeletonBlock height={108} />
+    </Skeleton>
+  );
+}
