@@ -38,8 +38,10 @@ export interface OutboxEntry {
   serverErrorCount: number;
   /** The API's error code, for a `failed` entry. */
   errorCode?: string;
-  /** The records to which the server could not apply a `sent` bulk edit. */
+  /** The records to which the server could not apply a `sent` bulk call. */
   rejectedRecordIds?: string[];
+  /** The error code of each rejected record. Once `failed`, these are the operation's records. */
+  rejectionCodes?: string[];
 }
 
 /** Returns the id of the photo file that must be uploaded before `operation` is sent. */

@@ -40,8 +40,15 @@ async function sendEntry(
     if (!file) return failEntry(collection, entry, 'photo_missing');
     await uploadPhoto(api, mediaId, file);
   }
-  const rejectedIds = await sendOperation(api, operation, entry.editedAt);
-  await collection.updateEntries([{ ...entry, status: 'sent', rejectedRecordIds: rejectedIds }]);
+  const bulkResult = await sendOperation(api, operation, entry.editedAt);
+  await collection.updateEntries([
+    {
+      ...entry,
+      status: 'sent',
+      rejectedRecordIds: bulkResult?.rejected_record_ids,
+      rejectionCodes: bulkResult?.rejection_codes,
+    },
+  ]);
 }
 
 function failEntry(
@@ -56,7 +63,7 @@ function failEntry(
 }
 
 /**
- * Clears `sentEntries` once a pull has brought their rows. The part of a bulk edit that the server
+ * Clears `sentEntries` once a pull has brought their rows. The part of a bulk call that the server
  * rejected stays, as a failed entry.
  */
 export async function clearSentEntries(
@@ -65,9 +72,9 @@ export async function clearSentEntries(
 ): Promise<void> {
   const appliedEntries: OutboxEntry[] = [];
   for (const { rejectedRecordIds: recordIds = [], ...entry } of sentEntries) {
-    if (entry.operation.type === 'updateRecords' && recordIds.length > 0) {
+    if ('recordIds' in entry.operation && recordIds.length > 0) {
       const operation = { ...entry.operation, recordIds };
-      await failEntry(collection, { ...entry, operation }, 'not_found');
+      await failEntry(collection, { ...entry, operation }, entry.rejectionCodes?.[0] ?? 'unknown');
     } else {
       appliedEntries.push(entry);
     }

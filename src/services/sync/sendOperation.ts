@@ -1,23 +1,27 @@
+import type { Schemas } from '@/core/types';
 import type { Operation } from '@/db/outbox';
 import { type ApiClient, unwrap } from '@/services/api/client';
 
-/** Sends the API call of `operation`, and returns the record ids that a bulk edit rejected. */
+/** Sends the API call of `operation`, and returns what the server rejected of a bulk call. */
 export async function sendOperation(
   api: ApiClient,
   operation: Operation,
   editedAt: string,
-): Promise<string[]> {
+): Promise<Schemas['RecordBulkResult'] | undefined> {
   if (operation.type === 'updateRecords') {
     const body = { ...operation.changes, record_ids: operation.recordIds, edited_at: editedAt };
-    return (await unwrap(api.PATCH('/records', { body }))).rejected_record_ids;
+    return unwrap(api.PATCH('/records', { body }));
+  }
+  if (operation.type === 'deleteRecords') {
+    return unwrap(api.POST('/records/bulk-delete', { body: { record_ids: operation.recordIds } }));
   }
   await unwrap<unknown>(callApi(api, operation, editedAt));
-  return [];
+  return undefined;
 }
 
 function callApi(
   api: ApiClient,
-  operation: Exclude<Operation, { type: 'updateRecords' }>,
+  operation: Exclude<Operation, { recordIds: string[] }>,
   editedAt: string,
 ) {
   switch (operation.type) {
@@ -34,8 +38,6 @@ function callApi(
       return api.DELETE('/records/{record_id}', {
         params: { path: { record_id: operation.recordId } },
       });
-    case 'deleteRecords':
-      return api.POST('/records/bulk-delete', { body: { record_ids: operation.recordIds } });
     case 'addRecordPhoto':
       return api.POST('/records/{record_id}/photos', {
         params: { path: { record_id: operation.recordId } },

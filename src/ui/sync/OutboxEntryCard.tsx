@@ -12,8 +12,8 @@ import { Card } from '@/ui/components/Card';
 import { Cover } from '@/ui/components/Cover';
 import { Icon } from '@/ui/components/Icon';
 import { Column, Row } from '@/ui/components/Layout';
-import { getErrorCodeText } from '@/ui/errors';
 import { describeOperation, type OperationDescription } from '@/ui/sync/describeOperation';
+import { describeRefusal } from '@/ui/sync/describeRefusal';
 import { showErrorToast } from '@/ui/toast';
 import { SPACING } from '@/ui/tokens';
 
@@ -54,7 +54,7 @@ function Refusal({
   const { t } = useTranslation();
   const { outbox } = useRepositories();
   const confirm = useConfirm();
-  const { errorCode = 'unknown' } = entry;
+  const records = useCollection((state) => state.records);
 
   async function discardEntry(): Promise<void> {
     const isConfirmed = await confirm({
@@ -68,9 +68,18 @@ function Refusal({
 
   return (
     <>
-      <AppText variant="detailStrong" color="danger">
-        {errorCode === 'not_found' ? t('sync.recordGone') : getErrorCodeText(errorCode)}
-      </AppText>
+      {describeRefusal(entry, records).map(({ reason, titles }) => (
+        <Column key={reason}>
+          <AppText variant="detailStrong" color="danger">
+            {reason}
+          </AppText>
+          {titles.length > 0 && (
+            <AppText variant="detail" numberOfLines={4}>
+              {joinDetails(titles)}
+            </AppText>
+          )}
+        </Column>
+      ))}
       {enteredValues.length > 0 && (
         <Column gap="xs">
           {enteredValues.map(({ label, value }) => (

@@ -143,6 +143,21 @@ test('the rejected part of a bulk edit stays as a failed entry', async () => {
   ]);
 });
 
+test('the rejected part of a bulk delete stays as a failed entry with its reason', async () => {
+  api.on('post', '/records/bulk-delete', () => ({
+    rejected_record_ids: [record.id],
+    rejection_codes: ['record_listed'],
+  }));
+  await device.records.removeMany([record.id, 'other']);
+
+  await device.sync();
+
+  expect(device.getState().outbox).toMatchObject([
+    { status: 'failed', errorCode: 'record_listed', operation: { recordIds: [record.id] } },
+  ]);
+  expect(device.getState().records.get(record.id).deleted).toBe(false);
+});
+
 test('a photo is uploaded before the entry that needs it', async () => {
   await device.records.addPhoto(record.id, 'file:///picked.jpg');
 
