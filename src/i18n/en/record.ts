@@ -35,6 +35,8 @@ export const record = {
     correct: 'Correct the pressing',
     correctDetail: 'Your grades, notes, photos and spins stay.',
     delete: 'Delete record',
+    listed: 'Withdraw its listing first.',
+    reserved: 'Not while it’s held for an order or a trade.',
   },
   deletion: {
     title: 'Delete “{{title}}”?',
@@ -62,6 +64,8 @@ export const record = {
     added: 'Added “{{title}}”',
     view: 'View',
     gradeHint: 'The media grade sets the value. You can grade later.',
+    listedHint: 'This record is listed, so buyers see any change to its grades or pressing.',
+    reservedHint: 'Its grades and pressing are fixed while it’s held for an order or a trade.',
     privateHint: 'Only you see this.',
     placeholders: {
       format: 'LP, Album',

@@ -23,6 +23,7 @@ function EditRecordForm({ record }: { record: CollectionRecord }) {
       <Stack.Screen options={{ title: t('record.edit') }} />
       <RecordForm
         initialFields={initialRecord}
+        marketState={record.market_state}
         summary={<RecordSummary record={record} />}
         submitLabel={t('common.save')}
         onSubmit={(fields) => records.update(initialRecord, fields)}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import type { Schemas } from '@/core/types';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
@@ -19,12 +20,20 @@ interface RecordFormProps {
   initialFields: Partial<RecordFormFields>;
   /** Shows which record this is. With it, the fields of the copy come before artist and title. */
   summary?: ReactNode;
+  /** A reserved record offers only its private fields, and a listed one must stay graded. */
+  marketState?: Schemas['MarketState'];
   submitLabel: string;
   /** The form closes when this resolves, and shows the error when it rejects. */
   onSubmit: (fields: RecordFormFields) => Promise<void>;
 }
 
-export function RecordForm({ initialFields, summary, submitLabel, onSubmit }: RecordFormProps) {
+export function RecordForm({
+  initialFields,
+  summary,
+  marketState = 'none',
+  submitLabel,
+  onSubmit,
+}: RecordFormProps) {
   const form = useForm({
     resolver: zodResolver(recordFormSchema),
     defaultValues: toFormValues(initialFields),
@@ -63,8 +72,10 @@ export function RecordForm({ initialFields, summary, submitLabel, onSubmit }: Re
     >
       <OfflineBanner areEditsSaved />
       {summary ?? <NameFields form={form} />}
-      <CopyFields form={form} />
-      <PressingFields form={form}>{!!summary && <NameFields form={form} />}</PressingFields>
+      <CopyFields form={form} marketState={marketState} />
+      {marketState !== 'reserved' && (
+        <PressingFields form={form}>{!!summary && <NameFields form={form} />}</PressingFields>
+      )}
     </ScrollScreen>
   );
 }

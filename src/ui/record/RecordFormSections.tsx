@@ -3,6 +3,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { Schemas } from '@/core/types';
 import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { GenreChips } from '@/ui/components/GenreChips';
@@ -66,31 +67,37 @@ export function NameFields({ form }: SectionProps) {
   );
 }
 
-export function CopyFields({ form }: SectionProps) {
+export function CopyFields({
+  form,
+  marketState,
+}: SectionProps & { marketState: Schemas['MarketState'] }) {
   const { t } = useTranslation();
   const { currency } = useAccount();
   return (
     <Section title={t('record.sections.copy')}>
       <Column gap="md">
         <Column gap="xs">
-          <Row gap="md" style={styles.pair}>
-            <Controller
-              control={form.control}
-              name="media_grade"
-              render={({ field }) => (
-                <GradeField kind="media" value={field.value} onChange={field.onChange} />
-              )}
-            />
-            <Controller
-              control={form.control}
-              name="sleeve_grade"
-              render={({ field }) => (
-                <GradeField kind="sleeve" value={field.value} onChange={field.onChange} />
-              )}
-            />
-          </Row>
+          {marketState !== 'reserved' && (
+            <Row gap="md" style={styles.pair}>
+              {(['media', 'sleeve'] as const).map((kind) => (
+                <Controller
+                  key={kind}
+                  control={form.control}
+                  name={`${kind}_grade`}
+                  render={({ field }) => (
+                    <GradeField
+                      kind={kind}
+                      value={field.value}
+                      onChange={field.onChange}
+                      isRequired={marketState === 'listed'}
+                    />
+                  )}
+                />
+              ))}
+            </Row>
+          )}
           <AppText variant="detail" color="textMuted">
-            {t('record.form.gradeHint')}
+            {t(marketState === 'none' ? 'record.form.gradeHint' : `record.form.${marketState}Hint`)}
           </AppText>
         </Column>
         <FieldPair>

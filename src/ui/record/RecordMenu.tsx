@@ -26,6 +26,8 @@ export function RecordMenu({ record, onDeleteStart, ...sheet }: RecordMenuProps)
   const confirm = useConfirm();
   const logSpin = useLogSpin();
   const matchAction = record.release_id === null ? 'match' : 'correct';
+  const marketReason =
+    record.market_state === 'none' ? undefined : t(`record.menu.${record.market_state}`);
 
   async function deleteRecord(): Promise<void> {
     const shouldDelete = await confirm({
@@ -53,12 +55,15 @@ export function RecordMenu({ record, onDeleteStart, ...sheet }: RecordMenuProps)
         },
         {
           title: t(`record.menu.${matchAction}`),
-          subtitle: t(`record.menu.${matchAction}Detail`),
+          subtitle: marketReason ?? t(`record.menu.${matchAction}Detail`),
+          isDisabled: !!marketReason,
           icon: matchAction === 'match' ? Search : Replace,
           onPress: () => router.push(`/record/${record.id}/match`),
         },
         {
           title: t('record.menu.delete'),
+          subtitle: marketReason,
+          isDisabled: !!marketReason,
           icon: Trash,
           isDestructive: true,
           onPress: () => deleteRecord().catch(showErrorToast),

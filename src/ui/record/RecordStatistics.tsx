@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,7 @@ import { Icon } from '@/ui/components/Icon';
 import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
 import { formatLastPlayed } from '@/ui/listening/formatLastPlayed';
-import { showErrorToast } from '@/ui/toast';
+import { showErrorToast, showToast } from '@/ui/toast';
 import { SPACING, TOUCH_TARGET } from '@/ui/tokens';
 
 interface RecordStatisticsProps {
@@ -45,11 +46,14 @@ function GradeCell({ record, kind }: { record: CollectionRecord; kind: 'media' |
   const fieldName = `${kind}_grade` as const;
   const grade = record[fieldName];
   const title = t(`common.grade.${kind}Title`);
+  const isReserved = record.market_state === 'reserved';
   return (
     <>
       <Touchable
         aria-label={`${title}: ${grade ?? t('common.grade.ungraded')}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() =>
+          isReserved ? showToast({ message: t('record.form.reservedHint') }) : setIsOpen(true)
+        }
         style={styles.cell}
       >
         <AppText variant="caption" color="textMuted">
@@ -57,13 +61,14 @@ function GradeCell({ record, kind }: { record: CollectionRecord; kind: 'media' |
         </AppText>
         <Row style={styles.grade}>
           <AppText variant="heading">{grade ?? '—'}</AppText>
-          <Icon icon={ChevronDown} size={16} color="accentText" />
+          <Icon icon={isReserved ? Lock : ChevronDown} size={16} color="accentText" />
         </Row>
       </Touchable>
       <GradeSheet
         kind={kind}
         title={title}
         value={grade}
+        isRequired={record.market_state === 'listed'}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         onChange={(newGrade) =>

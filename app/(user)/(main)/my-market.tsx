@@ -1,0 +1,1 @@
+export { MyMarketScreen as default } from '@/ui/market/MyMarketScreen';

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { toMinorUnits } from '@/core/money';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { getCountryName } from '@/i18n/countries';
+import { formatDate, joinDetails } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+import { Column, Row } from '@/ui/components/Layout';
+import { AskingPrice } from '@/ui/market/AskingPrice';
+import type { Listing } from '@/ui/market/queries';
+import { formatPressing } from '@/ui/record/formatPressing';
+
+const LONG_TITLE_LENGTH = 40;
+
+/** The record's name, and the terms on which it is offered. */
+export function ListingHeading({ listing }: { listing: Listing }) {
+  const { t } = useTranslation();
+  const { formatExact } = useMoneyFormat();
+  const pressing = formatPressing({ ...listing, country: listing.pressing_country });
+  const shippingPrice = toMinorUnits(listing.shipping_price);
+  const saleShippingText = shippingPrice
+    ? t('market.detail.shipping', { amount: formatExact(shippingPrice) })
+    : t('market.detail.freeShipping');
+  return (
+    <>
+      <Column>
+        <AppText
+          role="heading"
+          variant={listing.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        >
+          {listing.title}
+        </AppText>
+        <AppText variant="bodyStrong">{listing.artist}</AppText>
+        {!!pressing && (
+          <AppText variant="detail" color="textMuted">
+            {pressing}
+          </AppText>
+        )}
+      </Column>
+      <Row gap="md">
+        <AskingPrice price={listing.price} size="large" />
+        <Column isFlexible>
+          <AppText variant="detailStrong">
+            {joinDetails([
+              listing.kind !== 'trade' && saleShippingText,
+              listing.kind !== 'sale' && t('market.detail.openToTrades'),
+            ])}
+          </AppText>
+          <AppText variant="detail" color="textMuted">
+            {joinDetails([
+              t('market.detail.shipsFrom', { country: getCountryName(listing.country) }),
+              formatDate(new Date(listing.created_at), { day: 'numeric', month: 'short' }),
+            ])}
+          </AppText>
+        </Column>
+      </Row>
+    </>
+  );
+}
