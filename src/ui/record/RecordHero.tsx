@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CollectionRecord } from '@/core/types';
 import { getArtworkPalette } from '@/ui/artworkPalettes';
+import type { ReleaseSummary } from '@/ui/catalog/releaseFields';
 import { AppText } from '@/ui/components/AppText';
 import { Cover, getCoverUrls } from '@/ui/components/Cover';
 import { Disc } from '@/ui/components/Disc';
@@ -20,6 +21,11 @@ import { DARK_HEADER_HEIGHT } from '@/ui/record/DarkHeader';
 import { formatPressing } from '@/ui/record/formatPressing';
 import { FixedScheme } from '@/ui/theme';
 import { DARK_COLORS, GUTTER, RADIUS, SPACING } from '@/ui/tokens';
+
+interface RecordHeroProps {
+  record: CollectionRecord | ReleaseSummary;
+  spinCount: number;
+}
 
 const MAX_COVER_SIZE = 280;
 /** The part of the cover's width by which the disc sticks out. */
@@ -32,7 +38,7 @@ const ARTWORK_SCRIM_COLORS = [`${SCRIM}80`, `${SCRIM}33`, `${SCRIM}B3`] as const
 const TEXT_SCRIM_COLORS = [`${SCRIM}B3`, `${SCRIM}F2`, SCRIM] as const;
 
 /** The cover and disc over the blurred cover, with the record's name. Dark in both schemes. */
-export function RecordHero({ record, spinCount }: { record: CollectionRecord; spinCount: number }) {
+export function RecordHero({ record, spinCount }: RecordHeroProps) {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const coverSize = Math.min(
@@ -84,7 +90,7 @@ export function RecordHero({ record, spinCount }: { record: CollectionRecord; sp
   );
 }
 
-function Artwork(props: { record: CollectionRecord; size: number; spinCount: number }) {
+function Artwork(props: RecordHeroProps & { size: number }) {
   const { record, size, spinCount } = props;
   const discOffset = size * DISC_OFFSET_RATIO;
   const slideProgress = useSharedValue(0);

@@ -9,6 +9,7 @@ import { useOwnedRecords } from '@/hooks/useCollection';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { PressingIdentifiers } from '@/ui/catalog/PressingIdentifiers';
 import { useRelease } from '@/ui/catalog/queries';
+import type { ReleaseSummary } from '@/ui/catalog/releaseFields';
 import { Tracklist } from '@/ui/catalog/Tracklist';
 import { AppText } from '@/ui/components/AppText';
 import { Banner } from '@/ui/components/Banner';
@@ -96,7 +97,7 @@ const PRESSING_FIELD_NAMES = [
   'genres',
 ] as const;
 
-export function PressingSection({ record }: RecordProps) {
+export function PressingSection({ record }: { record: CollectionRecord | ReleaseSummary }) {
   const { t } = useTranslation();
   const rows = PRESSING_FIELD_NAMES.map((name) => ({
     label: t(`record.fields.${name}`),
