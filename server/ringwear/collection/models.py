@@ -96,6 +96,16 @@ class Record(EditableRow, Pressing):
                 include=["media_grade"],
                 condition=Q(deleted=False),
             ),
+            models.Index(
+                name="record_artists_by_owner",
+                fields=["owner", "artist"],
+                condition=Q(deleted=False),
+            ),
+            models.Index(
+                name="record_owners_by_artist",
+                fields=["artist", "owner"],
+                condition=Q(deleted=False),
+            ),
             GinIndex(build_search_vector(), name="record_listed_search", condition=IS_LISTED),
             GinIndex(name="record_listed_genres", fields=["genres"], condition=IS_LISTED),
             models.Index(

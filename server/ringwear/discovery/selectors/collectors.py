@@ -1,6 +1,7 @@
+import heapq
 from uuid import UUID
 
-from django.db.models import Case, Count, Exists, Expression, OuterRef, QuerySet, Value, When
+from django.db.models import Count, Exists, OuterRef, QuerySet
 
 from ringwear.accounts.models import User
 from ringwear.accounts.selectors import get_visible_users
@@ -16,6 +17,7 @@ from ringwear.discovery.taste import (
 from ringwear.social.models import Follow
 
 SUGGESTION_COUNT = 20
+ACTIVE_USER_COUNT = 150
 
 
 def suggest_collectors(taste: Taste) -> list[Suggestion[User]]:
@@ -54,15 +56,14 @@ def find_ids_by_artists(users: QuerySet[User], taste: Taste) -> list[UUID]:
 
 
 def find_ids_by_genres(users: QuerySet[User], taste: Taste) -> list[UUID]:
-    shared_genre_count: Expression = Value(0)
-    for genre in taste.genres:
-        shared_genre_count += Case(When(genres__contains=[genre], then=1), default=0)
-    best_users = (
-        users.filter(genres__overlap=taste.genres)
-        .alias(shared_genre_count=shared_genre_count)
-        .order_by("-shared_genre_count", "-created_at", "id")
+    """Return the recently active collectors among users who declare most of the viewer's genres."""
+    active_users = users.filter(genres__overlap=taste.genres).order_by("-last_active_at")
+    genres_by_id = dict(active_users.values_list("id", "genres")[:ACTIVE_USER_COUNT])
+    return heapq.nlargest(
+        SUGGESTION_COUNT,
+        genres_by_id,
+        key=lambda user_id: len(taste.get_shared_genres(genres_by_id[user_id])),
     )
-    return list(best_users.values_list("id", flat=True)[:SUGGESTION_COUNT])
 
 
 def count_shared_artists(viewer_id: UUID, owner_ids: list[UUID]) -> dict[UUID, int]:

@@ -19,10 +19,10 @@ from ringwear.discovery.taste import (
 )
 
 SUGGESTION_COUNT = 30
-CANDIDATE_ARTIST_COUNT = 30
-ARTIST_CANDIDATE_COUNT = 120
+CANDIDATE_ARTIST_COUNT = 20
+ARTIST_CANDIDATE_COUNT = 80
 # Divided among the viewer's genres, so that a common genre does not displace a rare one.
-GENRE_CANDIDATE_COUNT = 60
+GENRE_CANDIDATE_COUNT = 45
 # Applied to a score once for each better suggestion that has the same artist or genre as reason.
 REPETITION_FACTOR = 0.5
 

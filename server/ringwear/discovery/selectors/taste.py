@@ -6,7 +6,7 @@ from ringwear.accounts.models import User
 from ringwear.collection.models import Record
 from ringwear.discovery.taste import Taste
 
-TOP_ARTIST_COUNT = 150
+TOP_ARTIST_COUNT = 100
 # Discogs' names for compilations and uncredited releases, which say nothing about taste.
 PLACEHOLDER_ARTISTS = ["", "Various", "Unknown Artist", "No Artist"]
 
