@@ -14,6 +14,7 @@ export function createFakeServices(api: FakeApi, { isSignedIn = true } = {}): Se
   return {
     apiUrl: 'https://api.test',
     fetch: api.fetch,
+    openSocket: () => ({ send: () => undefined, close: () => undefined }),
     createId: randomUUID,
     keyValueStore: createFakeKeyValueStore(new Map(Object.entries(storedValues))),
     tokenStore: createFakeTokenStore(isSignedIn ? { access: 'access', refresh: 'refresh' } : null),

@@ -6,6 +6,7 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from ringwear.accounts.models import User
+from ringwear.market.models.listings import Listing
 
 MAX_MESSAGE_LENGTH = 2000
 
@@ -30,11 +31,22 @@ class Room(Conversation):
         constraints = [models.UniqueConstraint(Lower("name"), name="room_name_unique")]
 
 
+class Thread(Conversation):
+    """The private conversation between a listing's seller and one other user."""
+
+    listing = models.ForeignKey(Listing, models.CASCADE, related_name="+", db_index=False)
+    buyer = models.ForeignKey(User, models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="thread_unique", fields=["listing", "buyer"])]
+
+
 class Membership(models.Model):
     conversation = models.ForeignKey(
         Conversation, models.CASCADE, related_name="memberships", db_index=False
     )
     user = models.ForeignKey(User, models.CASCADE, related_name="chat_memberships")
+    # Only threads count unread messages.
     last_read_number = models.PositiveIntegerField(default=0)
     created_at = models.DateTimeField(default=timezone.now)
 

@@ -12,6 +12,7 @@ import { photoPicker } from '@/services/device/photoPicker';
 import { reminders } from '@/services/device/reminders';
 import type { Services } from '@/services/device/services';
 import { shareSheet } from '@/services/device/shareSheet';
+import { openSocket } from '@/services/device/socket';
 import { tokenStore } from '@/services/device/tokenStore';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -20,6 +21,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 export const deviceServices: Services = {
   apiUrl,
   fetch: (request, init) => fetch(request, init),
+  openSocket,
   createId: randomUUID,
   barcodeScanner,
   browser,

@@ -10,12 +10,14 @@ import type { PhotoFiles } from '@/services/device/photoFiles';
 import type { PhotoPicker } from '@/services/device/photoPicker';
 import type { Reminders } from '@/services/device/reminders';
 import type { ShareSheet } from '@/services/device/shareSheet';
+import type { OpenSocket } from '@/services/device/socket';
 import type { TokenStore } from '@/services/device/tokenStore';
 
 /** Everything that the app needs from the phone. The entry point hands it to `App`. */
 export interface Services {
   apiUrl: string;
   fetch: Fetch;
+  openSocket: OpenSocket;
   createId: () => string;
   barcodeScanner: BarcodeScanner;
   browser: Browser;

@@ -8,8 +8,9 @@ from ringwear.accounts.errors import AccountSuspendedError
 from ringwear.accounts.models import User
 from ringwear.accounts.selectors import get_blocked_user_ids
 from ringwear.chat.groups import get_conversation_group, send_on_commit
-from ringwear.chat.models import Conversation, Message
+from ringwear.chat.models import Conversation, Message, Room
 from ringwear.chat.selectors.conversations import check_membership
+from ringwear.chat.selectors.threads import has_open_deal
 from ringwear.chat.serializers.messages import ChatMessageSerializer
 from ringwear.common.errors import IdConflictError
 
@@ -20,7 +21,7 @@ def send_message(*, id: UUID, conversation_id: UUID, author_id: UUID, text: str)
     conversation = lock_conversation(conversation_id)
     check_membership(conversation_id=conversation_id, user_id=author_id)
     author = User.objects.select_related("avatar").get(id=author_id)
-    if author.suspended_at:
+    if author.suspended_at and not has_open_deal(conversation_id):
         raise AccountSuspendedError
     number = conversation.last_number + 1
     fields = {"conversation": conversation, "author": author, "text": text}
@@ -64,7 +65,9 @@ def encode_message_event(message: Message) -> str:
 
 def broadcast_message(message: Message) -> None:
     """The event carries the encoded frame and who must not get it, so a socket needs no query."""
-    excluded_user_ids = get_blocked_user_ids(message.author_id)
+    # In a thread, a block either refuses the message or gives way to an open deal.
+    is_in_room = Room.objects.filter(pk=message.conversation_id).exists()
+    excluded_user_ids = get_blocked_user_ids(message.author_id) if is_in_room else set()
     event = {
         "type": "forward.frame",
         "frame": encode_message_event(message),

@@ -6,6 +6,7 @@ from ringwear.accounts.tests.factories import UserFactory
 from ringwear.chat.models import Message, Room
 from ringwear.chat.services.messages import send_message
 from ringwear.chat.services.rooms import join_room
+from ringwear.chat.services.threads import open_thread
 
 
 class RoomFactory(factory.django.DjangoModelFactory):
@@ -42,6 +43,10 @@ def create_room_with(*members):
     for member in members:
         join_room(room_id=room.id, user_id=member.id)
     return room
+
+
+def create_thread(listing, buyer):
+    return open_thread(listing_id=listing.id, user_id=buyer.id, counterparty_id=listing.seller_id)
 
 
 def send_text(conversation, author, text="Hello"):

@@ -1,0 +1,62 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/providers/SessionProvider';
+import { useAccount } from '@/providers/UserProvider';
+import type { ChatMessage, MessageHistory } from '@/services/chat/MessageHistory';
+import { ActionSheet, type SheetAction } from '@/ui/components/ActionSheet';
+import { ReportSheet } from '@/ui/moderation/ReportSheet';
+import { showErrorToast } from '@/ui/toast';
+
+interface MessageMenuProps {
+  history: MessageHistory;
+  message: ChatMessage;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function MessageMenu({ history, message, isOpen, onClose }: MessageMenuProps) {
+  const { t } = useTranslation();
+  const isOwn = useAccount().id === message.author.id;
+  const isDisabled = !useIsOnline();
+  const [isReporting, setIsReporting] = useState(false);
+
+  const ownActions: SheetAction[] = [
+    {
+      title: t('chat.message.delete'),
+      subtitle: t('chat.message.deleteHint'),
+      icon: Trash2,
+      isDestructive: true,
+      isDisabled,
+      onPress: () => history.deleteMessage(message).catch(showErrorToast),
+    },
+  ];
+  const otherActions: SheetAction[] = [
+    {
+      title: t('chat.thread.viewProfile'),
+      icon: UserRound,
+      onPress: () => router.push(`/user/${message.author.handle}`),
+    },
+    { title: t('chat.message.report'), icon: Flag, isDisabled, onPress: () => setIsReporting(true) },
+  ];
+  return (
+    <>
+      <ActionSheet
+        title={t('chat.message.options')}
+        actions={isOwn ? ownActions : otherActions}
+        isOpen={isOpen}
+        onClose={onClose}
+      />
+      <ReportSheet
+        targetType="message"
+        targetId={message.id}
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
+      />
+    </>
+  );
+}
