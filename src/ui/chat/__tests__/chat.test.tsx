@@ -1,0 +1,146 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import type { Schemas } from '@/core/types';
+import { createFakeServices } from '@/testing/createFakeServices';
+import { pressButton } from '@/testing/pressButton';
+import { advanceTime, renderApp } from '@/testing/renderApp';
+import { FakeApi } from '@dev/api/FakeApi';
+import {
+  buildMessage,
+  CONVERSATION_ID,
+  FakeChatServer,
+  OTHER_AUTHOR,
+} from '@dev/api/FakeChatServer';
+
+const ROOM: Schemas['Room'] = {
+  id: CONVERSATION_ID,
+  name: 'Spiritual Jazz',
+  topic: 'Modal, free and cosmic jazz.',
+  genres: ['Jazz'],
+  member_count: 12,
+  here_count: 0,
+  is_member: true,
+};
+
+function buildThread(buyerId: string): Schemas['Thread'] {
+  return {
+    id: CONVERSATION_ID,
+    buyer: { id: buyerId, handle: 'mara_spins', avatar_url: null },
+    unread_count: 2,
+    last_text: 'Message 1',
+    last_author_id: OTHER_AUTHOR.id,
+    last_message_at: '2026-01-08T12:00:00Z',
+    listing: {
+      id: 'listing',
+      seller: { ...OTHER_AUTHOR, seller_rating: null, rating_count: 0 },
+      kind: 'sale',
+      state: 'active',
+      price: '38.00',
+      shipping_price: '5.00',
+      currency: 'USD',
+      country: 'NL',
+      created_at: '2026-01-01T12:00:00Z',
+      record_id: 'record',
+      release_id: null,
+      artist: 'June Okafor',
+      title: 'Slow Burn',
+      cover_url: null,
+      thumbnail_url: null,
+      media_grade: 'VG+',
+      sleeve_grade: 'VG',
+    },
+  };
+}
+
+async function openChat(path = `/room/${CONVERSATION_ID}`, { isMember = true } = {}) {
+  const api = new FakeApi();
+  const server = new FakeChatServer(api);
+  const thread = buildThread(api.account.id);
+  let room = { ...ROOM, is_member: isMember };
+  server.messages = [buildMessage(1)];
+  api.on('get', '/rooms/{room_id}', () => room);
+  api.on('put', '/rooms/{room_id}/membership', () => (room = ROOM));
+  api.on('delete', '/rooms/{room_id}/membership', () => (room = { ...ROOM, is_member: false }));
+  api.on('get', '/threads', () => ({ results: [thread], next_cursor: null }));
+  api.on('get', '/threads/{thread_id}', () => thread);
+  await renderApp(path, api, { ...createFakeServices(api), openSocket: server.openSocket });
+  await advanceTime();
+  await advanceTime();
+  return { api, server };
+}
+
+function typeMessage(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+}
+
+it('shows a non-member the history, and connects once they join', async () => {
+  const { server } = await openChat(undefined, { isMember: false });
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
+  expect(server.attempts).toHaveLength(0);
+  await pressButton('Join room');
+  await advanceTime();
+  expect(screen.getByText('12 members · 1 here now')).toBeOnTheScreen();
+});
+
+it('disables Send during a drop and keeps the draft', async () => {
+  const { server } = await openChat();
+  typeMessage('Side B');
+  act(() => server.drop());
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await advanceTime(1100);
+  await pressButton('Send');
+  expect(server.sentMessages).toMatchObject([{ text: 'Side B' }]);
+});
+
+it('keeps a refused message and sends it again with the same id', async () => {
+  const { server } = await openChat();
+  typeMessage('Side B');
+  await pressButton('Send');
+  const { id } = server.sentMessages[0]!;
+  act(() => server.emit({ type: 'error', code: 'throttled', message_id: id }));
+  expect(screen.getByText('Side B')).toBeOnTheScreen();
+  await pressButton('Try again');
+  expect(server.sentMessages[1]).toMatchObject({ id, text: 'Side B' });
+});
+
+it('says by how much a message is too long', async () => {
+  await openChat();
+  typeMessage('x'.repeat(2003));
+  expect(screen.getByText('3 characters too long')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('deletes the user’s own message from its menu', async () => {
+  const { api, server } = await openChat();
+  api.on('delete', '/messages/{message_id}', () => undefined);
+  act(() => server.publish(buildMessage(2, { author: { ...OTHER_AUTHOR, id: api.account.id } })));
+  fireEvent(screen.getByRole('button', { name: /Message 2/ }), 'longPress');
+  await pressButton(/Delete message/);
+  expect(screen.queryByText('Message 2')).toBeNull();
+});
+
+it('offers to report, and not to delete, another user’s message', async () => {
+  await openChat();
+  fireEvent(screen.getByRole('button', { name: /Message 1/ }), 'longPress');
+  expect(screen.getByRole('button', { name: 'Report message' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Delete message/ })).toBeNull();
+});
+
+it('leaves a room from its members screen', async () => {
+  await openChat(`/room/${CONVERSATION_ID}/members`);
+  await pressButton('Leave room');
+  expect(screen.getByRole('button', { name: 'Join room' })).toBeOnTheScreen();
+});
+
+it('states a thread’s unread count in the list', async () => {
+  await openChat('/messages');
+  expect(screen.getByRole('link', { name: /theo_digs.*2 unread messages/ })).toBeOnTheScreen();
+});
+
+it('shows a thread’s listing and marks arriving messages as read', async () => {
+  const { api, server } = await openChat(`/messages/${CONVERSATION_ID}`);
+  act(() => server.publish(buildMessage(2)));
+  await advanceTime();
+  expect(screen.getByRole('link', { name: /Slow Burn/ })).toBeOnTheScreen();
+  expect(api.requests.findLast(({ path }) => path.endsWith('/read'))?.body).toEqual({ number: 2 });
+});
