@@ -1,4 +1,5 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
@@ -13,6 +14,7 @@ http_application = limit_body_size(get_asgi_application())
 # The consumer imports models, which get_asgi_application has to load first.
 from ringwear.chat.realtime.consumer import ChatConsumer  # noqa: E402
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter([path("chat", ChatConsumer.as_asgi())])}
-)
+# Django's stubs describe `path` only for HTTP views.
+socket_routes: list[Any] = [path("chat", ChatConsumer.as_asgi())]  # type: ignore[arg-type]
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})

@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,7 +41,12 @@ export function MessageMenu({ history, message, isOpen, onClose }: MessageMenuPr
       icon: UserRound,
       onPress: () => router.push(`/user/${message.author.handle}`),
     },
-    { title: t('chat.message.report'), icon: Flag, isDisabled, onPress: () => setIsReporting(true) },
+    {
+      title: t('chat.message.report'),
+      icon: Flag,
+      isDisabled,
+      onPress: () => setIsReporting(true),
+    },
   ];
   return (
     <>

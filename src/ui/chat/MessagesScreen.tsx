@@ -26,7 +26,10 @@ function ThreadList({ header }: { header: ReactNode }) {
           title={t('chat.inbox.noThreadsTitle')}
           message={t('chat.inbox.noThreadsMessage')}
         >
-          <Button label={t('chat.inbox.browseMarket')} onPress={() => router.dismissTo('/market')} />
+          <Button
+            label={t('chat.inbox.browseMarket')}
+            onPress={() => router.dismissTo('/market')}
+          />
         </EmptyState>
       }
     />

@@ -59,7 +59,11 @@ function RoomCard({ room }: { room: Schemas['Room'] }) {
           onPress={leaveRoom}
         />
       ) : (
-        <Button {...button} label={t('chat.room.joinRoom')} onPress={() => membership.mutate(true)} />
+        <Button
+          {...button}
+          label={t('chat.room.joinRoom')}
+          onPress={() => membership.mutate(true)}
+        />
       )}
     </Card>
   );

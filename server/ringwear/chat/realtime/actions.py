@@ -23,7 +23,7 @@ JOIN_RATE = "60/minute"
 @dataclass(frozen=True)
 class Caller:
     user_id: UUID
-    session_id: str
+    session_id: UUID
     # The token's expiry, in seconds since the epoch.
     expires_at: float
 
@@ -38,7 +38,7 @@ def parse_event(event: dict[str, Any]) -> dict[str, Any]:
 def authenticate_caller(raw_token: str) -> Caller:
     authentication = SessionJWTAuthentication()
     token = authentication.get_validated_token(raw_token.encode())
-    return Caller(authentication.get_user(token).id, token["session_id"], token["exp"])
+    return Caller(authentication.get_user(token).id, UUID(token["session_id"]), token["exp"])
 
 
 def has_access(caller: Caller, conversation_ids: list[UUID]) -> bool:

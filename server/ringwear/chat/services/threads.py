@@ -22,7 +22,9 @@ def open_thread(*, listing_id: UUID, user_id: UUID, counterparty_id: UUID) -> Th
     is_seller = user_id == listing.seller_id
     if is_seller == (counterparty_id == listing.seller_id):
         raise NotFound("Exactly one of the caller and counterparty_id must be the seller.")
-    buyer = get_object_or_404(User, id=counterparty_id if is_seller else user_id, setup_completed=True)
+    buyer = get_object_or_404(
+        User, id=counterparty_id if is_seller else user_id, setup_completed=True
+    )
 
     thread, is_created = Thread.objects.get_or_create(listing=listing, buyer=buyer)
     # Each refusal below rolls the new rows back.
