@@ -316,6 +316,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /chat:
+    get:
+      operationId: open_chat_socket
+      description: Open the chat WebSocket. A request that is not an upgrade gets
+        426.
+      tags:
+      - chat
+      security:
+      - jwtAuth: []
+      responses:
+        '101':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatProtocol'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /collection/export:
     get:
       operationId: export_collection
@@ -424,6 +446,83 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{conversation_id}/changes:
+    get:
+      operationId: list_message_changes
+      description: List the messages that were sent or removed after a number, oldest
+        change first.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatChanges'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /conversations/{conversation_id}/messages:
+    get:
+      operationId: list_messages
+      description: List the messages of a room or thread, newest first.
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatHistoryPage'
+          description: ''
         default:
           description: An error.
           content:
@@ -1154,6 +1253,30 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{message_id}:
+    delete:
+      operationId: delete_message
+      description: Remove one of the caller's own messages.
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error.
           content:
@@ -2809,6 +2932,144 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /threads:
+    get:
+      operationId: list_threads
+      description: List the caller's threads that have had a message, latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - threads
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: open_thread
+      description: Return the one thread of this listing and counterparty, creating
+        it on first use.
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThreadOpenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/{thread_id}:
+    get:
+      operationId: get_thread
+      parameters:
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/{thread_id}/read:
+    post:
+      operationId: mark_thread_read
+      parameters:
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThreadReadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /threads/unread-count:
+    get:
+      operationId: count_unread_messages
+      tags:
+      - threads
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadMessageCount'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users/{handle}:
     get:
       operationId: get_profile
@@ -3311,6 +3572,17 @@ components:
       - country
       - line1
       - name
+    AuthenticateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        token:
+          type: string
+          description: An access token. This must be the first frame.
+      required:
+      - token
+      - type
     BlockPage:
       type: object
       description: One page of a list.
@@ -3332,6 +3604,112 @@ components:
           type: string
       required:
       - username
+    ChatChanges:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        last_number:
+          type: integer
+          description: The `after` of the next request.
+        has_more:
+          type: boolean
+      required:
+      - has_more
+      - last_number
+      - results
+    ChatClientEvent:
+      oneOf:
+      - $ref: '#/components/schemas/AuthenticateEvent'
+      - $ref: '#/components/schemas/JoinEvent'
+      - $ref: '#/components/schemas/LeaveEvent'
+      - $ref: '#/components/schemas/SendEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          authenticate: '#/components/schemas/AuthenticateEvent'
+          join: '#/components/schemas/JoinEvent'
+          leave: '#/components/schemas/LeaveEvent'
+          message: '#/components/schemas/SendEvent'
+    ChatHistoryPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        last_number:
+          type: integer
+          description: The newest page is complete up to this.
+      required:
+      - last_number
+      - next_cursor
+      - results
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversation_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: The message's position in its conversation.
+        version:
+          type: integer
+          description: '`number`, or the number of its removal.'
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        text:
+          type: string
+        is_removed:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author
+      - conversation_id
+      - created_at
+      - id
+      - is_removed
+      - number
+      - text
+      - version
+    ChatProtocol:
+      type: object
+      description: The frames that each side may send.
+      properties:
+        client_event:
+          $ref: '#/components/schemas/ChatClientEvent'
+        server_event:
+          $ref: '#/components/schemas/ChatServerEvent'
+      required:
+      - client_event
+      - server_event
+    ChatServerEvent:
+      oneOf:
+      - $ref: '#/components/schemas/JoinedEvent'
+      - $ref: '#/components/schemas/MessageEvent'
+      - $ref: '#/components/schemas/PresenceEvent'
+      - $ref: '#/components/schemas/HeartbeatEvent'
+      - $ref: '#/components/schemas/RefusalEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          joined: '#/components/schemas/JoinedEvent'
+          message: '#/components/schemas/MessageEvent'
+          presence: '#/components/schemas/PresenceEvent'
+          heartbeat: '#/components/schemas/HeartbeatEvent'
+          error: '#/components/schemas/RefusalEvent'
     Checkout:
       type: object
       properties:
@@ -3831,6 +4209,13 @@ components:
           type: boolean
       required:
       - available
+    HeartbeatEvent:
+      type: object
+      properties:
+        type:
+          type: string
+      required:
+      - type
     ImportCover:
       type: object
       properties:
@@ -3961,6 +4346,35 @@ components:
       - cause
       - count
       - first_row_number
+    JoinEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        conversation_id:
+          type: string
+          format: uuid
+      required:
+      - conversation_id
+      - type
+    JoinedEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        conversation_id:
+          type: string
+          format: uuid
+        here_count:
+          type: integer
+        last_number:
+          type: integer
+          description: Later numbers arrive as `message` events.
+      required:
+      - conversation_id
+      - here_count
+      - last_number
+      - type
     LatestAddress:
       type: object
       properties:
@@ -3970,6 +4384,17 @@ components:
           nullable: true
       required:
       - address
+    LeaveEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        conversation_id:
+          type: string
+          format: uuid
+      required:
+      - conversation_id
+      - type
     LinkCompletionRequest:
       type: object
       properties:
@@ -4312,6 +4737,16 @@ components:
       required:
       - file
       - id
+    MessageEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        message:
+          $ref: '#/components/schemas/ChatMessage'
+      required:
+      - message
+      - type
     Mover:
       type: object
       properties:
@@ -5318,6 +5753,20 @@ components:
       - title
       - variant
       - year
+    PresenceEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        conversation_id:
+          type: string
+          format: uuid
+        here_count:
+          type: integer
+      required:
+      - conversation_id
+      - here_count
+      - type
     PressingSuggestion:
       type: object
       properties:
@@ -5880,6 +6329,22 @@ components:
           maxLength: 2000
       required:
       - refresh
+    RefusalEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        code:
+          type: string
+          description: An error code, as in HTTP responses.
+        message_id:
+          type: string
+          nullable: true
+          description: The `id` of a refused message.
+      required:
+      - code
+      - message_id
+      - type
     Release:
       type: object
       properties:
@@ -6220,6 +6685,26 @@ components:
       - collectors
       - releases
       - rooms
+    SendEvent:
+      type: object
+      properties:
+        type:
+          type: string
+        id:
+          type: string
+          format: uuid
+          description: Generated by the sender. A repeat saves nothing.
+        conversation_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 2000
+      required:
+      - conversation_id
+      - id
+      - text
+      - type
     SettlementRequest:
       type: object
       properties:
@@ -6637,6 +7122,73 @@ components:
       - title
       - variant
       - year
+    Thread:
+      type: object
+      description: Its parties are `buyer` and the seller of `listing`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing:
+          $ref: '#/components/schemas/ListingSummary'
+        buyer:
+          $ref: '#/components/schemas/UserSummary'
+        unread_count:
+          type: integer
+        last_text:
+          type: string
+          nullable: true
+        last_author_id:
+          type: string
+          format: uuid
+          nullable: true
+        last_message_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - buyer
+      - id
+      - last_author_id
+      - last_message_at
+      - last_text
+      - listing
+      - unread_count
+    ThreadOpenRequest:
+      type: object
+      properties:
+        listing_id:
+          type: string
+          format: uuid
+        counterparty_id:
+          type: string
+          format: uuid
+      required:
+      - counterparty_id
+      - listing_id
+    ThreadPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
+      required:
+      - next_cursor
+      - results
+    ThreadReadRequest:
+      type: object
+      properties:
+        number:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - number
     TokenPair:
       type: object
       properties:
@@ -6663,6 +7215,13 @@ components:
       - is_heading
       - position
       - title
+    UnreadMessageCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     UserSummary:
       type: object
       description: What any list shows of a user.
