@@ -11,7 +11,7 @@ from django.db.models import Func, Q, QuerySet, TextField
 # leave half of them.
 MIN_WORD_SIMILARITY = 0.45
 # Bounds the ranking work for a query that matches a large part of a table.
-MAX_CANDIDATE_COUNT = 300
+MAX_CANDIDATE_COUNT = 200
 
 
 class SearchText(Func):

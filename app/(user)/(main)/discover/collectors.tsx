@@ -1,0 +1,1 @@
+export { AllCollectorsScreen as default } from '@/ui/discover/SeeAllScreens';

@@ -1,0 +1,1 @@
+export { AllPressingsScreen as default } from '@/ui/discover/SeeAllScreens';

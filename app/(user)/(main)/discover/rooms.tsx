@@ -1,0 +1,1 @@
+export { AllRoomsScreen as default } from '@/ui/discover/SeeAllScreens';
