@@ -6,11 +6,12 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db.models import F
 
 from ringwear.market.models.orders import Order
+from ringwear.market.models.trades import Trade
 from ringwear.market.tasks import process_expired_deadlines
 
 
 class Command(BaseCommand):
-    help = "Move the deadlines of one order as if time had passed, then process expired deadlines."
+    help = "Move the deadlines of an order or trade as if time had passed, then process them."
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("id", type=UUID)
@@ -22,6 +23,9 @@ class Command(BaseCommand):
         row_count = Order.objects.filter(id=options["id"]).update(
             deadline_at=F("deadline_at") - elapsed, reminder_at=F("reminder_at") - elapsed
         )
+        row_count += Trade.objects.filter(id=options["id"]).update(
+            deadline_at=F("deadline_at") - elapsed
+        )
         if row_count == 0:
-            raise CommandError(f"No order has the id {options['id']}.")
+            raise CommandError(f"No order or trade has the id {options['id']}.")
         process_expired_deadlines()

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from ringwear.accounts.models import User
 from ringwear.market.models.orders import Order
+from ringwear.market.models.trades import Trade
 from ringwear.media.models import Media
 
 
@@ -19,6 +20,7 @@ class Dispute(models.Model):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     order = models.OneToOneField(Order, models.CASCADE, null=True, related_name="dispute")
+    trade = models.OneToOneField(Trade, models.CASCADE, null=True, related_name="dispute")
     opener = models.ForeignKey(User, models.CASCADE, related_name="+")
     reason = models.TextField()
     created_at = models.DateTimeField(default=timezone.now)
@@ -28,6 +30,12 @@ class Dispute(models.Model):
     settled_at = models.DateTimeField(null=True)
 
     class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="dispute_one_subject",
+                condition=Q(order__isnull=True) ^ Q(trade__isnull=True),
+            ),
+        ]
         indexes = [
             models.Index(
                 name="dispute_open",
@@ -35,6 +43,11 @@ class Dispute(models.Model):
                 condition=Q(settled_at__isnull=True),
             ),
         ]
+
+    @property
+    def title(self) -> str:
+        subject = self.order or self.trade
+        return subject.title if subject else ""
 
     @property
     def photos(self) -> list[Media]:

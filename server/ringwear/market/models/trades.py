@@ -113,6 +113,11 @@ class Trade(models.Model):
         return self.current_terms
 
     @property
+    def title(self) -> str:
+        """The title of the first record that the proposer gets."""
+        return self.terms.requested_items[0].title
+
+    @property
     def is_awaiting_payment(self) -> bool:
         has_top_up = self.terms.top_up_payer is not None
         return self.state == TradeState.ACCEPTED and has_top_up and self.paid_at is None
@@ -211,6 +216,10 @@ class TradeParty(models.Model):
     class Meta:
         ordering = ["role"]
         constraints = [models.UniqueConstraint(name="trade_party_unique", fields=["trade", "role"])]
+
+    @property
+    def has_address(self) -> bool:
+        return self.address is not None
 
 
 class TradeEvent(models.Model):

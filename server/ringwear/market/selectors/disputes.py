@@ -3,10 +3,12 @@ from uuid import UUID
 from django.db.models import BooleanField, Case, Q, QuerySet, When
 
 from ringwear.market.models.disputes import Dispute
+from ringwear.market.selectors.trades import TRADE_OVERVIEW_PREFETCHES
 
 
 def build_party_filter(user_id: UUID) -> Q:
-    return Q(order__buyer_id=user_id) | Q(order__seller_id=user_id)
+    is_order_party = Q(order__buyer_id=user_id) | Q(order__seller_id=user_id)
+    return is_order_party | Q(trade__proposer_id=user_id) | Q(trade__receiver_id=user_id)
 
 
 def get_open_disputes(moderator_id: UUID) -> QuerySet[Dispute]:
@@ -23,4 +25,5 @@ def get_open_disputes(moderator_id: UUID) -> QuerySet[Dispute]:
             "opener__avatar", "order__release", "order__buyer__avatar", "order__seller__avatar"
         )
         .prefetch_related("dispute_photos__media", "order__order_photos__media")
+        .prefetch_related(*(f"trade__{path}" for path in TRADE_OVERVIEW_PREFETCHES))
     )

@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from ringwear.accounts.serializers import UserSummarySerializer
@@ -26,7 +28,15 @@ class RatingQuerySerializer(PageQuerySerializer):
 
 
 class RatingCreateSerializer(PlainSerializer):
+    """Give exactly one of order_id and trade_id."""
+
     id = serializers.UUIDField()
-    order_id = serializers.UUIDField()
+    order_id = serializers.UUIDField(required=False)
+    trade_id = serializers.UUIDField(required=False)
     stars = serializers.IntegerField(min_value=MIN_STARS, max_value=MAX_STARS)
     text = serializers.CharField(max_length=MAX_TEXT_LENGTH, allow_blank=True, default="")
+
+    def validate(self, fields: dict[str, Any]) -> dict[str, Any]:
+        if ("order_id" in fields) == ("trade_id" in fields):
+            raise serializers.ValidationError("Give exactly one of order_id and trade_id.")
+        return fields

@@ -1,7 +1,8 @@
+from typing import cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, Q
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
@@ -9,27 +10,44 @@ from ringwear.accounts.models import User
 from ringwear.common.errors import IdConflictError
 from ringwear.market.errors.orders import AlreadyRatedError, NotRatableError
 from ringwear.market.models.ratings import Rating
+from ringwear.market.models.trades import OTHER_ROLES
 from ringwear.market.order_rules import RATABLE_ORDER_STATES
 from ringwear.market.selectors.orders import get_visible_orders
+from ringwear.market.selectors.trades import get_visible_trades
+from ringwear.market.trade_rules import is_trade_ratable
 
 
 @transaction.atomic
 def create_rating(
-    *, rating_id: UUID, rater_id: UUID, order_id: UUID, stars: int, text: str = ""
+    *,
+    rating_id: UUID,
+    rater_id: UUID,
+    stars: int,
+    text: str = "",
+    order_id: UUID | None = None,
+    trade_id: UUID | None = None,
 ) -> Rating:
-    """Rate the other party, once, and add the stars to their mean."""
-    ratee_id = lock_order_for_rating(order_id, rater_id)
+    """Rate the other party of order_id or trade_id, once, and add the stars to their mean."""
+    if order_id:
+        ratee_id = lock_order_for_rating(order_id, rater_id)
+    else:
+        ratee_id = lock_trade_for_rating(cast(UUID, trade_id), rater_id)
     if rating := Rating.objects.filter(id=rating_id).first():
         if rating.rater_id != rater_id:
             raise IdConflictError
         return rating
-    rating, is_created = Rating.objects.get_or_create(
-        order_id=order_id,
-        rater_id=rater_id,
-        defaults={"id": rating_id, "ratee_id": ratee_id, "stars": stars, "text": text},
-    )
-    if not is_created:
+    subject_filter = Q(order_id=order_id) if order_id else Q(trade_id=trade_id)
+    if Rating.objects.filter(subject_filter, rater_id=rater_id).exists():
         raise AlreadyRatedError
+    rating = Rating.objects.create(
+        id=rating_id,
+        order_id=order_id,
+        trade_id=trade_id,
+        rater_id=rater_id,
+        ratee_id=ratee_id,
+        stars=stars,
+        text=text,
+    )
     star_sum = Coalesce("seller_rating", 0.0) * F("rating_count") + stars
     User.objects.filter(id=ratee_id).update(
         seller_rating=star_sum / (F("rating_count") + 1), rating_count=F("rating_count") + 1
@@ -42,5 +60,14 @@ def lock_order_for_rating(order_id: UUID, rater_id: UUID) -> UUID:
     order = get_object_or_404(get_visible_orders(rater_id).select_for_update(), id=order_id)
     ratee_id = order.seller_id if rater_id == order.buyer_id else order.buyer_id
     if order.state not in RATABLE_ORDER_STATES or ratee_id is None:
+        raise NotRatableError
+    return ratee_id
+
+
+def lock_trade_for_rating(trade_id: UUID, rater_id: UUID) -> UUID:
+    """Like lock_order_for_rating, for a trade."""
+    trade = get_object_or_404(get_visible_trades(rater_id).select_for_update(), id=trade_id)
+    ratee_id = trade.get_user_id(OTHER_ROLES[trade.get_role(rater_id)])
+    if not is_trade_ratable(trade) or ratee_id is None:
         raise NotRatableError
     return ratee_id

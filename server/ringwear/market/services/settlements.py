@@ -8,6 +8,7 @@ from ringwear.market.errors.orders import DisputeSettledError, OwnDisputeError
 from ringwear.market.models.disputes import Dispute, DisputeOutcome
 from ringwear.market.selectors.disputes import build_party_filter
 from ringwear.market.services.orders import settle_order_dispute
+from ringwear.market.services.trade_disputes import settle_trade_dispute
 
 
 @transaction.atomic
@@ -22,6 +23,8 @@ def settle_dispute(*, dispute_id: UUID, moderator_id: UUID, outcome: str, note: 
     is_completed = outcome == DisputeOutcome.COMPLETED
     if dispute.order_id:
         settle_order_dispute(order_id=dispute.order_id, is_completed=is_completed)
+    if dispute.trade_id:
+        settle_trade_dispute(trade_id=dispute.trade_id, is_completed=is_completed)
     dispute.outcome, dispute.settlement_note, dispute.settled_at = outcome, note, timezone.now()
     dispute.save()
     return dispute

@@ -6,6 +6,7 @@ from ringwear.common.serializers import PlainSerializer
 from ringwear.market.models.disputes import DisputeOutcome
 from ringwear.market.serializers.disputes import DisputeSerializer
 from ringwear.market.serializers.orders import OrderTermsSerializer
+from ringwear.market.serializers.trades import TradeOverviewSerializer
 from ringwear.media.serializers import MediaSerializer
 from ringwear.payments.serializers import PayoutSerializer
 
@@ -20,6 +21,7 @@ class DisputedOrderSerializer(OrderTermsSerializer):
 
 class OpenDisputeSerializer(DisputeSerializer):
     order = DisputedOrderSerializer(allow_null=True)
+    trade = TradeOverviewSerializer(allow_null=True)
     is_party = serializers.BooleanField(help_text="If true, the caller cannot settle it.")
 
 

@@ -27,7 +27,7 @@ def settle_and_log_dispute(
         kind=SETTLEMENT_ACTION_KINDS[outcome],
         user_id=dispute.opener_id,
         target_id=dispute.id,
-        summary=dispute.order.title[:100] if dispute.order else "",
+        summary=dispute.title[:100],
     )
     return dispute
 
