@@ -3070,6 +3070,524 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trades:
+    get:
+      operationId: list_trades
+      description: 'List the caller''s trades: needing action, in progress, then closed.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TradePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: propose_trade
+      description: Propose a trade to the seller of a listing. Nothing is reserved
+        until it is accepted.
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TradeCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}:
+    get:
+      operationId: get_trade
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/accept:
+    post:
+      operationId: accept_trade
+      description: Accept terms that the other party wrote, and reserve every record
+        in them.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TradeVersionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/address:
+    put:
+      operationId: set_trade_address
+      description: Give the address at which the caller receives. It is fixed once
+        the other has shipped.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddressRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/cancel:
+    post:
+      operationId: cancel_trade
+      description: Call off an accepted trade before either party has shipped.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/counter:
+    post:
+      operationId: counter_trade
+      description: Replace terms that the other party wrote.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TradeCounterRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/decline:
+    post:
+      operationId: decline_trade
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/dispute:
+    post:
+      operationId: dispute_trade
+      description: Hand a trade in which at least one party has shipped to a moderator.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/payment:
+    post:
+      operationId: start_trade_payment
+      description: Return the provider's page on which the named payer pays the top-up.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckoutRequestRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/payment/refresh:
+    post:
+      operationId: refresh_trade_payment
+      description: Ask the provider for the top-up's status now, instead of at the
+        next periodic check.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/receive:
+    post:
+      operationId: confirm_trade_received
+      description: Confirm receipt of the other party's parcel. The records swap when
+        both have.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/ship:
+    post:
+      operationId: ship_trade
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderShipmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/{trade_id}/withdraw:
+    post:
+      operationId: withdraw_trade
+      description: End the negotiation as the author of the current terms.
+      parameters:
+      - in: path
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trade'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/action-count:
+    get:
+      operationId: get_trade_action_count
+      description: Count the trades that wait for the caller.
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderActionCount'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trades/candidates:
+    get:
+      operationId: list_trade_candidates
+      description: List the records of a user that the caller may put in the terms
+        of a trade.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: owner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: record_ids
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        description: Returns only these records.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: trade_id
+        schema:
+          type: string
+          format: uuid
+        description: Adds the records that this trade has disclosed.
+      tags:
+      - trades
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TradeRecordPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users/{handle}:
     get:
       operationId: get_profile
@@ -4922,6 +5440,10 @@ components:
           allOf:
           - $ref: '#/components/schemas/DisputedOrder'
           nullable: true
+        trade:
+          allOf:
+          - $ref: '#/components/schemas/TradeOverview'
+          nullable: true
         is_party:
           type: boolean
           description: If true, the caller cannot settle it.
@@ -4936,6 +5458,7 @@ components:
       - reason
       - settled_at
       - settlement_note
+      - trade
     OpenDisputePage:
       type: object
       description: One page of a list.
@@ -6041,11 +6564,15 @@ components:
       - text
     RatingCreateRequest:
       type: object
+      description: Give exactly one of order_id and trade_id.
       properties:
         id:
           type: string
           format: uuid
         order_id:
+          type: string
+          format: uuid
+        trade_id:
           type: string
           format: uuid
         stars:
@@ -6058,7 +6585,6 @@ components:
           maxLength: 500
       required:
       - id
-      - order_id
       - stars
     RatingPage:
       type: object
@@ -7215,6 +7741,665 @@ components:
       - is_heading
       - position
       - title
+    Trade:
+      type: object
+      description: A trade as one of its parties sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        proposer:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        receiver:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        state:
+          $ref: '#/components/schemas/TradeState'
+        terms:
+          $ref: '#/components/schemas/TradeTerms'
+        parties:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeParty'
+          description: Empty until the trade is accepted.
+        created_at:
+          type: string
+          format: date-time
+        accepted_at:
+          type: string
+          format: date-time
+          nullable: true
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        deadline_at:
+          type: string
+          format: date-time
+          nullable: true
+        group:
+          $ref: '#/components/schemas/OrderGroup'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          readOnly: true
+        required_action:
+          allOf:
+          - $ref: '#/components/schemas/TradeAction'
+          nullable: true
+          readOnly: true
+        versions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeHistoryEntry'
+          description: Oldest first.
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeEvent'
+        dispute:
+          allOf:
+          - $ref: '#/components/schemas/Dispute'
+          nullable: true
+        ratings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rating'
+        own_address:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+          readOnly: true
+        ship_to:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+          readOnly: true
+        payment_status:
+          allOf:
+          - $ref: '#/components/schemas/PaymentProgress'
+          readOnly: true
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeAction'
+          readOnly: true
+        outdated_record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+          description: The records that keep the current terms from being accepted.
+      required:
+      - accepted_at
+      - actions
+      - created_at
+      - deadline_at
+      - dispute
+      - events
+      - group
+      - id
+      - listing_id
+      - outdated_record_ids
+      - own_address
+      - paid_at
+      - parties
+      - payment_status
+      - proposer
+      - ratings
+      - receiver
+      - required_action
+      - role
+      - ship_to
+      - state
+      - terms
+      - versions
+    TradeAction:
+      enum:
+      - accept
+      - counter
+      - decline
+      - withdraw
+      - set_address
+      - pay
+      - cancel
+      - ship
+      - confirm_received
+      - dispute
+      - rate
+      type: string
+    TradeCounterRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        offered_record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The proposer's records.
+          maxItems: 10
+          minItems: 1
+        requested_record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The receiver's records.
+          maxItems: 10
+          minItems: 1
+        cash_top_up:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        top_up_payer:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          nullable: true
+          description: Given exactly when cash_top_up is above 0.
+        message:
+          type: string
+          maxLength: 1000
+        expected_revisions:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 64
+          description: By record id, the revision that the author saw.
+        version:
+          type: integer
+          description: The version of the terms that is answered.
+      required:
+      - id
+      - offered_record_ids
+      - requested_record_ids
+      - version
+    TradeCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        offered_record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The proposer's records.
+          maxItems: 10
+          minItems: 1
+        requested_record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The receiver's records.
+          maxItems: 10
+          minItems: 1
+        cash_top_up:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        top_up_payer:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          nullable: true
+          description: Given exactly when cash_top_up is above 0.
+        message:
+          type: string
+          maxLength: 1000
+        expected_revisions:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 64
+          description: By record id, the revision that the author saw.
+        listing_id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - listing_id
+      - offered_record_ids
+      - requested_record_ids
+    TradeEvent:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/TradeEventKind'
+        actor_role:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - actor_role
+      - created_at
+      - kind
+    TradeEventKind:
+      enum:
+      - proposed
+      - countered
+      - accepted
+      - declined
+      - withdrawn
+      - superseded
+      - proposal_expired
+      - address_set
+      - paid
+      - cancelled
+      - payment_expired
+      - shipping_expired
+      - shipped
+      - received
+      - completed
+      - disputed
+      - settled_as_completed
+      - settled_as_cancelled
+      type: string
+    TradeHistoryEntry:
+      type: object
+      properties:
+        version:
+          type: integer
+        author_role:
+          $ref: '#/components/schemas/TradeRole'
+        offered_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeItem'
+          description: The proposer's records.
+        requested_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeItem'
+          description: The receiver's records.
+        cash_top_up:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        top_up_payer:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          nullable: true
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        message:
+          type: string
+          nullable: true
+      required:
+      - author_role
+      - cash_top_up
+      - created_at
+      - currency
+      - message
+      - offered_items
+      - requested_items
+      - top_up_payer
+      - version
+    TradeItem:
+      type: object
+      description: What the other party of a trade learns of a record.
+      properties:
+        record_id:
+          type: string
+          format: uuid
+        revision:
+          type: string
+          readOnly: true
+          description: Changes with the pressing or a grade.
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        variant:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        valuation:
+          allOf:
+          - $ref: '#/components/schemas/ReleaseValuation'
+          nullable: true
+        new_record_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The new owner's record, once the trade is completed.
+      required:
+      - artist
+      - media_grade
+      - new_record_id
+      - record_id
+      - release_id
+      - revision
+      - sleeve_grade
+      - thumbnail_url
+      - title
+      - valuation
+      - variant
+      - year
+    TradeOverview:
+      type: object
+      description: A trade without addresses or messages. A party whose account is
+        deleted is null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        proposer:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        receiver:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        state:
+          $ref: '#/components/schemas/TradeState'
+        terms:
+          $ref: '#/components/schemas/TradeTerms'
+        parties:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeParty'
+          description: Empty until the trade is accepted.
+        created_at:
+          type: string
+          format: date-time
+        accepted_at:
+          type: string
+          format: date-time
+          nullable: true
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        deadline_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accepted_at
+      - created_at
+      - deadline_at
+      - id
+      - listing_id
+      - paid_at
+      - parties
+      - proposer
+      - receiver
+      - state
+      - terms
+    TradePage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeSummary'
+      required:
+      - next_cursor
+      - results
+    TradeParty:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/TradeRole'
+        has_address:
+          type: boolean
+        tracking:
+          type: string
+        shipped_at:
+          type: string
+          format: date-time
+          nullable: true
+        received_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: When this party confirmed receipt of the other's parcel.
+      required:
+      - has_address
+      - received_at
+      - role
+      - shipped_at
+      - tracking
+    TradeRecord:
+      type: object
+      description: What the other party of a trade learns of a record.
+      properties:
+        record_id:
+          type: string
+          format: uuid
+        revision:
+          type: string
+          readOnly: true
+          description: Changes with the pressing or a grade.
+        release_id:
+          type: integer
+          nullable: true
+        artist:
+          type: string
+        title:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        variant:
+          type: string
+        thumbnail_url:
+          type: string
+          nullable: true
+        media_grade:
+          allOf:
+          - $ref: '#/components/schemas/MediaGrade'
+          nullable: true
+        sleeve_grade:
+          allOf:
+          - $ref: '#/components/schemas/SleeveGrade'
+          nullable: true
+        valuation:
+          allOf:
+          - $ref: '#/components/schemas/ReleaseValuation'
+          nullable: true
+      required:
+      - artist
+      - media_grade
+      - record_id
+      - release_id
+      - revision
+      - sleeve_grade
+      - thumbnail_url
+      - title
+      - valuation
+      - variant
+      - year
+    TradeRecordPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeRecord'
+      required:
+      - next_cursor
+      - results
+    TradeRole:
+      enum:
+      - proposer
+      - receiver
+      type: string
+    TradeState:
+      enum:
+      - proposed
+      - countered
+      - accepted
+      - declined
+      - shipped
+      - disputed
+      - completed
+      - cancelled
+      type: string
+    TradeSummary:
+      type: object
+      description: A trade as one of its parties sees it in a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        listing_id:
+          type: string
+          format: uuid
+          nullable: true
+        proposer:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        receiver:
+          allOf:
+          - $ref: '#/components/schemas/RatedUser'
+          nullable: true
+        state:
+          $ref: '#/components/schemas/TradeState'
+        terms:
+          $ref: '#/components/schemas/TradeTerms'
+        parties:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeParty'
+          description: Empty until the trade is accepted.
+        created_at:
+          type: string
+          format: date-time
+        accepted_at:
+          type: string
+          format: date-time
+          nullable: true
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        deadline_at:
+          type: string
+          format: date-time
+          nullable: true
+        group:
+          $ref: '#/components/schemas/OrderGroup'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          readOnly: true
+        required_action:
+          allOf:
+          - $ref: '#/components/schemas/TradeAction'
+          nullable: true
+          readOnly: true
+      required:
+      - accepted_at
+      - created_at
+      - deadline_at
+      - group
+      - id
+      - listing_id
+      - paid_at
+      - parties
+      - proposer
+      - receiver
+      - required_action
+      - role
+      - state
+      - terms
+    TradeTerms:
+      type: object
+      properties:
+        version:
+          type: integer
+        author_role:
+          $ref: '#/components/schemas/TradeRole'
+        offered_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeItem'
+          description: The proposer's records.
+        requested_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TradeItem'
+          description: The receiver's records.
+        cash_top_up:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        top_up_payer:
+          allOf:
+          - $ref: '#/components/schemas/TradeRole'
+          nullable: true
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author_role
+      - cash_top_up
+      - created_at
+      - currency
+      - offered_items
+      - requested_items
+      - top_up_payer
+      - version
+    TradeVersionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version of the terms that is answered.
+      required:
+      - version
     UnreadMessageCount:
       type: object
       properties:
