@@ -4,6 +4,7 @@ from ringwear.common.views import HealthView
 
 urlpatterns = [
     path("health", HealthView.as_view()),
+    path("", include("ringwear.common.api_docs")),
     path("", include("ringwear.media.urls")),
     path("", include("ringwear.catalog.urls")),
     path("", include("ringwear.collection.urls")),

@@ -12,6 +12,7 @@ DEFAULT_ENVIRONMENT = {
     "TOKEN_ENCRYPTION_KEY": "ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE=",
     "PUBLIC_URL": API_URL,
     "ALLOWED_HOSTS": "*",
+    "LOG_LEVEL": "WARNING",
     "REDIS_URL": "redis://127.0.0.1:6379/0",
     "REDIS_KEY_PREFIX": urlsplit(os.environ["DATABASE_URL"]).path.lstrip("/"),
     "EMAIL_URL": f"smtp://127.0.0.1:{SMTP_PORT}",
@@ -38,3 +39,8 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_EXPOSE_HEADERS = ["Date"]
 # The preview reads the URL of its consent popup, which this header would prevent.
 SECURE_CROSS_ORIGIN_OPENER_POLICY = None
+# Unlike production's formatter, the default one shows exception messages.
+LOGGING = {
+    **production_settings.LOGGING,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+}
