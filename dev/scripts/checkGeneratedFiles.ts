@@ -1,14 +1,20 @@
-/** Fails when the OpenAPI file or the app's API types differ from what the server generates. */
+/** Fails when a committed generated file differs from what its generator writes now. */
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-const GENERATED_PATHS = ['server/openapi.yaml', 'src/services/api/schema.ts'];
+const GENERATED_PATHS = [
+  'server/openapi.yaml',
+  'src/services/api/schema.ts',
+  'src/ui/about/licenses.json',
+];
 
 const readFiles = () => GENERATED_PATHS.map((filePath) => readFileSync(filePath, 'utf8')).join();
 
 const committedContent = readFiles();
-execSync('npm run --silent generate:api', { stdio: 'inherit' });
+execSync('npm run --silent generate:api && npm run --silent generate:licenses', {
+  stdio: 'inherit',
+});
 if (readFiles() !== committedContent) {
-  console.error(`${GENERATED_PATHS.join(' and ')} were out of date. Commit the regenerated files.`);
+  console.error(`One of ${GENERATED_PATHS.join(', ')} was out of date. Commit its new content.`);
   process.exitCode = 1;
 }

@@ -1,3 +1,4 @@
+import { about } from '@/i18n/en/about';
 import { account } from '@/i18n/en/account';
 import { catalog } from '@/i18n/en/catalog';
 import { chat } from '@/i18n/en/chat';
@@ -22,6 +23,7 @@ import { trades } from '@/i18n/en/trades';
 import { value } from '@/i18n/en/value';
 
 const features = {
+  about,
   account,
   catalog,
   chat,

@@ -86,6 +86,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={isOn}
           onValueChange={onChange}
