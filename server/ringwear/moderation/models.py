@@ -32,6 +32,12 @@ class ReportState(models.TextChoices):
     DISMISSED = "dismissed"
 
 
+class ReportDecision(models.TextChoices):
+    DISMISS = "dismiss"
+    REMOVE = "remove"
+    SUSPEND = "suspend"
+
+
 class ReportCase(models.Model):
     """Groups the open reports of one target. A moderator's decision deletes the row.
 
@@ -55,6 +61,13 @@ class ReportCase(models.Model):
             models.UniqueConstraint(name="report_case_unique", fields=["target_type", "target_id"]),
         ]
         indexes = [models.Index(name="report_case_queue", fields=["created_at", "id"])]
+
+    @property
+    def subject(self) -> str:
+        """What a notification to the author quotes."""
+        if self.target_type == ReportTargetType.LISTING:
+            return self.title
+        return self.text or self.title
 
 
 class Report(models.Model):

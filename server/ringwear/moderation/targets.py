@@ -5,11 +5,12 @@ from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from ringwear.accounts.models import User
 from ringwear.accounts.selectors import get_visible_users
+from ringwear.chat.selectors.conversations import get_visible_messages
+from ringwear.chat.services.messages import remove_message
 from ringwear.market.errors.listings import ListingClosedError
 from ringwear.market.selectors.listings import get_visible_listings
 from ringwear.market.services.listings import withdraw_listing
@@ -33,7 +34,7 @@ class TargetContent:
 class TargetHandler:
     # Takes viewer_id and target_id. Raises Http404 unless the viewer may see the target.
     get_content: Callable[[UUID, UUID], TargetContent]
-    # Takes target_id. Does nothing if the target no longer exists.
+    # Takes target_id. May raise Http404 if the target no longer exists.
     remove_content: Callable[[UUID], None]
 
 
@@ -69,9 +70,14 @@ def get_profile_content(viewer_id: UUID, user_id: UUID) -> TargetContent:
     )
 
 
+def get_message_content(viewer_id: UUID, message_id: UUID) -> TargetContent:
+    message = get_object_or_404(get_visible_messages(viewer_id), id=message_id)
+    return TargetContent(author_id=message.author_id, text=message.text)
+
+
 def remove_listing(listing_id: UUID) -> None:
     """Withdraw a listing. Raises ListingReservedError while an order or a trade holds it."""
-    with suppress(Http404, ListingClosedError):
+    with suppress(ListingClosedError):
         withdraw_listing(listing_id=listing_id)
 
 
@@ -84,4 +90,5 @@ TARGET_HANDLERS: dict[str, TargetHandler] = {
     ReportTargetType.COMMENT: TargetHandler(get_comment_content, remove_comment),
     ReportTargetType.LISTING: TargetHandler(get_listing_content, remove_listing),
     ReportTargetType.USER: TargetHandler(get_profile_content, clear_profile),
+    ReportTargetType.MESSAGE: TargetHandler(get_message_content, remove_message),
 }

@@ -54,5 +54,5 @@ def hide_reported_post(case: ReportCase) -> None:
         recipient_id=case.author_id,
         kind=NotificationKind.POST_HIDDEN,
         target_id=case.target_id,
-        subject=case.text or case.title,
+        subject=case.subject,
     )
