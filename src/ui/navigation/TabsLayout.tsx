@@ -11,9 +11,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '@/providers/UserProvider';
 import { Icon, type IconComponent } from '@/ui/components/Icon';
 import { useColors } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
 import { TEXT_STYLES } from '@/ui/typography';
 
 const TAB_BAR_HEIGHT = 58;
+// At 320 pt, six tabs are narrower than the two longest labels. Those are at the ends of the bar,
+// and extend into its padding and into the free space of their neighbours.
+const LABEL_WIDTH = 66;
 
 function createTabOptions(title: string, icon: IconComponent) {
   return {
@@ -29,7 +33,7 @@ export function TabsLayout() {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const { role } = useAccount();
+  const isModerator = useAccount().role === 'moderator';
   return (
     <Tabs
       screenOptions={{
@@ -37,8 +41,18 @@ export function TabsLayout() {
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...TEXT_STYLES.tag, fontWeight: 'normal' },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.surface },
+        tabBarLabelStyle: {
+          ...TEXT_STYLES.tag,
+          fontWeight: 'normal',
+          width: LABEL_WIDTH,
+          maxWidth: LABEL_WIDTH,
+        },
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + bottom,
+          paddingHorizontal: isModerator ? SPACING.sm : 0,
+          backgroundColor: colors.surface,
+        },
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.collection'), Disc3)} />
@@ -49,7 +63,7 @@ export function TabsLayout() {
         name="profile"
         options={createTabOptions(t('common.tabs.profile'), CircleUserRound)}
       />
-      <Tabs.Protected guard={role === 'moderator'}>
+      <Tabs.Protected guard={isModerator}>
         <Tabs.Screen
           name="moderator"
           options={createTabOptions(t('common.tabs.moderator'), ShieldCheck)}

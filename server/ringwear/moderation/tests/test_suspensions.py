@@ -78,7 +78,7 @@ def test_lifting_restores_the_profile(moderator_client, client):
 
     moderator_client.delete(f"/moderation/suspensions/{author.id}")
 
-    assert client.get(f"/users/{author.handle}").data["bio"] == "Dub and roots"
+    assert client.get(f"/users/{author.handle}").data["user"]["bio"] == "Dub and roots"
 
 
 def test_repeated_lifting_notifies_and_logs_once(moderator_client):
