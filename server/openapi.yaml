@@ -1283,6 +1283,106 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /moderation/actions:
+    get:
+      operationId: list_moderation_actions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ModerationActionPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/cases:
+    get:
+      operationId: list_report_cases
+      description: The report queue, oldest first, without the cases about the caller.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCasePage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/cases/{case_id}/decision:
+    post:
+      operationId: decide_report_case
+      description: Close every open report of a target. A case that is already decided
+        is not found.
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CaseDecisionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/disputes:
     get:
       operationId: list_open_disputes
@@ -1413,6 +1513,196 @@ paths:
               schema:
                 $ref: '#/components/schemas/Payout'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/prompts:
+    get:
+      operationId: list_calendar_prompts
+      description: One prompt per day, starting at date. next_cursor is the date of
+        the next page.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarPromptPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/prompts/{date}:
+    get:
+      operationId: get_calendar_prompt
+      parameters:
+      - in: path
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarPrompt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: set_calendar_prompt
+      parameters:
+      - in: path
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PromptTextRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: clear_calendar_prompt
+      description: Return date to the rotation.
+      parameters:
+      - in: path
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/rooms:
+    post:
+      operationId: create_room
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoomCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Room'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/suspensions:
+    get:
+      operationId: list_suspensions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuspendedUserPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/suspensions/{user_id}:
+    delete:
+      operationId: lift_suspension
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error.
           content:
@@ -4115,6 +4405,74 @@ components:
       required:
       - next_cursor
       - results
+    CalendarPrompt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        text:
+          type: string
+        is_custom:
+          type: boolean
+          description: Whether a moderator set text.
+        rotation_text:
+          type: string
+          readOnly: true
+        answer_count:
+          type: integer
+      required:
+      - answer_count
+      - date
+      - id
+      - is_custom
+      - rotation_text
+      - text
+    CalendarPromptPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarPrompt'
+      required:
+      - next_cursor
+      - results
+    CaseDecisionRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/ReportDecision'
+      required:
+      - decision
+    CaseReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reporter:
+          $ref: '#/components/schemas/UserSummary'
+        category:
+          $ref: '#/components/schemas/ReportCategory'
+        reason:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - category
+      - created_at
+      - id
+      - reason
+      - reporter
     CatalogLink:
       type: object
       properties:
@@ -5265,6 +5623,74 @@ components:
       required:
       - message
       - type
+    ModerationAction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ModerationActionKind'
+        moderator:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        target_type:
+          allOf:
+          - $ref: '#/components/schemas/ReportTargetType'
+          nullable: true
+          readOnly: true
+        target_id:
+          type: string
+          format: uuid
+          nullable: true
+        summary:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
+      - kind
+      - moderator
+      - summary
+      - target_id
+      - target_type
+      - user
+    ModerationActionKind:
+      enum:
+      - reports_dismissed
+      - content_removed
+      - user_suspended
+      - suspension_lifted
+      - prompt_set
+      - prompt_cleared
+      - room_created
+      - dispute_refunded
+      - dispute_completed
+      - payout_recorded
+      - role_granted
+      - role_revoked
+      type: string
+    ModerationActionPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModerationAction'
+      required:
+      - next_cursor
+      - results
     Mover:
       type: object
       properties:
@@ -6448,6 +6874,15 @@ components:
       - date
       - id
       - text
+    PromptTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - text
     PublicRecord:
       type: object
       description: All that other users see of a record in a public collection.
@@ -7079,6 +7514,70 @@ components:
       - state
       - target_id
       - target_type
+    ReportCase:
+      type: object
+      description: A target with open reports. Its content is as the latest reporter
+        saw it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        target_type:
+          $ref: '#/components/schemas/ReportTargetType'
+        target_id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        title:
+          type: string
+        text:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        is_hidden:
+          type: boolean
+        can_suspend:
+          type: boolean
+          readOnly: true
+        report_count:
+          type: integer
+        first_reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaseReport'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - author
+      - can_suspend
+      - created_at
+      - first_reports
+      - id
+      - is_hidden
+      - photos
+      - report_count
+      - target_id
+      - target_type
+      - text
+      - title
+    ReportCasePage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportCase'
+      required:
+      - next_cursor
+      - results
     ReportCategory:
       enum:
       - spam
@@ -7106,6 +7605,12 @@ components:
       required:
       - target_id
       - target_type
+    ReportDecision:
+      enum:
+      - dismiss
+      - remove
+      - suspend
+      type: string
     ReportState:
       enum:
       - open
@@ -7152,6 +7657,29 @@ components:
       - id
       - is_member
       - member_count
+      - name
+      - topic
+    RoomCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        topic:
+          type: string
+          minLength: 1
+          maxLength: 200
+        genres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Genre'
+          maxItems: 15
+      required:
+      - id
       - name
       - topic
     RoomMemberPage:
@@ -7505,6 +8033,41 @@ components:
       - joined_rooms
       - pressings
       - rooms
+    SuspendedUser:
+      type: object
+      description: What any list shows of a user.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        avatar_url:
+          type: string
+          nullable: true
+          readOnly: true
+        suspended_at:
+          type: string
+          format: date-time
+      required:
+      - avatar_url
+      - handle
+      - id
+      - suspended_at
+    SuspendedUserPage:
+      type: object
+      description: One page of a list.
+      properties:
+        next_cursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuspendedUser'
+      required:
+      - next_cursor
+      - results
     SyncPage:
       type: object
       properties:
