@@ -19,7 +19,7 @@ from ringwear.catalog.models import Release
 from ringwear.collection.models import Record, Spin
 from ringwear.collection.services.versions import lock_collection, save_rows
 from ringwear.common.grades import MediaGrade
-from ringwear.notifications.models import Notification, NotificationKind
+from ringwear.notifications.models import Notification, NotificationKind, NotificationSettings
 from ringwear.social.models import Follow
 from ringwear.valuations.models import Valuation
 
@@ -73,6 +73,10 @@ def seed_data(user: User) -> None:
             save_rows(counter, build_spins(member, records, collector.streak_days, random))
         members.append(member)
     create_follows(user, members, random)
+    # Seeded orders and trades must not queue e-mail. The last step turns it on again.
+    NotificationSettings.objects.bulk_create(
+        NotificationSettings(user=member, market_email=False) for member in [user, *members]
+    )
 
 
 def load_collectors() -> list[Collector]:

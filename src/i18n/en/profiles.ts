@@ -4,7 +4,7 @@ export const profiles = {
     following: 'Following',
     followLabel: 'Follow {{handle}}',
     unfollowLabel: 'Unfollow {{handle}}',
-    followsYou: 'Follows you',
+    followsYou: 'Follows\u00a0you',
   },
   statistics: {
     followers_one: 'follower',
@@ -22,12 +22,12 @@ export const profiles = {
   followers: {
     title: 'Followers',
     emptyTitle: 'No followers yet',
-    emptyMessage: 'Collectors who follow {{handle}} show up here.',
+    emptyMessage: 'New followers show up here.',
   },
   following: {
     title: 'Following',
     emptyTitle: 'Not following anyone yet',
-    emptyMessage: 'Collectors whom {{handle}} follows show up here.',
+    emptyMessage: 'Followed collectors show up here.',
   },
   posts: {
     title: 'Posts',
@@ -40,7 +40,9 @@ export const profiles = {
     title: 'Collection',
     screenTitle: '{{handle}}’s records',
     seeAll: 'See all {{count, number}}',
-    inCommon: 'Records in common',
+    inCommon_one: '{{count, number}} record in common',
+    inCommon_other: '{{count, number}} records in common',
+    inCommonDetail: 'See the albums you both own',
     allTab: 'All records',
     commonTab: 'In common',
     search: 'Artist, title or label',

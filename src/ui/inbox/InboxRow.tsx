@@ -77,13 +77,11 @@ export function InboxRow({ entry }: { entry: Schemas['Notification'] }) {
             {entry.subject}
           </AppText>
         )}
-      </Column>
-      <Column gap="xs" style={styles.status}>
         <AppText variant="caption" color="textMuted">
           {time}
         </AppText>
-        {isUnread && <View style={styles.unreadDot} />}
       </Column>
+      {isUnread && <View style={styles.unreadDot} />}
     </Row>
   );
   return path ? (
@@ -130,6 +128,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.text,
   },
-  status: { alignItems: 'flex-end' },
   unreadDot: { width: 10, height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

@@ -8,11 +8,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Schemas } from '@/core/types';
 import { Banner } from '@/ui/components/Banner';
 import { ListCard } from '@/ui/components/Card';
+import { Cover } from '@/ui/components/Cover';
 import { Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
-import type { CollectionScope } from '@/ui/profile/PublicCollectionScreen';
 import { PublicRecordTile } from '@/ui/profile/PublicRecordTile';
 import { usePublicRecords } from '@/ui/profile/queries';
 import { GUTTER, SPACING } from '@/ui/tokens';
@@ -20,6 +20,9 @@ import { GUTTER, SPACING } from '@/ui/tokens';
 const TILE_SIZE = 108;
 const TILE_COUNT = 10;
 const SKELETON_TILE_COUNT = 3;
+const COMMON_COVER_COUNT = 4;
+const COMMON_COVER_SIZE = 27;
+const MOSAIC_GAP = 2;
 
 /** The records in common and the newest records of a profile, or why there are none to see. */
 export function CollectionSections({ profile }: { profile: Schemas['Profile'] }) {
@@ -40,28 +43,47 @@ export function CollectionSections({ profile }: { profile: Schemas['Profile'] })
   }
   return (
     <>
-      {!!commonCount && <RecordShelf handle={handle} scope="common" count={commonCount} />}
-      <RecordShelf handle={handle} scope="all" count={recordCount} />
+      {!!commonCount && <CommonRecordsRow handle={handle} count={commonCount} />}
+      <RecordShelf handle={handle} count={recordCount} />
     </>
   );
 }
 
-interface RecordShelfProps {
+interface RecordSummaryProps {
   handle: string;
-  scope: CollectionScope;
   count: number;
 }
 
-function RecordShelf({ handle, scope, count }: RecordShelfProps) {
+function CommonRecordsRow({ handle, count }: RecordSummaryProps) {
   const { t } = useTranslation();
-  const isCommon = scope === 'common';
-  const records = usePublicRecords(handle, { in_common: isCommon, limit: TILE_COUNT });
+  const records = usePublicRecords(handle, { in_common: true, limit: COMMON_COVER_COUNT });
+  return (
+    <ListCard>
+      <ListRow
+        leading={
+          <Row isWrapping style={styles.mosaic}>
+            {records.data?.map((record) => (
+              <Cover key={record.id} source={record} size={COMMON_COVER_SIZE} radius={2} />
+            ))}
+          </Row>
+        }
+        title={t('profiles.collection.inCommon', { count })}
+        subtitle={t('profiles.collection.inCommonDetail')}
+        onPress={() => router.push(`/user/${handle}/collection?scope=common`)}
+      />
+    </ListCard>
+  );
+}
+
+function RecordShelf({ handle, count }: RecordSummaryProps) {
+  const { t } = useTranslation();
+  const records = usePublicRecords(handle, { limit: TILE_COUNT });
   return (
     <Section
-      title={t(isCommon ? 'profiles.collection.inCommon' : 'profiles.collection.title')}
+      title={t('profiles.collection.title')}
       action={{
         label: t('profiles.collection.seeAll', { count }),
-        onPress: () => router.push(`/user/${handle}/collection?scope=${scope}`),
+        onPress: () => router.push(`/user/${handle}/collection`),
       }}
     >
       {records.data && (
@@ -97,6 +119,7 @@ function RecordShelf({ handle, scope, count }: RecordShelfProps) {
 }
 
 const styles = StyleSheet.create({
+  mosaic: { width: 2 * COMMON_COVER_SIZE + MOSAIC_GAP, gap: MOSAIC_GAP },
   shelf: { marginHorizontal: -GUTTER },
   tiles: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });

@@ -29,7 +29,7 @@ export function FollowListScreen({ handle, kind }: { handle: string; kind: Follo
           <EmptyState
             icon={UsersRound}
             title={t(`profiles.${kind}.emptyTitle`)}
-            message={t(`profiles.${kind}.emptyMessage`, { handle })}
+            message={t(`profiles.${kind}.emptyMessage`)}
           >
             <FindCollectorsButton />
           </EmptyState>

@@ -19,7 +19,7 @@ import { PublicRecordTile } from '@/ui/profile/PublicRecordTile';
 import { usePublicRecords } from '@/ui/profile/queries';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
-export type CollectionScope = 'all' | 'common';
+type CollectionScope = 'all' | 'common';
 
 const SCOPES = ['all', 'common'] as const;
 const EMPTY_TEXT_NAMES = { all: 'empty', common: 'noCommon' } as const;

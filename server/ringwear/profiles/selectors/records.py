@@ -30,7 +30,7 @@ def get_public_records(
     if in_common:
         records = filter_common_records(records, viewer_id)
     for word in search.split():
-        matches = [(f"{name}__icontains", word) for name in SEARCH_FIELD_NAMES]
+        matches = [(f"{name}__unaccent__icontains", word) for name in SEARCH_FIELD_NAMES]
         records = records.filter(Q(*matches, _connector=Q.OR))
     return records.annotate(
         cover_url=F("release__cover_url"), thumbnail_url=F("release__thumbnail_url")

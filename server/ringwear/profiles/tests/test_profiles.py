@@ -113,6 +113,12 @@ def test_search_matches_every_word_in_any_public_field(client, theo):
     assert list_titles(client, search="brandt EMB") == ["Embers"]
 
 
+def test_search_ignores_accents(client, theo):
+    RecordFactory(owner=theo, title="Canção")
+
+    assert list_titles(client, search="cancao") == ["Canção"]
+
+
 def test_search_does_not_match_private_fields(client, theo):
     RecordFactory(owner=theo, notes="attic", shelf_location="attic")
 
