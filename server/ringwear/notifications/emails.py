@@ -34,6 +34,10 @@ EMAIL_TEXTS: dict[str, tuple[str, str]] = {
     NotificationKind.TRADE_COUNTERED: ("You have a counter-offer", "Accept, decline or counter."),
     NotificationKind.TRADE_ACCEPTED: ("Your trade was accepted", "Add your address to carry on."),
     NotificationKind.TRADE_DECLINED: ("Your trade was declined", "Your records stay with you."),
+    NotificationKind.TRADE_READY_TO_SHIP: (
+        "Your trade is ready to ship",
+        "Send your records and add the tracking number.",
+    ),
     NotificationKind.TRADE_SHIPPED: ("Your trade is on its way", "Confirm when it arrives."),
     NotificationKind.TRADE_COMPLETED: ("Your trade is complete", "You can now leave a rating."),
     NotificationKind.TRADE_CANCELLED: ("Your trade was cancelled", "Any top-up is refunded."),

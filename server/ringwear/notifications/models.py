@@ -28,6 +28,7 @@ class NotificationKind(models.TextChoices):
     TRADE_COUNTERED = "trade_countered"
     TRADE_ACCEPTED = "trade_accepted"
     TRADE_DECLINED = "trade_declined"
+    TRADE_READY_TO_SHIP = "trade_ready_to_ship"
     TRADE_SHIPPED = "trade_shipped"
     TRADE_COMPLETED = "trade_completed"
     TRADE_CANCELLED = "trade_cancelled"

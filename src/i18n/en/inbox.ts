@@ -25,6 +25,7 @@ export const inbox = {
     trade_countered: '{{handle}} made a counter-offer',
     trade_accepted: '{{handle}} accepted your trade',
     trade_declined: 'Your trade was declined',
+    trade_ready_to_ship: 'Your trade is ready to ship',
     trade_shipped: '{{handle}} shipped their side of your trade',
     trade_completed: 'Your trade is complete',
     trade_cancelled: 'Your trade was cancelled',

@@ -6,6 +6,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -50,6 +51,7 @@ const KIND_ICONS: Record<Schemas['Notification']['kind'], IconComponent> = {
   trade_countered: ArrowLeftRight,
   trade_accepted: ArrowLeftRight,
   trade_declined: CircleX,
+  trade_ready_to_ship: Package,
   trade_shipped: Truck,
   trade_completed: PackageCheck,
   trade_cancelled: CircleX,

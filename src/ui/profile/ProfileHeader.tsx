@@ -62,7 +62,7 @@ export function ProfileHeader({
               <Icon icon={Star} size={14} fill="text" />
               <AppText variant="detail" style={styles.rating}>
                 {t('profiles.rating', {
-                  rating: formatNumber(Math.round(rating.seller_rating * 10) / 10),
+                  rating: rating.seller_rating.toFixed(1),
                   count: rating.rating_count,
                 })}
               </AppText>

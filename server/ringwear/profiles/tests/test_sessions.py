@@ -54,6 +54,17 @@ def test_sign_out_revokes_both_tokens(tokens):
     assert (get_account_status(tokens), refresh_tokens(tokens).status_code) == (401, 401)
 
 
+def test_sign_out_closes_the_users_sockets(user, tokens, monkeypatch):
+    disconnected_ids = []
+    monkeypatch.setattr(
+        "ringwear.profiles.services.sign_out.disconnect_user", disconnected_ids.append
+    )
+
+    APIClient().post("/auth/sign-out", {"refresh": tokens["refresh"]})
+
+    assert disconnected_ids == [user.id]
+
+
 def test_sign_out_keeps_other_devices_signed_in(user, tokens):
     APIClient().post("/auth/sign-out", {"refresh": create_session(user)["refresh"]})
 

@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from ringwear.accounts.services.sessions import create_session, refresh_session, revoke_session
+from ringwear.accounts.services.sessions import create_session, refresh_session
 from ringwear.accounts.services.sign_in import send_sign_in_code, verify_sign_in_code
 from ringwear.common.callers import get_client_ip
 from ringwear.common.views import PublicView
@@ -14,6 +14,7 @@ from ringwear.profiles.serializers.auth import (
     SignInVerifySerializer,
     TokenPairSerializer,
 )
+from ringwear.profiles.services.sign_out import sign_out
 
 
 class SignInStartView(PublicView):
@@ -53,5 +54,5 @@ class SignOutView(PublicView):
     @extend_schema(operation_id="sign_out", request=RefreshTokenSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         """Revoke the session to which the refresh token belongs."""
-        revoke_session(**RefreshTokenSerializer.parse(request.data))
+        sign_out(**RefreshTokenSerializer.parse(request.data))
         return Response(status=204)
