@@ -5784,6 +5784,7 @@ components:
       - trade_countered
       - trade_accepted
       - trade_declined
+      - trade_ready_to_ship
       - trade_shipped
       - trade_completed
       - trade_cancelled
