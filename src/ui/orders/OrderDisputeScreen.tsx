@@ -1,0 +1,6 @@
+import { DisputeForm } from '@/ui/orders/DisputeForm';
+import { useDisputeOrder } from '@/ui/orders/queries';
+
+export function OrderDisputeScreen({ orderId }: { orderId: string }) {
+  return <DisputeForm onSubmit={useDisputeOrder(orderId).mutateAsync} />;
+}

@@ -1,0 +1,107 @@
+import Info from 'lucide-react-native/icons/info';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/core/types';
+import { joinDetails } from '@/i18n/format';
+import { useIsOnline } from '@/providers/SessionProvider';
+import { useAccount } from '@/providers/UserProvider';
+import { AppText } from '@/ui/components/AppText';
+import { Banner } from '@/ui/components/Banner';
+import { Button } from '@/ui/components/Button';
+import { Card } from '@/ui/components/Card';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { PagedList } from '@/ui/components/PagedList';
+import { UserRow } from '@/ui/components/UserRow';
+import { useDuePayouts, useRecordTransfer } from '@/ui/orders/moderatorQueries';
+import { formatAmount, formatDay, getHandleText } from '@/ui/orders/orderText';
+import { ReferenceSheet } from '@/ui/orders/ReferenceSheet';
+
+type DuePayout = Schemas['DuePayout'];
+
+export function PayoutQueue() {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<{ payout: DuePayout; isOpen: boolean }>();
+  return (
+    <>
+      <PagedList
+        query={useDuePayouts()}
+        layout="cards"
+        renderItem={(payout) => (
+          <PayoutCard payout={payout} onRecord={() => setSheet({ payout, isOpen: true })} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Wallet}
+            title={t('orders.payoutQueue.emptyTitle')}
+            message={t('orders.payoutQueue.emptyMessage')}
+          />
+        }
+      />
+      {sheet && (
+        <TransferSheet
+          key={sheet.payout.id}
+          {...sheet}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}
+
+function PayoutCard({ payout, onRecord }: { payout: DuePayout; onRecord: () => void }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isOwn = useAccount().id === payout.recipient?.id;
+  const amount = (
+    <AppText variant="heading">{formatAmount(payout.amount, payout.currency)}</AppText>
+  );
+  const dueSince = t('orders.earnings.dueSince', { date: formatDay(payout.created_at) });
+  return (
+    <Card>
+      {payout.recipient ? (
+        <UserRow user={payout.recipient} subtitle={dueSince} trailing={amount} isCompact />
+      ) : (
+        amount
+      )}
+      <AppText selectable variant="detail" color="textMuted">
+        {joinDetails([payout.description, payout.recipient_email])}
+      </AppText>
+      {isOwn ? (
+        <Banner icon={Info} message={t('orders.payoutQueue.isOwn')} />
+      ) : (
+        <Button
+          label={t('orders.payoutQueue.record')}
+          variant="secondary"
+          isDisabled={!isOnline}
+          onPress={onRecord}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface TransferSheetProps {
+  payout: DuePayout;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function TransferSheet({ payout, ...sheetProps }: TransferSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <ReferenceSheet
+      title={t('orders.payoutQueue.sheetTitle', {
+        amount: formatAmount(payout.amount, payout.currency),
+        handle: getHandleText(payout.recipient),
+      })}
+      label={t('orders.payoutQueue.referenceLabel')}
+      hint={t('orders.payoutQueue.referenceHint')}
+      requiredMessage={t('orders.payoutQueue.referenceRequired')}
+      submitLabel={t('orders.payoutQueue.submit')}
+      onSubmit={useRecordTransfer(payout.id).mutateAsync}
+      {...sheetProps}
+    />
+  );
+}

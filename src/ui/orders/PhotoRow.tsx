@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+
+import type { Photo } from '@/core/types';
+import { useServices } from '@/providers/ServicesProvider';
+import { Row } from '@/ui/components/Layout';
+import { Touchable } from '@/ui/components/Touchable';
+import { DURATION_MS } from '@/ui/motion';
+import { createThemedStyles } from '@/ui/theme';
+import { showErrorToast } from '@/ui/toast';
+import { RADIUS } from '@/ui/tokens';
+
+const THUMBNAIL_SIZE = 72;
+
+/** Thumbnails that open at full size. Renders nothing without photos. */
+export function PhotoRow({ photos }: { photos: readonly Photo[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { browser } = useServices();
+  if (photos.length === 0) return null;
+  return (
+    <Row isWrapping>
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          aria-label={t('orders.photoLabel', { number: index + 1 })}
+          onPress={() => browser.openUrl(photo.url).catch(showErrorToast)}
+        >
+          <Image source={photo.thumbnail_url} transition={DURATION_MS.fade} style={styles.photo} />
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  photo: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.cover,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

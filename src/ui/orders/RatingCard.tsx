@@ -1,0 +1,32 @@
+import type { Schemas } from '@/core/types';
+import { formatDate } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+import { Card } from '@/ui/components/Card';
+import { Column, Row } from '@/ui/components/Layout';
+import { UserRow } from '@/ui/components/UserRow';
+import { Stars } from '@/ui/orders/Stars';
+
+/** A rating under `title`, or under its author and date without one. */
+export function RatingCard({ rating, title }: { rating: Schemas['Rating']; title?: string }) {
+  const stars = <Stars value={rating.stars} />;
+  return (
+    <Card>
+      {title ? (
+        <Row>
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{title}</AppText>
+          </Column>
+          {stars}
+        </Row>
+      ) : (
+        <UserRow
+          user={rating.rater}
+          subtitle={formatDate(new Date(rating.created_at))}
+          trailing={stars}
+          isCompact
+        />
+      )}
+      {!!rating.text && <AppText>{rating.text}</AppText>}
+    </Card>
+  );
+}

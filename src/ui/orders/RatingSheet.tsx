@@ -1,0 +1,90 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { Schemas } from '@/core/types';
+import { i18n } from '@/i18n';
+import { useServices } from '@/providers/ServicesProvider';
+import { useApi, useIsOnline } from '@/providers/SessionProvider';
+import { unwrap } from '@/services/api/client';
+import { AppText } from '@/ui/components/AppText';
+import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
+import { Button } from '@/ui/components/Button';
+import { Sheet } from '@/ui/components/Sheet';
+import { FormTextField } from '@/ui/components/TextField';
+import { playHaptic } from '@/ui/haptics';
+import { StarPicker } from '@/ui/orders/Stars';
+import { showToast } from '@/ui/toast';
+
+const MAX_TEXT_LENGTH = 500;
+const RESOURCES_WITH_RATINGS = ['orders', 'trades', 'ratings', 'users', 'listings'];
+
+const ratingSchema = z.object({
+  stars: z.number().min(1, { error: () => i18n.t('orders.rating.starsRequired') }),
+  text: z.string().trim(),
+});
+
+interface RatingSheetProps {
+  /** The id of the order or trade. */
+  subject: Omit<Schemas['RatingCreateRequest'], 'id' | 'stars' | 'text'>;
+  handle: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function RatingSheet({ subject, handle, isOpen, onClose }: RatingSheetProps) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const [id] = useState(useServices().createId);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(ratingSchema),
+    defaultValues: { stars: 0, text: '' },
+  });
+  const { field: stars, fieldState } = useController({ control, name: 'stars' });
+  const rating = useMutation({
+    mutationFn: (values: z.output<typeof ratingSchema>) =>
+      unwrap(api.POST('/ratings', { body: { id, ...subject, ...values } })),
+    onSuccess() {
+      playHaptic('success');
+      showToast({ message: t('orders.rating.sent') });
+      onClose();
+      for (const resource of RESOURCES_WITH_RATINGS) {
+        void queryClient.invalidateQueries({ queryKey: [resource] });
+      }
+    },
+  });
+
+  return (
+    <Sheet title={t('orders.rating.title', { handle })} isOpen={isOpen} onClose={onClose}>
+      <OfflineBanner />
+      <StarPicker value={stars.value} onChange={stars.onChange} />
+      {fieldState.error && (
+        <AppText role="alert" variant="detail" color="danger">
+          {fieldState.error.message}
+        </AppText>
+      )}
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('orders.rating.textLabel')}
+        hint={t('orders.rating.hint')}
+        Input={BottomSheetTextInput}
+        maxLength={MAX_TEXT_LENGTH}
+        multiline
+      />
+      <ErrorBanner error={rating.error} />
+      <Button
+        label={t('orders.rating.submit')}
+        isBusy={rating.isPending}
+        isDisabled={!isOnline}
+        onPress={handleSubmit((values) => rating.mutate(values))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Schemas } from '@/core/types';
+import { i18n } from '@/i18n';
+import { joinDetails } from '@/i18n/format';
+import { formatAmount, formatDay, formatDayAndTime, formatDeadline } from '@/ui/orders/orderText';
+import type { TimelineStep } from '@/ui/orders/Timeline';
+
+type Order = Schemas['Order'];
+type UpcomingStepName = 'paid' | 'shipped' | 'delivered' | 'completed' | 'settled';
+
+const UPCOMING_STEP_NAMES: Partial<Record<Order['state'], UpcomingStepName[]>> = {
+  pending_payment: ['paid', 'shipped', 'delivered', 'completed'],
+  paid: ['shipped', 'delivered', 'completed'],
+  shipped: ['delivered', 'completed'],
+  delivered: ['completed'],
+  disputed: ['settled'],
+};
+const FAILURE_KINDS: Schemas['OrderEventKind'][] = [
+  'cancelled_by_buyer',
+  'cancelled_by_seller',
+  'payment_expired',
+  'shipping_expired',
+  'settled_as_refunded',
+];
+
+function buildPastSteps(order: Order): TimelineStep[] {
+  // Payment follows the order within minutes, so one step stands for both.
+  const events = order.events.filter(({ kind }) => kind !== 'created' || !order.paid_at);
+  const currentEvent = order.state in UPCOMING_STEP_NAMES ? events.at(-1) : undefined;
+  return events.map((event) => {
+    const { kind, created_at: createdAt } = event;
+    const pastStatus = FAILURE_KINDS.includes(kind) ? 'failed' : 'done';
+    const tracking = i18n.t('orders.timeline.tracking', { tracking: order.tracking });
+    return {
+      key: kind,
+      title: i18n.t(`orders.events.${kind}`),
+      detail:
+        kind === 'shipped'
+          ? joinDetails([formatDay(createdAt), tracking])
+          : formatDayAndTime(createdAt),
+      status: event === currentEvent ? 'current' : pastStatus,
+    };
+  });
+}
+
+function describeUpcomingStep(order: Order, name: UpcomingStepName, isNext: boolean) {
+  const prefix = `orders.timeline.${order.role}` as const;
+  if (isNext) return i18n.t(`${prefix}.${name}`, { deadline: formatDeadline(order) });
+  return name === 'completed' ? i18n.t(`${prefix}.outcome`) : undefined;
+}
+
+function buildUpcomingSteps(order: Order): TimelineStep[] {
+  return (UPCOMING_STEP_NAMES[order.state] ?? []).map((name, index) => ({
+    key: name,
+    title: i18n.t(`orders.timeline.steps.${name}`),
+    detail: describeUpcomingStep(order, name, index === 0),
+    status: 'upcoming',
+  }));
+}
+
+function buildRefundSteps({ payment_status: status, total, currency }: Order): TimelineStep[] {
+  if (status !== 'refunded' && status !== 'refund_pending') return [];
+  return [
+    {
+      key: 'refund',
+      title: i18n.t(`orders.timeline.${status}`),
+      detail: i18n.t('orders.timeline.refundDetail', { amount: formatAmount(total, currency) }),
+      status: status === 'refunded' ? 'done' : 'current',
+    },
+  ];
+}
+
+/** Returns what has happened to `order`, then what comes next with its deadline. */
+export function buildOrderTimeline(order: Order): TimelineStep[] {
+  return [...buildPastSteps(order), ...buildUpcomingSteps(order), ...buildRefundSteps(order)];
+}

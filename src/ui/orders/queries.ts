@@ -1,0 +1,127 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Schemas } from '@/core/types';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useApi } from '@/providers/SessionProvider';
+import { unwrap } from '@/services/api/client';
+import { playHaptic } from '@/ui/haptics';
+import { usePayment } from '@/ui/orders/usePayment';
+
+type Order = Schemas['Order'];
+
+const PAYMENT_POLL_INTERVAL_MS = 15_000;
+
+const toOrderParams = (orderId: string) => ({ params: { path: { order_id: orderId } } });
+
+/** Returns false only once the server has said that it has no payment provider. */
+export function useIsPaymentAvailable(): boolean {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: ['payments', 'availability'],
+    queryFn: () => unwrap(api.GET('/payments/availability')),
+  });
+  return data?.is_available ?? true;
+}
+
+export function useOrders() {
+  const api = useApi();
+  return usePagedQuery(['orders', 'list'], (cursor) =>
+    unwrap(api.GET('/orders', { params: { query: { cursor } } })),
+  );
+}
+
+/** Returns the number of orders that the user has to pay or ship, or 0 if it is unknown. */
+export function useOrderActionCount(): number {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: ['orders', 'action-count'],
+    queryFn: () => unwrap(api.GET('/orders/action-count')),
+  });
+  return data?.count ?? 0;
+}
+
+/** Loads an order. While a payment is open, it also has the server ask the provider. */
+export function useOrder(orderId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['orders', orderId],
+    async queryFn() {
+      const params = toOrderParams(orderId);
+      const order = await unwrap(api.GET('/orders/{order_id}', params));
+      if (order.payment_status !== 'unpaid' || !order.payment_ref) return order;
+      // The server keeps asking a provider that does not answer now.
+      return unwrap(api.POST('/orders/{order_id}/payment/refresh', params)).catch(() => order);
+    },
+    staleTime: 0,
+    refetchInterval: ({ state: { data } }) =>
+      (data?.state === 'pending_payment' || data?.payment_status === 'refund_pending') &&
+      PAYMENT_POLL_INTERVAL_MS,
+  });
+}
+
+function useOrderMutation<Input = void>(mutationFn: (input: Input) => Promise<Order>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(order) {
+      playHaptic('success');
+      queryClient.setQueryData(['orders', order.id], order);
+    },
+    // A refusal usually means that the cached order or listing is out of date.
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: ['orders'] });
+      void queryClient.invalidateQueries({ queryKey: ['listings'] });
+    },
+  });
+}
+
+export function useCreateOrder() {
+  const api = useApi();
+  return useOrderMutation((body: Schemas['OrderCreateRequest']) =>
+    unwrap(api.POST('/orders', { body })),
+  );
+}
+
+export function useOrderPayment(orderId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return usePayment({
+    returnPath: `order/${orderId}`,
+    startCheckout: (returnUrl) =>
+      unwrap(
+        api.POST('/orders/{order_id}/payment', {
+          ...toOrderParams(orderId),
+          body: { return_url: returnUrl },
+        }),
+      ),
+    refresh: () => queryClient.invalidateQueries({ queryKey: ['orders'] }),
+  });
+}
+
+export function useCancelOrder(orderId: string) {
+  const api = useApi();
+  return useOrderMutation(() =>
+    unwrap(api.POST('/orders/{order_id}/cancel', toOrderParams(orderId))),
+  );
+}
+
+export function useShipOrder(orderId: string) {
+  const api = useApi();
+  return useOrderMutation((tracking: string) =>
+    unwrap(api.POST('/orders/{order_id}/ship', { ...toOrderParams(orderId), body: { tracking } })),
+  );
+}
+
+export function useConfirmReceived(orderId: string) {
+  const api = useApi();
+  return useOrderMutation(() =>
+    unwrap(api.POST('/orders/{order_id}/receive', toOrderParams(orderId))),
+  );
+}
+
+export function useDisputeOrder(orderId: string) {
+  const api = useApi();
+  return useOrderMutation((body: Schemas['DisputeCreateRequest']) =>
+    unwrap(api.POST('/orders/{order_id}/dispute', { ...toOrderParams(orderId), body })),
+  );
+}
