@@ -25,7 +25,7 @@ export function DisputeCase({ dispute, onSettle }: DisputeCaseProps) {
   const isOnline = useIsOnline();
   const openedBy = t('orders.dispute.openedBy', { handle: dispute.opener.handle });
   return (
-    <Card>
+    <Card role="group">
       {dispute.order && <DisputedOrder order={dispute.order} />}
       <Separator />
       <Evidence
