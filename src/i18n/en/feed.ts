@@ -57,6 +57,7 @@ export const feed = {
     title: 'Comments',
     field: 'Add a comment',
     send: 'Send comment',
+    sent: 'Comment added',
     emptyTitle: 'No comments yet',
     emptyMessage: 'Ask about the pressing, or say what it reminds you of.',
   },

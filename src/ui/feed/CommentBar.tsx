@@ -15,6 +15,7 @@ import { CharacterCount } from '@/ui/feed/CharacterCount';
 import { useCreateComment } from '@/ui/feed/commentQueries';
 import { countRemainingCharacters, MAX_COMMENT_LENGTH } from '@/ui/feed/textLimits';
 import { playHaptic } from '@/ui/haptics';
+import { showToast } from '@/ui/toast';
 import { TOUCH_TARGET } from '@/ui/tokens';
 
 const EMPTY_DRAFT = { id: '', text: '' };
@@ -36,6 +37,7 @@ export function CommentBar({ postId, inputRef }: { postId: string; inputRef: Ref
         playHaptic('success');
         setDraft((currentDraft) => (currentDraft === draft ? EMPTY_DRAFT : currentDraft));
         Keyboard.dismiss();
+        showToast({ message: t('feed.comments.sent') });
       },
     });
   }

@@ -19,6 +19,7 @@ import { PostCard } from '@/ui/feed/PostCard';
 import { PostSkeleton } from '@/ui/feed/PostSkeleton';
 import { PromptCard, PromptSkeleton } from '@/ui/feed/PromptCard';
 import { useDailyPrompt, usePosts } from '@/ui/feed/queries';
+import { InboxButton } from '@/ui/inbox/InboxButton';
 
 function DailyPrompt({ query }: { query: ReturnType<typeof useDailyPrompt> }) {
   const { t } = useTranslation();
@@ -67,13 +68,16 @@ export function FeedScreen() {
     <TabScreen
       title={t('common.tabs.feed')}
       actions={
-        <IconButton
-          icon={Pencil}
-          variant="primary"
-          accessibilityLabel={t('feed.newPost')}
-          isDisabled={!isOnline}
-          onPress={() => router.push('/compose')}
-        />
+        <>
+          <InboxButton />
+          <IconButton
+            icon={Pencil}
+            variant="primary"
+            accessibilityLabel={t('feed.newPost')}
+            isDisabled={!isOnline}
+            onPress={() => router.push('/compose')}
+          />
+        </>
       }
     >
       <PagedList

@@ -2,15 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { searchRecords } from '@/core/recordSearch';
-import { getDefaultSort, sortRecords } from '@/core/recordSort';
-import { getSpinStatisticsByRecordId } from '@/core/spinStatistics';
-import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
+import { useOwnedRecords } from '@/hooks/useCollection';
+import { useRecordsByLastPlayed } from '@/hooks/useRecordsByLastPlayed';
 import { ListCardItem } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
@@ -27,13 +25,8 @@ export function LinkRecordScreen({ context }: { context: DraftContext }) {
   const { bottom } = useSafeAreaInsets();
   const { updateDraft } = useDraft(context);
   const records = useOwnedRecords();
-  const spinStatistics = getSpinStatisticsByRecordId(useSpins());
   const [query, setQuery] = useState('');
-  const sortedRecords = useMemo(
-    () => sortRecords(records, getDefaultSort('lastPlayed'), { spinStatistics }),
-    [records, spinStatistics],
-  );
-  const matches = useMemo(() => searchRecords(sortedRecords, query), [query, sortedRecords]);
+  const matches = useRecordsByLastPlayed(query);
   const emptyCause = records.length > 0 ? 'noMatch' : 'noRecords';
 
   return (

@@ -13,6 +13,8 @@ import { DARK_COLORS, RADIUS, SPACING } from '@/ui/tokens';
 
 const COVER_WIDTH_RATIO = 0.27;
 const MAX_COVER_SIZE = 140;
+/** With less room than this beside the disc, the text goes below it. */
+const MIN_TEXT_WIDTH = 110;
 
 interface NowPlayingCardProps {
   record: Schemas['PostRecord'];
@@ -21,13 +23,13 @@ interface NowPlayingCardProps {
 
 /** The sleeve and its disc over the blurred cover. Dark in both schemes. */
 export function NowPlayingCard({ record, isSpinning }: NowPlayingCardProps) {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const coverSize = Math.min(Math.round(width * COVER_WIDTH_RATIO), MAX_COVER_SIZE);
   const [backdropUrl] = getCoverUrls(record, 0);
   const { background } = getArtworkPalette(record.artist + record.title);
   return (
     <FixedScheme scheme="dark">
-      <Row gap="md" style={[styles.card, { backgroundColor: background }]}>
+      <Row gap="md" isWrapping style={[styles.card, { backgroundColor: background }]}>
         {!!backdropUrl && (
           <Image
             accessibilityLabel=""
@@ -45,7 +47,7 @@ export function NowPlayingCard({ record, isSpinning }: NowPlayingCardProps) {
             <Cover source={record} size={coverSize} />
           </View>
         </SleeveWithDisc>
-        <Column isFlexible>
+        <Column isFlexible style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
           <AppText variant="heading" numberOfLines={3} style={styles.title}>
             {record.title}
           </AppText>

@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/core/types';
-import { joinDetails } from '@/i18n/format';
 import { Icon } from '@/ui/components/Icon';
 import { RecordRow } from '@/ui/components/RecordRow';
 import { Touchable } from '@/ui/components/Touchable';
@@ -23,7 +22,7 @@ export function PostRecord({ post, record }: { post: Post; record: Schemas['Post
     <View style={styles.frame}>
       <RecordRow
         record={record}
-        subtitle={joinDetails([record.artist, record.year, record.variant])}
+        detail={record.variant}
         trailing={releaseId !== null && <Icon icon={ChevronRight} color="textMuted" />}
       />
     </View>

@@ -32,8 +32,8 @@ export function useCreateComment(postId: string) {
         api.POST('/posts/{post_id}/comments', { params: { path: { post_id: postId } }, body }),
       ),
     onSuccess: (comment) => {
-      updatePages<PostComment>(queryClient, getCommentsKey(postId), (comments, pageIndex) =>
-        pageIndex === 0 ? [comment, ...omitComment(comments, comment.id)] : comments,
+      updatePages<PostComment>(queryClient, getCommentsKey(postId), (comments, isLastPage) =>
+        isLastPage ? [...omitComment(comments, comment.id), comment] : comments,
       );
       updateCachedPost(queryClient, postId, (post) => ({ comment_count: post.comment_count + 1 }));
     },

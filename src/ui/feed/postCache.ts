@@ -14,16 +14,16 @@ export const getCommentsKey = (postId: string) => ['posts', 'comments', postId] 
 export function updatePages<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  updateItems: (items: Item[], pageIndex: number) => Item[],
+  updateItems: (items: Item[], isLastPage: boolean) => Item[],
 ): void {
   queryClient.setQueriesData<InfiniteData<Page<Item>>>(
     { queryKey },
     (data) =>
       data && {
         ...data,
-        pages: data.pages.map((page, index) => ({
+        pages: data.pages.map((page) => ({
           ...page,
-          results: updateItems(page.results, index),
+          results: updateItems(page.results, page.next_cursor === null),
         })),
       },
   );

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRepositories } from '@/hooks/useCollection';
@@ -28,6 +29,7 @@ export function usePublishPost(promptId: string | undefined) {
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const logSpin = useLogSpin();
+  const publishedPostId = useRef<string>(null);
 
   async function sendDraft({ draft, record }: DraftEditor): Promise<Post> {
     if (draft.photoId) {
@@ -47,6 +49,9 @@ export function usePublishPost(promptId: string | undefined) {
   }
 
   async function finishPublishing(post: Post, { record, clearDraft }: DraftEditor): Promise<void> {
+    // A double tap sends the draft twice, and both responses hold the same post.
+    if (publishedPostId.current === post.id) return;
+    publishedPostId.current = post.id;
     // Closing comes first, because the spin may open a milestone.
     if (navigation.isFocused()) goBack();
     clearDraft().catch(showErrorToast);
@@ -64,8 +69,6 @@ export function usePublishPost(promptId: string | undefined) {
   }
 
   return useMutation({
-    // A second tap waits for the first, and then finds its spin already logged.
-    scope: { id: 'posts/publish' },
     mutationFn: sendDraft,
     onSuccess: finishPublishing,
     onError: (error) => !navigation.isFocused() && showErrorToast(error),

@@ -27,12 +27,14 @@ class CommentListView(APIView):
         responses=CommentPageSerializer,
     )
     def get(self, request: Request, post_id: UUID) -> Response:
-        """List a post's comments, newest first."""
+        """List a post's comments, oldest first."""
         viewer_id = get_user_id(request)
         query = PageQuerySerializer.parse(request.query_params)
         post = get_object_or_404(get_visible_posts(viewer_id), id=post_id)
-        comments = get_visible_comments(viewer_id).filter(post=post)
-        page = get_page(comments.select_related("author__avatar"), sort_field="created_at", **query)
+        comments = (
+            get_visible_comments(viewer_id).filter(post=post).select_related("author__avatar")
+        )
+        page = get_page(comments, sort_field="created_at", is_ascending=True, **query)
         return Response(CommentPageSerializer(page).data)
 
     @extend_schema(
