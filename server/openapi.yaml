@@ -2352,7 +2352,7 @@ paths:
   /posts/{post_id}/comments:
     get:
       operationId: list_comments
-      description: List a post's comments, newest first.
+      description: List a post's comments, oldest first.
       parameters:
       - in: query
         name: cursor
