@@ -1,0 +1,132 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import type { Schemas } from '@/core/types';
+import { pressButton } from '@/testing/pressButton';
+import { advanceTime, renderApp } from '@/testing/renderApp';
+import { FakeApi } from '@dev/api/FakeApi';
+import { createErrorResponse } from '@dev/api/FakeRouter';
+import { buildListing } from '@dev/api/listingRows';
+import { ADDRESS, buildOrder, buildOrderEvents } from '@dev/api/orderRows';
+
+const CHECKOUT_URL = 'https://pay.example/1';
+const UNPAID_ORDER = buildOrder({
+  state: 'pending_payment',
+  payment_status: 'unpaid',
+  actions: ['pay', 'cancel'],
+  events: buildOrderEvents('created'),
+  paid_at: null,
+});
+
+function createOrderApi(order: Schemas['Order']) {
+  const api = new FakeApi();
+  api.on('get', '/orders/{order_id}', () => order);
+  api.on('post', '/orders/{order_id}/payment/refresh', () => order);
+  return api;
+}
+
+function createCheckoutApi(address: Schemas['Address'] | null = ADDRESS) {
+  const api = createOrderApi(UNPAID_ORDER);
+  const listing = buildListing({ price: '20.00', shipping_price: '5.00', revision: 'first' });
+  api.on('get', '/listings/{listing_id}', () => listing);
+  api.on('get', '/orders/latest-address', () => ({ address }));
+  api.on('post', '/orders', () => UNPAID_ORDER);
+  api.on('post', '/orders/{order_id}/payment', () => ({ checkout_url: CHECKOUT_URL }));
+  return api;
+}
+
+function getPostedBody(api: FakeApi, path: string) {
+  return api.requests.find((request) => request.method === 'post' && request.path === path)?.body;
+}
+
+describe('Checkout', () => {
+  test('orders on the terms shown, with the last address', async () => {
+    const { api } = await renderApp('/checkout/listing-1', createCheckoutApi());
+
+    await pressButton('Pay $25.00');
+
+    expect(getPostedBody(api, '/orders')).toMatchObject({
+      expected_total: '25.00',
+      expected_revision: 'first',
+      ship_to: ADDRESS,
+    });
+  });
+
+  test('opens the provider’s page, and stays unpaid until the server says otherwise', async () => {
+    const { services } = await renderApp('/checkout/listing-1', createCheckoutApi());
+
+    await pressButton('Pay $25.00');
+    await advanceTime();
+
+    expect(jest.mocked(services.browser.openAuthSession).mock.calls[0]?.[0]).toBe(CHECKOUT_URL);
+    expect(screen.getByRole('heading', { name: 'Waiting for your payment' })).toBeOnTheScreen();
+  });
+
+  test('names the missing parts of an address', async () => {
+    await renderApp('/checkout/listing-1', createCheckoutApi(null));
+
+    await pressButton('Pay $25.00');
+
+    expect(screen.getByText('Enter the street address.')).toBeOnTheScreen();
+  });
+
+  test('shows changed terms and keeps what was typed', async () => {
+    const api = createCheckoutApi();
+    await renderApp('/checkout/listing-1', api);
+    fireEvent.changeText(screen.getByLabelText('City or town'), 'Leiden');
+    api.on('post', '/orders', () => createErrorResponse(409, 'order_terms_changed'));
+    api.on('get', '/listings/{listing_id}', () =>
+      buildListing({ price: '30.00', shipping_price: '5.00' }),
+    );
+
+    await pressButton('Pay $25.00');
+
+    expect(screen.getByText(/The seller has just changed this listing/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pay $35.00' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('City or town')).toHaveDisplayValue('Leiden');
+  });
+
+  test('is unavailable without a payment provider', async () => {
+    const api = createCheckoutApi();
+    api.on('get', '/payments/availability', () => ({ is_available: false }));
+
+    await renderApp('/checkout/listing-1', api);
+
+    expect(screen.getByRole('heading', { name: 'Buying is unavailable' })).toBeOnTheScreen();
+  });
+});
+
+describe('Order Status', () => {
+  test('shows the fee and the payout to the seller', async () => {
+    await renderApp('/order/order-1', createOrderApi(buildOrder({ role: 'seller', actions: [] })));
+
+    expect(screen.getByLabelText('Seller fee −$0.80')).toBeOnTheScreen();
+    expect(screen.getByLabelText('You receive $24.20')).toBeOnTheScreen();
+  });
+
+  test('keeps the tracking number when shipping fails', async () => {
+    const events = buildOrderEvents('created', 'paid');
+    const api = createOrderApi(
+      buildOrder({ role: 'seller', state: 'paid', actions: ['ship'], events }),
+    );
+    api.on('post', '/orders/{order_id}/ship', () => createErrorResponse(500, 'server_error'));
+    await renderApp('/order/order-1', api);
+
+    await pressButton('Add tracking');
+    fireEvent.changeText(screen.getByLabelText('Tracking number'), 'LX 1');
+    await pressButton('Mark as shipped');
+
+    expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('LX 1');
+  });
+
+  test('sends a rating', async () => {
+    const api = createOrderApi(buildOrder({ state: 'completed', actions: ['rate'] }));
+    await renderApp('/order/order-1', api);
+
+    await pressButton('Rate theo_digs');
+    fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+    await pressButton('Send rating');
+
+    expect(getPostedBody(api, '/ratings')).toMatchObject({ order_id: 'order-1', stars: 4 });
+  });
+});
