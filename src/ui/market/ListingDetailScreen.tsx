@@ -24,6 +24,7 @@ import { ListingHeading } from '@/ui/market/ListingHeading';
 import { ListingShelf } from '@/ui/market/ListingShelf';
 import { PayoutSummary } from '@/ui/market/PayoutSummary';
 import { type Listing, useListing } from '@/ui/market/queries';
+import { ReportAction } from '@/ui/market/ReportAction';
 import { SellerActions } from '@/ui/market/SellerActions';
 import { SellerSection } from '@/ui/market/SellerSection';
 import { ValueComparison } from '@/ui/market/ValueComparison';
@@ -51,6 +52,7 @@ function ListingDetail({ listing }: { listing: Listing }) {
       refreshControl={refreshControl}
       footer={state === 'active' && isOwn && <SellerActions listing={listing} />}
     >
+      {!isOwn && <ReportAction listingId={listing.id} />}
       <OfflineBanner />
       {state !== 'active' && (
         <Banner

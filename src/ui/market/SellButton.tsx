@@ -29,6 +29,7 @@ export function SellButton({ record }: { record: CollectionRecord }) {
       isDisabled={!useIsOnline()}
       isBusy={listings.isLoading}
       onPress={openDestination}
+      style={{ flexGrow: 1 }}
     />
   );
 }

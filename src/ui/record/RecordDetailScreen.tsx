@@ -13,7 +13,9 @@ import { OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { IconButton } from '@/ui/components/IconButton';
 import { Row } from '@/ui/components/Layout';
+import { NowPlayingButton } from '@/ui/feed/NowPlayingButton';
 import { useLogSpin } from '@/ui/listening/useLogSpin';
+import { SellButton } from '@/ui/market/SellButton';
 import { HeroLayout } from '@/ui/record/HeroLayout';
 import { PhotosSection } from '@/ui/record/PhotosSection';
 import { RecordGuard } from '@/ui/record/RecordGuard';
@@ -76,6 +78,10 @@ function RecordDetail(props: { record: CollectionRecord; onDeleteStart: () => vo
         <OfflineBanner areEditsSaved />
         <RecordValuePanel record={record} />
         <RecordStatistics record={record} spinStatistics={spinStatistics} />
+        <Row isWrapping>
+          <NowPlayingButton record={record} />
+          <SellButton record={record} />
+        </Row>
         <CopySection record={record} />
         <PhotosSection record={record} />
         <OtherCopiesSection record={record} />
