@@ -17,7 +17,7 @@ export const chat = {
     hereNow: 'Here now',
     emptyTitle: 'Drop the needle',
     emptyMessage: 'Nobody has written here yet. Say what you’re playing.',
-    nobodyHereTitle: 'Nobody’s in the chat now',
+    nobodyHereTitle: 'Nobody’s here right now',
     nobodyHereMessage: 'Leave a message, and members will see it when they look in.',
     noMembersTitle: 'No members yet',
     noMembersMessage: 'Join the room and be the first.',
@@ -57,6 +57,8 @@ export const chat = {
   message: {
     label: '{{handle}}, {{time}}: {{text}}',
     options: 'Message options',
+    own: 'Your message',
+    from: 'Message from {{handle}}',
     sending: 'Sending…',
     notSent: 'Not sent.',
     notConfirmed: 'The connection was too slow.',

@@ -44,6 +44,7 @@ export class Conversation {
   private readonly confirmationTimers = new Map<string, ReturnType<typeof setTimeout>>();
   /** Rises whenever a connection ends, so that its unfinished fetches change no status. */
   private dropCount = 0;
+  private screenCount = 0;
 
   constructor(
     private readonly id: string,
@@ -62,12 +63,15 @@ export class Conversation {
     });
   }
 
-  /** Call it once the newest page of `history` has loaded. */
+  /** Call it once `history` has loaded. The socket stays open until each call has its `disconnect`. */
   connect(): void {
-    this.socket.start();
+    this.screenCount += 1;
+    if (this.screenCount === 1) this.socket.start();
   }
 
   disconnect(): void {
+    this.screenCount -= 1;
+    if (this.screenCount > 0) return;
     this.socket.send({ type: 'leave', conversation_id: this.id });
     this.socket.stop();
     this.setDisconnected('connecting');

@@ -9,17 +9,17 @@ export const BUBBLE_RADIUS = 18;
 interface BubbleProps {
   text: string;
   tone: 'other' | 'own' | 'sending' | 'failed';
-  /** The first bubble of a group is round on top. The others stack against it. */
-  startsGroup?: boolean;
+  /** The last bubble of a group is round below. The others stack against the next one. */
+  endsGroup?: boolean;
 }
 
-export function Bubble({ text, tone, startsGroup = true }: BubbleProps) {
+export function Bubble({ text, tone, endsGroup = true }: BubbleProps) {
   const styles = useStyles();
   const isOther = tone === 'other';
-  const topRadius = startsGroup ? BUBBLE_RADIUS : RADIUS.cover;
+  const bottomRadius = endsGroup ? BUBBLE_RADIUS : RADIUS.cover;
   const corners = isOther
-    ? { borderTopLeftRadius: topRadius, borderBottomLeftRadius: RADIUS.cover }
-    : { borderTopRightRadius: topRadius, borderBottomRightRadius: RADIUS.cover };
+    ? { borderTopLeftRadius: RADIUS.cover, borderBottomLeftRadius: bottomRadius }
+    : { borderTopRightRadius: RADIUS.cover, borderBottomRightRadius: bottomRadius };
   return (
     <View style={[styles.bubble, styles[tone], corners]}>
       <AppText color={tone === 'own' ? 'background' : 'text'}>{text}</AppText>

@@ -87,7 +87,7 @@ export const MessageItem = memo(function MessageItem({
             onLongPress={() => onSelect(message)}
             style={styles.bubble}
           >
-            <Bubble text={text} tone={isOwn ? 'own' : 'other'} startsGroup={startsGroup} />
+            <Bubble text={text} tone={isOwn ? 'own' : 'other'} endsGroup={endsGroup} />
           </Touchable>
         </View>
       </Row>

@@ -51,7 +51,9 @@ export function MessageMenu({ history, message, isOpen, onClose }: MessageMenuPr
   return (
     <>
       <ActionSheet
-        title={t('chat.message.options')}
+        title={
+          isOwn ? t('chat.message.own') : t('chat.message.from', { handle: message.author.handle })
+        }
         actions={isOwn ? ownActions : otherActions}
         isOpen={isOpen}
         onClose={onClose}

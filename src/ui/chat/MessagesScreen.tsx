@@ -42,7 +42,7 @@ function JoinedRoomList({ header }: { header: ReactNode }) {
     <PagedList
       query={useJoinedRooms()}
       header={header}
-      renderItem={(room) => <RoomRow room={room} />}
+      renderItem={(room) => <RoomRow room={room} detail={room.topic} />}
       emptyState={
         <EmptyState
           icon={Users}

@@ -11,6 +11,7 @@ import { useIsOnline } from '@/providers/SessionProvider';
 import { formatRoomCounts } from '@/ui/chat/formatRoomCounts';
 import { RoomDisc } from '@/ui/chat/RoomDisc';
 import { useRoom, useRoomMembers, useSetMembership } from '@/ui/chat/roomQueries';
+import { useConversation, useLiveUpdates } from '@/ui/chat/useConversation';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
@@ -75,6 +76,8 @@ export function RoomMembersScreen({ roomId }: { roomId: string }) {
   const isHere = tab === 'hereNow';
   const room = useRoom(roomId);
   const members = useRoomMembers(roomId, isHere);
+  // A member who looks at who is here stays one of them.
+  useLiveUpdates(useConversation(roomId), room.data?.is_member ?? false);
   return (
     <>
       <Stack.Screen options={{ title: t('chat.room.about') }} />

@@ -96,6 +96,14 @@ describe('the connection', () => {
     expect(server.attempts).toHaveLength(1);
   });
 
+  it('stays open while a second screen uses it', async () => {
+    const { server, conversation } = await openConversation();
+    conversation.connect();
+    conversation.disconnect();
+    server.publish(buildMessage(2));
+    expect(listNumbers(conversation)).toEqual([2, 1]);
+  });
+
   it('gives up when the user is not a member', async () => {
     const { server, conversation } = await openConversation();
     server.emit({ type: 'error', code: 'not_a_member', message_id: null });

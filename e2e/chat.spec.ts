@@ -1,0 +1,85 @@
+import type { Browser } from '@playwright/test';
+
+import { getData } from './support/api';
+import { AppDriver } from './support/appDriver';
+import {
+  findRoom,
+  getBubble,
+  openMessageMenu,
+  sendConfirmedMessage,
+  SocketProxy,
+} from './support/chat';
+import { expect, test } from './support/fixtures';
+import { createListing } from './support/listings';
+import { createUser, type TestUser } from './support/users';
+
+async function openSecondBrowser(browser: Browser, user: TestUser, path: string) {
+  const page = await browser.newPage();
+  await new AppDriver(page).openAs(user, path);
+  return page;
+}
+
+test('two browsers chat in a room across a dropped connection', async ({
+  app,
+  browser,
+  page,
+  user,
+}) => {
+  test.slow();
+  // The room keeps the messages of earlier runs.
+  const sign = (text: string) => `${text} (${user.account.handle})`;
+  const roomPath = `/room/${(await findRoom(user, 'Perfect Pop')).id}`;
+  const proxy = new SocketProxy();
+  await proxy.attach(page);
+  await app.openAs(user, roomPath);
+  const otherPage = await openSecondBrowser(browser, await createUser(), roomPath);
+  await page.getByRole('button', { name: 'Join room' }).click();
+  await otherPage.getByRole('button', { name: 'Join room' }).click();
+  await expect(page.getByText('2 here now')).toBeVisible();
+
+  await sendConfirmedMessage(otherPage, sign('Sent in error'));
+  await expect(getBubble(page, sign('Sent in error'))).toBeVisible();
+
+  await proxy.drop();
+  await page.getByRole('textbox', { name: 'Message' }).fill(sign('Typed during the drop'));
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await expect(otherPage.getByText('1 here now')).toBeVisible();
+  await sendConfirmedMessage(otherPage, sign('Missed'));
+  await openMessageMenu(otherPage, sign('Sent in error'));
+  await otherPage.getByRole('button', { name: 'Delete message' }).click();
+  await expect(getBubble(otherPage, sign('Sent in error'))).toBeHidden();
+
+  proxy.restore();
+  await expect(getBubble(page, sign('Missed'))).toHaveCount(1, { timeout: 40_000 });
+  await expect(getBubble(page, sign('Sent in error'))).toBeHidden();
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(getBubble(otherPage, sign('Typed during the drop'))).toHaveCount(1);
+  await otherPage.close();
+});
+
+test('a seller reads and answers a question about a listing', async ({
+  app,
+  browser,
+  page,
+  user,
+}) => {
+  test.slow();
+  const seller = await createUser();
+  const listing = await createListing(seller);
+  const body = { listing_id: listing.id, counterparty_id: seller.account.id };
+  const thread = await getData(user.api.POST('/threads', { body }));
+  await app.openAs(user, `/messages/${thread.id}`);
+  await expect(page.getByRole('link', { name: /Slow Burn/ })).toBeVisible();
+  await sendConfirmedMessage(page, 'Any seam splits?');
+
+  const sellerPage = await openSecondBrowser(browser, seller, '/messages');
+  await sellerPage.getByRole('link', { name: '1 unread message' }).click();
+  await sendConfirmedMessage(sellerPage, 'None at all.');
+  await expect(getBubble(page, 'None at all.')).toBeVisible();
+
+  await sellerPage.goBack();
+  await expect(sellerPage.getByRole('link', { name: 'You: None at all.' })).toBeVisible();
+  await expect(sellerPage.getByRole('link', { name: 'unread' })).toBeHidden();
+  await sellerPage.close();
+});
