@@ -28,6 +28,7 @@ export function createFakeServices(api: FakeApi, { isSignedIn = true } = {}): Se
       openUrl: jest.fn(async () => undefined),
       openSettings: jest.fn(async () => undefined),
     },
+    crashReporter: { report: jest.fn() },
     dialogs: { confirm: jest.fn(async () => true) },
     documentPicker: { pickFile: jest.fn(async () => new Blob(['file'])) },
     photoPicker: {

@@ -14,6 +14,7 @@ import type { Services } from '@/services/device/services';
 import { shareSheet } from '@/services/device/shareSheet';
 import { openSocket } from '@/services/device/socket';
 import { tokenStore } from '@/services/device/tokenStore';
+import { createCrashReporter } from '@/services/telemetry/createCrashReporter';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
@@ -25,6 +26,7 @@ export const deviceServices: Services = {
   createId: randomUUID,
   barcodeScanner,
   browser,
+  crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
   dialogs,
   documentPicker,
   imageCache,

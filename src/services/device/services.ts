@@ -12,6 +12,7 @@ import type { Reminders } from '@/services/device/reminders';
 import type { ShareSheet } from '@/services/device/shareSheet';
 import type { OpenSocket } from '@/services/device/socket';
 import type { TokenStore } from '@/services/device/tokenStore';
+import type { CrashReporter } from '@/services/telemetry/createCrashReporter';
 
 /** Everything that the app needs from the phone. The entry point hands it to `App`. */
 export interface Services {
@@ -21,6 +22,7 @@ export interface Services {
   createId: () => string;
   barcodeScanner: BarcodeScanner;
   browser: Browser;
+  crashReporter: CrashReporter;
   dialogs: Dialogs;
   documentPicker: DocumentPicker;
   imageCache: ImageCache;

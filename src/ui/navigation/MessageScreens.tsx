@@ -4,6 +4,7 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useServices } from '@/providers/ServicesProvider';
 import { Button } from '@/ui/components/Button';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
@@ -27,9 +28,13 @@ export function NotFoundScreen() {
   );
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
-  useEffect(() => SplashScreen.hide(), []);
+  const { crashReporter } = useServices();
+  useEffect(() => {
+    crashReporter.report(error);
+    SplashScreen.hide();
+  }, [crashReporter, error]);
   return (
     <MessageScreen title={t('common.crash.title')} message={t('common.crash.message')}>
       <Button label={t('common.tryAgain')} onPress={retry} />

@@ -1,7 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/testing/createFakeServices';
-import { renderApp } from '@/testing/renderApp';
+import { advanceTime, renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
 import { buildAccount, buildRecord } from '@dev/api/rows';
@@ -44,4 +44,29 @@ test('an unknown link says so', async () => {
   await renderApp('/nowhere');
 
   expect(screen.getByRole('heading', { name: 'Nothing on this side' })).toBeOnTheScreen();
+});
+
+describe('after a crash', () => {
+  let services;
+
+  beforeEach(async () => {
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const api = new FakeApi();
+    services = createFakeServices(api);
+    jest.spyOn(services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+    await renderApp('/', api, services);
+  });
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  test('the error is reported', () => {
+    expect(services.crashReporter.report).toHaveBeenCalledWith(new Error('I/O error'));
+  });
+
+  test('Try again reopens the app', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Collection' })).toBeOnTheScreen();
+  });
 });
