@@ -1,1 +1,8 @@
-export { MyMarketScreen as default } from '@/ui/market/MyMarketScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { MyMarketScreen } from '@/ui/market/MyMarketScreen';
+
+export default function MyMarketRoute() {
+  const { section } = useLocalSearchParams<{ section?: string }>();
+  return <MyMarketScreen key={section} requestedSection={section} />;
+}

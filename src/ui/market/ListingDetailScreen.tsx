@@ -17,6 +17,7 @@ import { RecordRow } from '@/ui/components/RecordRow';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
+import { BuyerActions } from '@/ui/market/BuyerActions';
 import { GradeRow } from '@/ui/market/GradeRow';
 import { ListingGallery } from '@/ui/market/ListingGallery';
 import { ListingGuard } from '@/ui/market/ListingGuard';
@@ -46,11 +47,12 @@ function ListingDetail({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(useListing(listing.id).refetch);
   const { state, is_own: isOwn, seller } = listing;
+  const Actions = isOwn ? SellerActions : BuyerActions;
   const price = listing.price === null ? null : toMinorUnits(listing.price);
   return (
     <ScrollScreen
       refreshControl={refreshControl}
-      footer={state === 'active' && isOwn && <SellerActions listing={listing} />}
+      footer={state === 'active' && <Actions listing={listing} />}
     >
       {!isOwn && <ReportAction listingId={listing.id} />}
       <OfflineBanner />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { MessagesButton } from '@/ui/chat/MessagesButton';
 import { Button } from '@/ui/components/Button';
 import { ChoiceList } from '@/ui/components/ChoiceList';
 import { SleeveWithDisc } from '@/ui/components/Disc';
@@ -43,7 +44,15 @@ export function MarketScreen() {
   }
 
   return (
-    <TabScreen title={t('common.tabs.market')} actions={<MyMarketButton />}>
+    <TabScreen
+      title={t('common.tabs.market')}
+      actions={
+        <>
+          <MessagesButton />
+          <MyMarketButton />
+        </>
+      }
+    >
       <Row style={styles.searchRow}>
         <Column isFlexible>
           <SearchField

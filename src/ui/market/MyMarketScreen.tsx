@@ -1,14 +1,51 @@
 import { Stack } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/i18n/format';
+import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { OwnListingList } from '@/ui/market/OwnListingList';
+import { useActionCounts } from '@/ui/market/useActionCounts';
+import { EarningsList } from '@/ui/orders/EarningsList';
+import { OrderList } from '@/ui/orders/OrderList';
+import { GUTTER, SPACING } from '@/ui/tokens';
 
-export function MyMarketScreen() {
+const SECTIONS = ['listings', 'orders', 'earnings'] as const;
+type Section = (typeof SECTIONS)[number];
+
+const LISTS = { listings: OwnListingList, orders: OrderList, earnings: EarningsList };
+
+/** Without `requestedSection`, it opens on the first section that waits for the user. */
+export function MyMarketScreen({ requestedSection }: { requestedSection?: string }) {
   const { t } = useTranslation();
+  const actionCounts: Partial<Record<Section, number>> = useActionCounts();
+  const [chosenSection, setChosenSection] = useState(
+    SECTIONS.find((name) => name === requestedSection),
+  );
+  const urgentSection = SECTIONS.find((name) => actionCounts[name]);
+  // The section stays in view after its last action is done.
+  if (!chosenSection && urgentSection) setChosenSection(urgentSection);
+  const section = chosenSection ?? 'listings';
+  const List = LISTS[section];
   return (
     <>
       <Stack.Screen options={{ title: t('market.mine.title') }} />
-      <OwnListingList />
+      <View style={styles.sections}>
+        <SegmentedControl
+          options={SECTIONS.map((name) => ({
+            value: name,
+            label: joinDetails([t(`market.mine.sections.${name}`), actionCounts[name]]),
+          }))}
+          value={section}
+          onChange={setChosenSection}
+        />
+      </View>
+      <List />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+});
