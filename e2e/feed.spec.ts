@@ -64,3 +64,15 @@ test('a draft survives a failure and a restart, then gets a like and a comment',
       },
     ]);
 });
+
+test('"Now playing" makes the disc card and logs one spin', async ({ app, page, user }) => {
+  const record = await addRecord(user, { artist: 'Eli Brandt Trio', title: 'Embers' });
+  await app.openAs(user, `/record/${record.id}`);
+
+  await page.getByRole('button', { name: 'Now playing' }).click();
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+
+  await expect(page.getByRole('article')).toContainText(/Now playing.*Embers/);
+  await expect.poll(async () => (await getData(user.api.GET('/spins'))).results).toHaveLength(1);
+});
