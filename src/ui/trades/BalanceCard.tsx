@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RecordValue } from '@/core/recordValue';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { AppText } from '@/ui/components/AppText';
+import { Card } from '@/ui/components/Card';
+import { DiscogsAttribution } from '@/ui/components/DiscogsAttribution';
+import { Column, Row } from '@/ui/components/Layout';
+import { createThemedStyles } from '@/ui/theme';
+import { calculateSideValue, type TradeSide } from '@/ui/trades/tradeSides';
+
+interface BalanceCardProps {
+  given: TradeSide;
+  received: TradeSide;
+  otherHandle: string;
+}
+
+/** A smaller difference, in minor units, reads as an even trade. */
+const MIN_DIFFERENCE = 100;
+
+/** The value of both sides, top-up included, and their difference. */
+export function BalanceCard({ given, received, otherHandle }: BalanceCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatRounded } = useMoneyFormat();
+  const givenValue = calculateSideValue(given);
+  const receivedValue = calculateSideValue(received);
+  const unvaluedCount = givenValue.unvaluedCount + receivedValue.unvaluedCount;
+  const difference = receivedValue.amount - givenValue.amount;
+  const isEven = Math.abs(difference) < MIN_DIFFERENCE;
+  const verdict = t(`trades.balance.${difference > 0 ? 'ahead' : 'behind'}`, {
+    amount: formatRounded(Math.abs(difference)),
+    handle: otherHandle,
+  });
+  return (
+    <Card>
+      <Row isWrapping style={styles.totals}>
+        <SideTotal label={t('trades.give')} value={givenValue} />
+        <SideTotal label={t('trades.get')} value={receivedValue} isTrailing />
+      </Row>
+      <Row gap="xs">
+        <View style={[styles.bar, styles.given, { flexGrow: givenValue.amount || 1 }]} />
+        <View style={[styles.bar, styles.received, { flexGrow: receivedValue.amount || 1 }]} />
+      </Row>
+      <Column>
+        {!(isEven && unvaluedCount > 0) && (
+          <AppText variant="bodyStrong" color={!isEven && difference > 0 ? 'success' : 'text'}>
+            {isEven ? t('trades.balance.even') : verdict}
+          </AppText>
+        )}
+        {unvaluedCount > 0 && (
+          <AppText variant="detail" color="textMuted">
+            {t('trades.balance.unvalued', { count: unvaluedCount })}
+          </AppText>
+        )}
+      </Column>
+      {(givenValue.isEstimate || receivedValue.isEstimate) && <DiscogsAttribution />}
+    </Card>
+  );
+}
+
+interface SideTotalProps {
+  label: string;
+  value: RecordValue;
+  isTrailing?: boolean;
+}
+
+function SideTotal({ label, value, isTrailing }: SideTotalProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatRounded } = useMoneyFormat();
+  return (
+    <Column accessible style={isTrailing && styles.trailing}>
+      <AppText variant="detail" color="textMuted">
+        {label}
+      </AppText>
+      <AppText variant="heading">
+        {formatRounded(value.amount)}
+        {value.isEstimate && (
+          <AppText variant="detailStrong" color="textMuted">
+            {` ${t('common.price.estimate')}`}
+          </AppText>
+        )}
+      </AppText>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  totals: { justifyContent: 'space-between' },
+  trailing: { alignItems: 'flex-end' },
+  bar: { minWidth: 8, height: 8, borderRadius: 4 },
+  given: { backgroundColor: colors.text },
+  received: { backgroundColor: colors.accent },
+}));

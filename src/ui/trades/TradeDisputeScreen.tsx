@@ -1,0 +1,6 @@
+import { DisputeForm } from '@/ui/orders/DisputeForm';
+import { useDisputeTrade } from '@/ui/trades/queries';
+
+export function TradeDisputeScreen({ tradeId }: { tradeId: string }) {
+  return <DisputeForm onSubmit={useDisputeTrade(tradeId).mutateAsync} />;
+}

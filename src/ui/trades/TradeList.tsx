@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/core/types';
+import { joinDetails } from '@/i18n/format';
+import { AppText } from '@/ui/components/AppText';
+import { Button } from '@/ui/components/Button';
+import { Cover } from '@/ui/components/Cover';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { Column, Row } from '@/ui/components/Layout';
+import { PagedList } from '@/ui/components/PagedList';
+import { Touchable } from '@/ui/components/Touchable';
+import { formatDay, getHandleText } from '@/ui/orders/orderText';
+import { createThemedStyles } from '@/ui/theme';
+import { RADIUS, SPACING } from '@/ui/tokens';
+import { useTrades } from '@/ui/trades/queries';
+import { getOtherUser, getSide, OTHER_ROLES } from '@/ui/trades/tradeSides';
+import { abbreviateSide, getTradeHeadline } from '@/ui/trades/tradeText';
+
+const COVER_SIZE = 44;
+const COVER_OFFSET = 20;
+const STATUS_COLORS = {
+  needs_action: 'accentText',
+  in_progress: 'text',
+  closed: 'textMuted',
+} as const;
+
+/** The user's trades. The server puts those that need action first. */
+export function TradeList() {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useTrades()}
+      renderItem={(trade) => <TradeRow trade={trade} />}
+      emptyState={
+        <EmptyState
+          icon={ArrowLeftRight}
+          title={t('trades.list.emptyTitle')}
+          message={t('trades.list.emptyMessage')}
+        >
+          <Button label={t('orders.list.browse')} onPress={() => router.dismissTo('/market')} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+function TradeRow({ trade }: { trade: Schemas['TradeSummary'] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const given = getSide(trade.terms, trade.role);
+  const received = getSide(trade.terms, OTHER_ROLES[trade.role]);
+  const deadline = trade.group === 'needs_action' ? trade.deadline_at : null;
+  return (
+    <Touchable onPress={() => router.push(`/trade/${trade.id}`)}>
+      <Row gap="md" style={styles.row}>
+        <View style={styles.covers}>
+          {given.records[0] && <Cover source={given.records[0]} size={COVER_SIZE} />}
+          <View style={styles.frontCover}>
+            {received.records[0] && <Cover source={received.records[0]} size={COVER_SIZE} />}
+          </View>
+        </View>
+        <Column isFlexible>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {t('trades.list.exchange', {
+              given: abbreviateSide(given),
+              received: abbreviateSide(received),
+            })}
+          </AppText>
+          <AppText variant="detail" color="textMuted" numberOfLines={1}>
+            {joinDetails([
+              formatDay(trade.created_at),
+              t('trades.list.with', { handle: getHandleText(getOtherUser(trade)) }),
+            ])}
+          </AppText>
+          <AppText variant="detailStrong" color={STATUS_COLORS[trade.group]}>
+            {joinDetails([
+              getTradeHeadline(trade),
+              deadline && t('trades.list.deadline', { deadline: formatDay(deadline) }),
+            ])}
+          </AppText>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingVertical: SPACING.sm + 2 },
+  covers: { width: COVER_SIZE + COVER_OFFSET, height: COVER_SIZE + COVER_OFFSET },
+  frontCover: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    padding: 2,
+    borderRadius: RADIUS.cover + 2,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,123 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Schemas } from '@/core/types';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useApi } from '@/providers/SessionProvider';
+import { unwrap } from '@/services/api/client';
+import { playHaptic } from '@/ui/haptics';
+import { usePayment } from '@/ui/orders/usePayment';
+import type { Trade } from '@/ui/trades/tradeSides';
+
+/** The actions that need only the user's confirmation. */
+export type ConfirmedAction = 'accept' | 'decline' | 'withdraw' | 'cancel' | 'confirm_received';
+
+const POLL_INTERVAL_MS = 30_000;
+
+const toTradeParams = (tradeId: string) => ({ params: { path: { trade_id: tradeId } } });
+
+export function useTrades() {
+  const api = useApi();
+  return usePagedQuery(['trades', 'list'], (cursor) =>
+    unwrap(api.GET('/trades', { params: { query: { cursor } } })),
+  );
+}
+
+/** Returns the number of trades that wait for the user, or 0 if it is unknown. */
+export function useTradeActionCount(): number {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: ['trades', 'action-count'],
+    queryFn: () => unwrap(api.GET('/trades/action-count')),
+  });
+  return data?.count ?? 0;
+}
+
+export function useTrade(tradeId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['trades', tradeId],
+    queryFn: () => unwrap(api.GET('/trades/{trade_id}', toTradeParams(tradeId))),
+    staleTime: 0,
+    refetchInterval: ({ state: { data } }) =>
+      (data?.group !== 'closed' || data.payment_status === 'refund_pending') && POLL_INTERVAL_MS,
+  });
+}
+
+function useTradeMutation<Input>(mutationFn: (input: Input) => Promise<Trade>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(trade) {
+      playHaptic('success');
+      queryClient.setQueryData(['trades', trade.id], trade);
+    },
+    // A refusal usually means that the cached trade or listing is out of date.
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: ['trades'] });
+      void queryClient.invalidateQueries({ queryKey: ['listings'] });
+    },
+  });
+}
+
+export function useProposeTrade() {
+  const api = useApi();
+  return useTradeMutation((body: Schemas['TradeCreateRequest']) =>
+    unwrap(api.POST('/trades', { body })),
+  );
+}
+
+export function useCounterTrade(tradeId: string) {
+  const api = useApi();
+  return useTradeMutation((body: Schemas['TradeCounterRequest']) =>
+    unwrap(api.POST('/trades/{trade_id}/counter', { ...toTradeParams(tradeId), body })),
+  );
+}
+
+/** `version` is that of the terms which the user saw when they were asked to confirm. */
+export function useConfirmedAction(tradeId: string) {
+  const api = useApi();
+  const params = toTradeParams(tradeId);
+  return useTradeMutation(({ action, version }: { action: ConfirmedAction; version: number }) => {
+    if (action === 'accept') {
+      return unwrap(api.POST('/trades/{trade_id}/accept', { ...params, body: { version } }));
+    }
+    const segment = action === 'confirm_received' ? 'receive' : action;
+    return unwrap(api.POST(`/trades/{trade_id}/${segment}`, params));
+  });
+}
+
+export function useSetTradeAddress(tradeId: string) {
+  const api = useApi();
+  return useTradeMutation((body: Schemas['AddressRequest']) =>
+    unwrap(api.PUT('/trades/{trade_id}/address', { ...toTradeParams(tradeId), body })),
+  );
+}
+
+export function useShipTrade(tradeId: string) {
+  const api = useApi();
+  return useTradeMutation((tracking: string) =>
+    unwrap(api.POST('/trades/{trade_id}/ship', { ...toTradeParams(tradeId), body: { tracking } })),
+  );
+}
+
+export function useDisputeTrade(tradeId: string) {
+  const api = useApi();
+  return useTradeMutation((body: Schemas['DisputeCreateRequest']) =>
+    unwrap(api.POST('/trades/{trade_id}/dispute', { ...toTradeParams(tradeId), body })),
+  );
+}
+
+export function useTopUpPayment(tradeId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const params = toTradeParams(tradeId);
+  return usePayment({
+    returnPath: `trade/${tradeId}`,
+    startCheckout: (returnUrl) =>
+      unwrap(api.POST('/trades/{trade_id}/payment', { ...params, body: { return_url: returnUrl } })),
+    refresh: () =>
+      unwrap(api.POST('/trades/{trade_id}/payment/refresh', params)).finally(() =>
+        queryClient.invalidateQueries({ queryKey: ['trades'] }),
+      ),
+  });
+}
