@@ -8,6 +8,7 @@ from django.utils import timezone
 from ringwear.market.models.trades import TradeAction, TradeEventKind, TradeRole
 from ringwear.market.selectors.trades import get_visible_trades
 from ringwear.market.services.trade_states import (
+    announce_readiness,
     apply_trade_event,
     lock_trade,
     lock_trade_for_action,
@@ -52,3 +53,4 @@ def apply_trade_payment(trade_id: UUID) -> None:
         if payer and trade.is_awaiting_payment and is_paid(trade.id):
             trade.paid_at = timezone.now()
             apply_trade_event(trade, TradeEventKind.PAID, TradeRole(payer))
+            announce_readiness(trade, TradeRole(payer))

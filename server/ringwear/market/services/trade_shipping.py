@@ -7,6 +7,7 @@ from django.utils import timezone
 from ringwear.market.models.trades import TradeAction, TradeEventKind
 from ringwear.market.services.trade_closing import complete_trade, reverse_trade
 from ringwear.market.services.trade_states import (
+    announce_readiness,
     apply_trade_event,
     lock_trade_for_action,
 )
@@ -16,8 +17,12 @@ def set_trade_address(*, trade_id: UUID, user_id: UUID, address: dict[str, str])
     """Give or correct the address at which user_id receives."""
     lock = lock_trade_for_action(TradeAction.SET_ADDRESS, trade_id=trade_id, user_id=user_id)
     with lock as (trade, _, role):
-        trade.parties.filter(role=role).update(address=address)
+        party = trade.parties.filter(role=role)
+        is_first_address = party.filter(address__isnull=True).exists()
+        party.update(address=address)
         apply_trade_event(trade, TradeEventKind.ADDRESS_SET, role)
+        if is_first_address:
+            announce_readiness(trade, role)
 
 
 def ship_trade(*, trade_id: UUID, user_id: UUID, tracking: str) -> None:

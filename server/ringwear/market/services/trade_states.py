@@ -27,6 +27,7 @@ from ringwear.market.trade_rules import (
     TRADE_TRANSITIONS,
     get_awaited_roles,
     get_trade_actions,
+    is_ready_to_ship,
 )
 from ringwear.notifications.models import NotificationKind
 from ringwear.notifications.services import notify_user
@@ -125,3 +126,9 @@ def notify_parties(trade: Trade, kind: NotificationKind, actor_role: TradeRole |
                 target_id=trade.id,
                 subject=trade.title,
             )
+
+
+def announce_readiness(trade: Trade, actor_role: TradeRole | None) -> None:
+    """Tell the parties to ship, if the step just taken was the last one before shipping."""
+    if is_ready_to_ship(trade):
+        notify_parties(trade, NotificationKind.TRADE_READY_TO_SHIP, actor_role)

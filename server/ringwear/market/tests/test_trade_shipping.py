@@ -6,7 +6,7 @@ import pytest
 from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.collection.selectors import get_owned_records
 from ringwear.market.models.trades import TradeParty
-from ringwear.market.tests.order_steps import get_state
+from ringwear.market.tests.order_steps import get_notification_kinds, get_state
 from ringwear.market.tests.trade_steps import (
     TOP_UP,
     create_accepted_trade,
@@ -72,6 +72,12 @@ def test_addresses_are_erased_when_the_trade_closes():
     cancelled_trade = create_ready_trade()
     post_trade_action(cancelled_trade.proposer, cancelled_trade, "cancel")
     assert not TradeParty.objects.filter(address__isnull=False).exists()
+
+
+def test_last_address_tells_the_other_party_to_ship_once():
+    trade = create_ready_trade()
+    put_address(trade.receiver, trade, city="York")
+    assert get_notification_kinds(trade.proposer) == ["trade_accepted", "trade_ready_to_ship"]
 
 
 def test_shipping_needs_both_addresses():
