@@ -13,6 +13,7 @@ import { UserRow } from '@/ui/components/UserRow';
 import { Evidence } from '@/ui/orders/Evidence';
 import { OrderItem } from '@/ui/orders/OrderItem';
 import { formatAmount, formatDay } from '@/ui/orders/orderText';
+import { DisputedTrade } from '@/ui/trades/DisputedTrade';
 
 interface DisputeCaseProps {
   dispute: Schemas['OpenDispute'];
@@ -27,6 +28,7 @@ export function DisputeCase({ dispute, onSettle }: DisputeCaseProps) {
   return (
     <Card role="group">
       {dispute.order && <DisputedOrder order={dispute.order} />}
+      {dispute.trade && <DisputedTrade trade={dispute.trade} />}
       <Separator />
       <Evidence
         title={joinDetails([openedBy, formatDay(dispute.created_at)])}

@@ -16,7 +16,13 @@ interface OfferProps {
 }
 
 /** The versions of the terms, newest first. */
-export function OfferHistory({ trade, hasCurrentOffer }: { trade: Trade; hasCurrentOffer: boolean }) {
+export function OfferHistory({
+  trade,
+  hasCurrentOffer,
+}: {
+  trade: Trade;
+  hasCurrentOffer: boolean;
+}) {
   const { t } = useTranslation();
   const offers = trade.versions.slice(0, hasCurrentOffer ? undefined : -1).reverse();
   if (offers.length === 0) return null;

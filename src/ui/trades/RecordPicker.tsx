@@ -67,7 +67,10 @@ export function RecordPicker(props: RecordPickerProps) {
         <TradeRecordRow
           record={record}
           trailing={
-            <Icon icon={isChosen ? CircleCheck : Circle} color={isChosen ? 'accentText' : 'textMuted'} />
+            <Icon
+              icon={isChosen ? CircleCheck : Circle}
+              color={isChosen ? 'accentText' : 'textMuted'}
+            />
           }
         />
       </Touchable>

@@ -74,7 +74,13 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
   const [pickerRole, setPickerRole] = useState<TradeRole | null>(null);
   const { control, handleSubmit, formState, setValue } = useForm<TermsFormValues>({
     resolver: zodResolver(termsFormSchema),
-    defaultValues: { ...initialRecords, payer: 'none', amount: '', ...props.initialTopUp, message: '' },
+    defaultValues: {
+      ...initialRecords,
+      payer: 'none',
+      amount: '',
+      ...props.initialTopUp,
+      message: '',
+    },
   });
   const values = useWatch({ control, compute: (current: TermsFormValues) => current });
   const { allowClose } = useDiscardConfirmation(formState.isDirty);

@@ -43,7 +43,10 @@ function SideSection({ trade, ownerRole }: { trade: Trade; ownerRole: TradeRole 
     if (newRecordId && !isOwn) {
       return (
         <Touchable key={recordId} onPress={() => router.push(`/record/${newRecordId}`)}>
-          <TradeRecordRow record={item} note={{ text: t('trades.openRecord'), color: 'accentText' }} />
+          <TradeRecordRow
+            record={item}
+            note={{ text: t('trades.openRecord'), color: 'accentText' }}
+          />
         </Touchable>
       );
     }

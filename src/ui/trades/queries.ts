@@ -114,7 +114,9 @@ export function useTopUpPayment(tradeId: string) {
   return usePayment({
     returnPath: `trade/${tradeId}`,
     startCheckout: (returnUrl) =>
-      unwrap(api.POST('/trades/{trade_id}/payment', { ...params, body: { return_url: returnUrl } })),
+      unwrap(
+        api.POST('/trades/{trade_id}/payment', { ...params, body: { return_url: returnUrl } }),
+      ),
     refresh: () =>
       unwrap(api.POST('/trades/{trade_id}/payment/refresh', params)).finally(() =>
         queryClient.invalidateQueries({ queryKey: ['trades'] }),

@@ -1,12 +1,7 @@
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
 import { getMoneyFormat } from '@/i18n/format';
-import {
-  findParty,
-  isAwaitingPayment,
-  OTHER_ROLES,
-  type TradeSide,
-} from '@/ui/trades/tradeSides';
+import { findParty, isAwaitingPayment, OTHER_ROLES, type TradeSide } from '@/ui/trades/tradeSides';
 
 type TradeSummary = Schemas['TradeSummary'];
 

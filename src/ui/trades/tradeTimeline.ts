@@ -77,7 +77,10 @@ function buildPreparationSteps(trade: Trade): TimelineStep[] {
     buildUpcomingStep('ship', i18n.t('trades.steps.bothShip'), detail);
   const ownPostageStep = buildShipStep(i18n.t('trades.steps.ownPostage'));
   if (state !== 'accepted') {
-    return [buildPartyStep(trade, 'answer', OTHER_ROLES[terms.author_role], deadline), ownPostageStep];
+    return [
+      buildPartyStep(trade, 'answer', OTHER_ROLES[terms.author_role], deadline),
+      ownPostageStep,
+    ];
   }
   const addressSteps = [role, OTHER_ROLES[role]]
     .filter((partyRole) => !findParty(trade, partyRole)?.has_address)
