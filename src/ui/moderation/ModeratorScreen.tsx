@@ -51,5 +51,10 @@ export function ModeratorScreen() {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+  chips: {
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -44,13 +44,14 @@ export function TabsLayout() {
         tabBarLabelStyle: {
           ...TEXT_STYLES.tag,
           fontWeight: 'normal',
+          letterSpacing: isModerator ? -0.3 : 0,
           width: LABEL_WIDTH,
           maxWidth: LABEL_WIDTH,
         },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + bottom,
-          paddingHorizontal: isModerator ? SPACING.sm : 0,
+          paddingHorizontal: isModerator ? SPACING.xs + 2 : 0,
           backgroundColor: colors.surface,
         },
       }}
@@ -66,7 +67,10 @@ export function TabsLayout() {
       <Tabs.Protected guard={isModerator}>
         <Tabs.Screen
           name="moderator"
-          options={createTabOptions(t('common.tabs.moderator'), ShieldCheck)}
+          options={{
+            ...createTabOptions(t('common.tabs.moderator'), ShieldCheck),
+            tabBarItemStyle: { flex: 1.15 },
+          }}
         />
       </Tabs.Protected>
     </Tabs>
