@@ -10,11 +10,15 @@ import { useRefetchOnFocus } from '@/ui/moderation/queries';
 import { ReportQueue } from '@/ui/moderation/ReportQueue';
 import { RoomList } from '@/ui/moderation/RoomList';
 import { SuspensionList } from '@/ui/moderation/SuspensionList';
+import { DisputeQueue } from '@/ui/orders/DisputeQueue';
+import { PayoutQueue } from '@/ui/orders/PayoutQueue';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
 /** Each `List` fills the screen below the chips. `name` is a key of `moderation.sections`. */
 const SECTIONS = [
   { name: 'reports', List: ReportQueue },
+  { name: 'disputes', List: DisputeQueue },
+  { name: 'payouts', List: PayoutQueue },
   { name: 'prompts', List: PromptCalendar },
   { name: 'rooms', List: RoomList },
   { name: 'suspensions', List: SuspensionList },
