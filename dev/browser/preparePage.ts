@@ -10,6 +10,7 @@ export function preparePage(): void {
     input, textarea { outline: none; }
     /* A covered screen keeps its layout, as on a phone. Without one, FlashList mounts every row. */
     [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+    textarea { field-sizing: content; }
     * { scrollbar-width: none; }
   `;
   document.head.append(style);

@@ -44,9 +44,9 @@ export async function createUser({ completeSetup = true } = {}): Promise<TestUse
   return { account, tokens, api };
 }
 
-/** Starts a session for the seeded login. All tests share its data, so they must not change it. */
-export async function signInAsSeededUser(): Promise<TestUser> {
-  const output = runManageCommand('create_session', TEST_LOGIN_EMAIL);
+/** Starts a session for a seeded login. All tests share its data, so they must not change it. */
+export async function signInAsSeededUser(email = TEST_LOGIN_EMAIL): Promise<TestUser> {
+  const output = runManageCommand('create_session', email);
   const tokens = JSON.parse(output) as TestUser['tokens'];
   const api = createApiClient(tokens.access);
   return { account: await getData(api.GET('/account')), tokens, api };

@@ -21,7 +21,7 @@ export function AboutScreen() {
         <Logo size={44} />
         <AppText>{t('about.tagline')}</AppText>
         <AppText variant="detail" color="textMuted" selectable>
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>
       </Card>
       <Section title={t('about.discogs.title')}>
