@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getUngradedRange } from '@/core/collectionValue';
 import { MEDIA_GRADES } from '@/core/grades';
@@ -14,6 +15,7 @@ import { Banner } from '@/ui/components/Banner';
 import { Card } from '@/ui/components/Card';
 import { DiscogsAttribution } from '@/ui/components/DiscogsAttribution';
 import { Column, Row } from '@/ui/components/Layout';
+import { PriceTag } from '@/ui/components/PriceTag';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { RADIUS } from '@/ui/tokens';
 import { formatValueRange } from '@/ui/value/format';
@@ -21,6 +23,7 @@ import { GradePriceChart } from '@/ui/value/GradePriceChart';
 import { usePriceRequest } from '@/ui/value/queries';
 
 const CARD_HEIGHT = 220;
+const HEADLINE_GRADE = 'NM';
 
 /** A release's value at each grade, whether or not the user owns it. */
 export function ReleaseValueCard({ releaseId }: { releaseId: number }) {
@@ -49,6 +52,7 @@ export function ReleaseValueCard({ releaseId }: { releaseId: number }) {
 function Values({ valuation }: { valuation: Valuation }) {
   const { t } = useTranslation();
   const money = useMoneyFormat();
+  const headlineValue = getValueAtGrade(valuation, HEADLINE_GRADE);
   const range = getUngradedRange(valuation);
   const values = MEDIA_GRADES.map((grade) => getValueAtGrade(valuation, grade));
   const medianGrades = MEDIA_GRADES.filter((_, index) => values[index]?.isEstimate === false);
@@ -64,24 +68,26 @@ function Values({ valuation }: { valuation: Valuation }) {
 
   return (
     <Card>
-      <Column>
-        <AppText role="heading" variant="detailStrong" color="textMuted">
-          {t('discover.release.values')}
-        </AppText>
-        {range && (
-          <Row isWrapping style={{ alignItems: 'baseline', rowGap: 0 }}>
-            <AppText variant="title">{formatValueRange(range, money)}</AppText>
-            <AppText variant="detail" color="textMuted">
-              {t('discover.release.rangeDetail')}
+      {headlineValue && (
+        <Row gap="md">
+          <PriceTag value={headlineValue} size="large" />
+          <Column isFlexible style={styles.summary}>
+            <AppText variant="detailStrong">
+              {t('discover.release.valueAtGrade', { grade: HEADLINE_GRADE })}
             </AppText>
-          </Row>
-        )}
-      </Column>
-      <GradePriceChart valuation={valuation} />
+            {range && (
+              <AppText variant="detail" color="textMuted" style={styles.range}>
+                {t('value.record.range', { range: formatValueRange(range, money) })}
+              </AppText>
+            )}
+          </Column>
+        </Row>
+      )}
+      <GradePriceChart valuation={valuation} highlightedGrade={HEADLINE_GRADE} />
       <AppText variant="detail" color="textMuted">
         {describeSources()}
       </AppText>
-      <Row isWrapping style={{ justifyContent: 'space-between' }}>
+      <Row isWrapping style={styles.footer}>
         <AppText variant="caption" color="textMuted">
           {t('value.record.updated', { date: formatDate(new Date(valuation.updated_at)) })}
         </AppText>
@@ -90,3 +96,9 @@ function Values({ valuation }: { valuation: Valuation }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-end' },
+  range: { textAlign: 'right' },
+  footer: { justifyContent: 'space-between' },
+});
