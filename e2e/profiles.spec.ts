@@ -102,3 +102,12 @@ test('a muted kind does not reach the inbox', async ({ app, page, user }) => {
 
   await expect(page.getByText('All quiet')).toBeVisible();
 });
+
+test('an empty inbox leads to Discover', async ({ app, page, user }) => {
+  await app.openAs(user, '/profile');
+  await pressButton(page, 'Inbox');
+
+  await pressButton(page, 'Find collectors');
+
+  await expect(page.getByRole('heading', { name: 'Discover', exact: true })).toBeVisible();
+});

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { buildNotification } from '../../dev/api/profileRows';
 import { inbox } from '../../src/i18n/en/inbox';
 import { pressButton } from '../support/account';
 import { test } from '../support/fixtures';
+import { createListing } from '../support/listings';
 import { getUserParams } from '../support/profiles';
 import { saveScreenshots } from '../support/screenshots';
 import { createUser } from '../support/users';
@@ -41,6 +44,26 @@ test('other collectors', async ({ app, mara, page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await app.goOffline();
   await captureText(page, 'user-offline', 'Offline.');
+});
+
+test('a rated seller with a listing and a post', async ({ app, page, user }) => {
+  const seller = await createUser();
+  const text = 'Making room on the shelves. More going up this weekend.';
+  await createListing(seller);
+  await seller.api.POST('/posts', { body: { id: randomUUID(), text } });
+  await page.route(`**/users/${seller.account.handle}`, async (route) => {
+    const response = await route.fetch();
+    const profile = await response.json();
+    const ratedUser = { ...profile.user, seller_rating: 4.86, rating_count: 14 };
+    await route.fulfill({ response, json: { ...profile, user: ratedUser } });
+  });
+  await app.openAs(user, `/user/${seller.account.handle}`);
+  await captureText(page, 'user-seller', 'from 14 ratings');
+  await captureText(page, 'user-seller-posts', text);
+  await pressButton(page, 'More actions');
+  await page.getByRole('button', { name: /^Report/ }).click();
+  await page.getByRole('radio').first().waitFor();
+  await saveScreenshots(page, 'user-report');
 });
 
 test('a profile that is loading, failed or unavailable', async ({ app, page, user }) => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,15 +59,20 @@ export function ProfileHeader({
             ])}
           </AppText>
           {!!rating?.seller_rating && (
-            <Row gap="xs">
+            <Touchable
+              role="link"
+              hitSlop={SPACING.lg}
+              onPress={() => router.push(`/ratings/${user.handle}`)}
+              style={styles.ratingLink}
+            >
               <Icon icon={Star} size={14} fill="text" />
-              <AppText variant="detail" style={styles.rating}>
+              <AppText variant="detail" color="accentText" style={styles.rating}>
                 {t('profiles.rating', {
                   rating: rating.seller_rating.toFixed(1),
                   count: rating.rating_count,
                 })}
               </AppText>
-            </Row>
+            </Touchable>
           )}
         </Column>
       </Row>
@@ -108,6 +114,7 @@ function Statistic({ label, count, onPress }: ProfileStatistic) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  ratingLink: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   rating: { flexShrink: 1 },
   genre: {
     paddingHorizontal: SPACING.sm + 2,

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useAccount } from '@/providers/UserProvider';
+import { AboutLinks } from '@/ui/about/AboutLinks';
 import { useConfirmedSignOut } from '@/ui/account/useConfirmedSignOut';
 import { AppText } from '@/ui/components/AppText';
 import { Avatar } from '@/ui/components/Avatar';
@@ -63,6 +64,7 @@ export function SettingsScreen() {
       <Section title={t('account.settings.listening')}>
         <ReminderSettings />
       </Section>
+      <AboutLinks />
       <Section title={t('account.settings.account')}>
         <ListCard>
           <ListRow title={t('account.email.label')} subtitle={account.email} />
