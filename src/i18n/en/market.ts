@@ -80,7 +80,7 @@ export const market = {
     value: 'Its value',
     median_one: 'Median of {{count}} sale at {{grade}}',
     median_other: 'Median of {{count}} sales at {{grade}}',
-    estimate: 'Discogs’ suggestion at {{grade}}',
+    estimate: 'Discogs estimate at {{grade}}',
     noValue: 'No value is known for this pressing and grade.',
   },
   withdrawal: {
@@ -110,7 +110,7 @@ export const market = {
     country: 'Ships from',
     countryRequired: 'Choose the country you ship from.',
     amountRange: 'Enter an amount from {{minimum, number}} to {{maximum, number}}.',
-    incomplete: 'Some details above need another look.',
+    incomplete: 'Some details need another look.',
     buyerPays: 'The buyer pays',
     fee: 'Fee ({{percent}}%, at least {{minimum}})',
     payout: 'You receive',

@@ -58,7 +58,12 @@ export function ListingGallery({ listing: { id, photos } }: { listing: Listing }
 const useStyles = createThemedStyles((colors) => ({
   strip: { flexGrow: 0, marginHorizontal: -GUTTER },
   stripContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },
-  photo: { borderRadius: RADIUS.card, backgroundColor: colors.surfaceMuted },
+  photo: {
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
   counter: {
     position: 'absolute',
     right: SPACING.sm,

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { toMinorUnits } from '@/core/money';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { getCountryName } from '@/i18n/countries';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
+import { GradeChip } from '@/ui/components/GradeChip';
 import { Column, Row } from '@/ui/components/Layout';
 import { AskingPrice } from '@/ui/market/AskingPrice';
 import type { Listing } from '@/ui/market/queries';
 import { formatPressing } from '@/ui/record/formatPressing';
+import { SPACING } from '@/ui/tokens';
 
 const LONG_TITLE_LENGTH = 40;
 
@@ -36,6 +39,19 @@ export function ListingHeading({ listing }: { listing: Listing }) {
             {pressing}
           </AppText>
         )}
+        <Row gap="xs" isWrapping style={styles.grades}>
+          {(['media', 'sleeve'] as const).map((kind) => (
+            <GradeChip
+              key={kind}
+              label={`${t(`common.grade.${kind}`)} ${listing[`${kind}_grade`] ?? '—'}`}
+            />
+          ))}
+          <AppText variant="caption" color="textMuted" style={styles.date}>
+            {t('market.detail.listedOn', {
+              date: formatDate(new Date(listing.created_at), { day: 'numeric', month: 'short' }),
+            })}
+          </AppText>
+        </Row>
       </Column>
       <Row gap="md">
         <AskingPrice price={listing.price} size="large" />
@@ -47,13 +63,15 @@ export function ListingHeading({ listing }: { listing: Listing }) {
             ])}
           </AppText>
           <AppText variant="detail" color="textMuted">
-            {joinDetails([
-              t('market.detail.shipsFrom', { country: getCountryName(listing.country) }),
-              formatDate(new Date(listing.created_at), { day: 'numeric', month: 'short' }),
-            ])}
+            {t('market.detail.shipsFrom', { country: getCountryName(listing.country) })}
           </AppText>
         </Column>
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grades: { marginTop: SPACING.sm },
+  date: { marginLeft: 'auto' },
+});

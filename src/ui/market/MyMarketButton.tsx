@@ -8,8 +8,8 @@ import { useActionCounts } from '@/ui/market/useActionCounts';
 
 export function MyMarketButton() {
   const { t } = useTranslation();
-  const { orders } = useActionCounts();
-  const count = orders;
+  const { orders, trades } = useActionCounts();
+  const count = orders + trades;
   return (
     <View>
       <Button

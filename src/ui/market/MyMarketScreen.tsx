@@ -10,11 +10,17 @@ import { useActionCounts } from '@/ui/market/useActionCounts';
 import { EarningsList } from '@/ui/orders/EarningsList';
 import { OrderList } from '@/ui/orders/OrderList';
 import { GUTTER, SPACING } from '@/ui/tokens';
+import { TradeList } from '@/ui/trades/TradeList';
 
-const SECTIONS = ['listings', 'orders', 'earnings'] as const;
+const SECTIONS = ['listings', 'orders', 'trades', 'earnings'] as const;
 type Section = (typeof SECTIONS)[number];
 
-const LISTS = { listings: OwnListingList, orders: OrderList, earnings: EarningsList };
+const LISTS = {
+  listings: OwnListingList,
+  orders: OrderList,
+  trades: TradeList,
+  earnings: EarningsList,
+};
 
 /** Without `requestedSection`, it opens on the first section that waits for the user. */
 export function MyMarketScreen({ requestedSection }: { requestedSection?: string }) {
