@@ -24,7 +24,8 @@ export const chat = {
   },
   thread: {
     emptyTitle: 'Start the conversation',
-    emptyMessage: 'Ask about the pressing, its condition or shipping. Only you two see this.',
+    emptyMessage:
+      'Ask about the pressing, its condition or shipping. This thread is between you two.',
     viewListing: 'View listing',
     viewProfile: 'View profile',
     ownPreview: 'You: {{text}}',

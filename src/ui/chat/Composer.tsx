@@ -20,10 +20,11 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { draft, status } = useStore(conversation.store);
+  const hasLoaded = useStore(conversation.history.store, ({ messages }) => messages !== null);
   // The server counts code points.
   const length = [...draft.trim()].length;
   const excessLength = length - MAX_MESSAGE_LENGTH;
-  const isConnecting = isOnline && status === 'connecting';
+  const isConnecting = isOnline && hasLoaded && status === 'connecting';
   const notice =
     (status === 'reconnecting' && t('chat.composer.reconnecting')) ||
     (status === 'refused' && getErrorCodeText('not_a_member'));
