@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { toLocalDate } from '../../src/core/localDate';
 import { getData } from '../support/api';
 import { addresses } from '../support/environment';
+import { addPost } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import {
   createModerator,
@@ -19,11 +18,9 @@ test.describe.configure({ timeout: 180_000 });
 test('moderator tab', async ({ app, page, user }) => {
   const query = { date: toLocalDate(new Date()) };
   const prompt = await getData(user.api.GET('/prompts/daily', { params: { query } }));
-  await user.api.POST('/posts', {
-    body: { id: randomUUID(), text: 'Embers.', prompt_id: prompt.id },
-  });
+  await addPost(user, { text: 'Embers.', prompt_id: prompt.id });
   await app.openAs(await createModerator(), '/moderator');
-  await expect(page.getByText('Hidden', { exact: true })).toBeVisible();
+  await expect(page.getByText('Hidden', { exact: true }).first()).toBeVisible();
   await saveScreenshots(page, 'moderator-queue');
   await page.setViewportSize({ width: 320, height: 640 });
   await saveScreenshots(page, 'moderator-queue-narrow');
@@ -31,6 +28,10 @@ test('moderator tab', async ({ app, page, user }) => {
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 700);
   await saveScreenshots(page, 'moderator-queue-scrolled');
+
+  await openSection(page, 'Disputes');
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await saveScreenshots(page, 'moderator-disputes-section');
 
   await openSection(page, 'Prompts');
   await expect(page.getByText(/^Today/)).toBeVisible();

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getData } from './api';
+import { addPost, followUser } from './feed';
 import { runManageCommand } from './manage';
 import { createUser, type TestUser } from './users';
 
@@ -16,15 +15,15 @@ export async function createModerator(): Promise<TestUser> {
 export async function createReportedPost(follower: TestUser, text: string, reportCount: number) {
   const author = await createUser();
   const handle = String(author.account.handle);
-  await follower.api.PUT('/users/{handle}/follow', { params: { path: { handle } } });
-  const post = await getData(author.api.POST('/posts', { body: { id: randomUUID(), text } }));
+  await followUser(follower, author);
+  const post = await addPost(author, { text });
   for (let index = 0; index < reportCount; index++) {
     const reporter = await createUser();
     await reporter.api.POST('/reports', {
       body: { target_type: 'post', target_id: post.id, category: 'spam' },
     });
   }
-  return { author, handle, post };
+  return { author, handle };
 }
 
 export function openSection(page: Page, name: string): Promise<void> {

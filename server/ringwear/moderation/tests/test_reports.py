@@ -5,7 +5,9 @@ from django.utils import timezone
 
 from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import UserFactory, create_client
+from ringwear.chat.tests.factories import create_thread, send_text
 from ringwear.common.tests.concurrency import run_concurrently
+from ringwear.market.tests.factories import ListingFactory
 from ringwear.moderation.models import Report, ReportCase
 from ringwear.moderation.tests.reporting import (
     TARGET_FACTORIES,
@@ -51,6 +53,14 @@ def test_content_across_a_block_is_not_found(client, user, target_type, is_repor
 
 def test_hidden_post_is_not_found(client):
     assert post_report(client, "post", PostFactory(hidden=True)).status_code == 404
+
+
+def test_only_a_participant_can_report_a_private_message(client, user):
+    listing = ListingFactory()
+    message = send_text(create_thread(listing, user), listing.seller)
+
+    assert post_report(create_client(UserFactory()), "message", message).status_code == 404
+    assert post_report(client, "message", message).status_code == 201
 
 
 def test_suspended_user_cannot_report(db):
