@@ -32,14 +32,14 @@ export const orders = {
     postal_code: 'Postal code (if you have one)',
     country: 'Country',
     phone: 'Phone for the courier (optional)',
-    nameRequired: 'Enter the name of who receives it.',
+    nameRequired: 'Enter the recipient’s name.',
     line1Required: 'Enter the street address.',
     cityRequired: 'Enter the city or town.',
     countryRequired: 'Choose the country.',
   },
   headlines: {
     buyer: {
-      pending_payment: 'Waiting for your payment',
+      pending_payment: 'Payment due',
       paid: 'Being packed',
       shipped: 'On its way',
       delivered: 'Delivered',

@@ -58,7 +58,7 @@ describe('Checkout', () => {
     await advanceTime();
 
     expect(jest.mocked(services.browser.openAuthSession).mock.calls[0]?.[0]).toBe(CHECKOUT_URL);
-    expect(screen.getByRole('heading', { name: 'Waiting for your payment' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Payment due' })).toBeOnTheScreen();
   });
 
   test('names the missing parts of an address', async () => {
