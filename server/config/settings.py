@@ -71,9 +71,11 @@ TIME_ZONE = "UTC"
 USE_I18N = False
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+DATABASES["default"]["OPTIONS"] = {
+    "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
+    # Compiling a query over a large collection takes longer than running it.
+    "options": "-c jit=off",
+    **DATABASES["default"].get("OPTIONS", {}),
 }
 
 REDIS_URL: str = env.str("REDIS_URL")

@@ -36,7 +36,7 @@ class Release(Pressing):
     """A pressing in the Discogs catalog, shared by all of its owners."""
 
     id = models.IntegerField(primary_key=True)
-    master_id = models.IntegerField(null=True)
+    master_id = models.IntegerField(null=True, db_index=True)
     cover_url = models.TextField(default="")
     thumbnail_url = models.TextField(default="")
     # The fields below come only from the release's own Discogs resource.

@@ -61,7 +61,10 @@ def get_post_page(
     else:
         remaining_posts = order_from_cursor(posts, sort_field="created_at", cursor=cursor)
         # get_page reads one post beyond limit to learn whether another page exists.
-        posts = Post.objects.filter(id__in=get_feed_post_ids(viewer_id, remaining_posts, limit + 1))
+        candidate_ids = get_feed_post_ids(viewer_id, remaining_posts, limit + 1)
+        candidates = Post.objects.filter(id__in=candidate_ids).order_by("-created_at", "-id")
+        # Only the posts of the page are joined to their details.
+        posts = Post.objects.filter(id__in=candidates.values("id")[: limit + 1])
     posts = add_post_details(posts, viewer_id)
     return get_page(posts, sort_field="created_at", limit=limit, cursor=cursor)
 

@@ -45,7 +45,7 @@ class Valuation(models.Model):
     prices = build_price_array_field()
     # Above 0 only where the price is a community median.
     sale_counts = ArrayField(models.PositiveIntegerField(), size=len(GRADES))
-    updated_at = models.DateTimeField()
+    updated_at = models.DateTimeField(db_index=True)
     suggested_prices = build_price_array_field()
     suggestions_fetched_at = models.DateTimeField(null=True)
     # When the background task next considers fetching the suggestions again.

@@ -1,23 +1,23 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
-from django.db.models.functions import Coalesce
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.http import Http404
 
 from ringwear.accounts.models import User
 from ringwear.collection.models import Record
 from ringwear.collection.selectors import get_owned_records
 
-# Equal for all pressings of an album. Negation keeps release ids apart from master ids.
-ALBUM_KEY = Coalesce("release__master_id", -F("release_id"))
 SEARCH_FIELD_NAMES = ["artist", "title", "label", "catno"]
 
 
 def filter_common_records(records: QuerySet[Record], viewer_id: UUID) -> QuerySet[Record]:
     """Keep the records of which viewer_id owns any pressing."""
-    viewer_album_keys = get_owned_records(viewer_id).values(album_key=ALBUM_KEY)
-    return records.alias(album_key=ALBUM_KEY).filter(album_key__in=viewer_album_keys)
+    viewer_records = get_owned_records(viewer_id)
+    return records.filter(
+        Exists(viewer_records.filter(release=OuterRef("release")))
+        | Exists(viewer_records.filter(release__master_id=OuterRef("release__master_id")))
+    )
 
 
 def get_public_records(

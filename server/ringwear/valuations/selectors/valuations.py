@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from ringwear.collection.selectors import get_owned_records
@@ -45,12 +45,14 @@ def get_valuation_page(
     """
     next_updated_since = timezone.now() - WINDOW_OVERLAP
     records = get_owned_records(owner_id).filter(release_id__gt=cursor)
+    release_ids = records.values("release_id")
     if updated_since:
-        records = records.filter(
-            Q(release_assigned_at__gte=updated_since)
-            | Q(release__valuation__updated_at__gte=updated_since)
+        # Unlike an OR, a union lets PostgreSQL start from the few updated valuations.
+        updated_release_ids = get_valuations().filter(updated_at__gte=updated_since).values("pk")
+        release_ids = release_ids.filter(release_assigned_at__gte=updated_since).union(
+            release_ids.filter(release_id__in=updated_release_ids), all=True
         )
-    valuations = get_valuations().filter(release_id__in=records.values("release_id"))
+    valuations = get_valuations().filter(release_id__in=release_ids)
     rows = valuations.order_by("release_id").values(
         "release_id", "prices", "sale_counts", "updated_at"
     )
