@@ -30,6 +30,19 @@ export async function unwrap<Data>(call: Promise<ApiResult<Data>>): Promise<Data
   throw isErrorBody(error) ? new ApiError(response.status, error) : new NetworkError();
 }
 
+/**
+ * Like `unwrap`, for a call whose result is stored. A captive portal can answer 200 with an empty
+ * body or JSON of its own, so a success must have the member `fieldName`.
+ */
+export async function unwrapVerified<Data>(
+  call: Promise<ApiResult<Data>>,
+  fieldName: string,
+): Promise<Data> {
+  const data = await unwrap(call);
+  if (!(fieldName in Object(data))) throw new NetworkError();
+  return data;
+}
+
 /** Returns the request options that send `fields` as a multipart form. */
 export function createMultipartOptions<Fields extends Record<string, string | Blob>>(
   fields: Fields,

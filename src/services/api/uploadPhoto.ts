@@ -1,6 +1,6 @@
 import type { Photo } from '@/core/types';
-import { type ApiClient, createMultipartOptions, unwrap } from '@/services/api/client';
+import { type ApiClient, createMultipartOptions, unwrapVerified } from '@/services/api/client';
 
 export function uploadPhoto(api: ApiClient, mediaId: string, file: Blob): Promise<Photo> {
-  return unwrap(api.POST('/media', createMultipartOptions({ id: mediaId, file })));
+  return unwrapVerified(api.POST('/media', createMultipartOptions({ id: mediaId, file })), 'id');
 }

@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Account, Schemas } from '@/core/types';
 import { getUserStorage, JsonStorage } from '@/db/keyValueStore';
-import { type ApiClient, createApiClient, unwrap } from '@/services/api/client';
+import { type ApiClient, createApiClient, unwrap, unwrapVerified } from '@/services/api/client';
 import { Connection } from '@/services/api/Connection';
-import { hasErrorCode, NetworkError } from '@/services/api/errors';
+import { hasErrorCode } from '@/services/api/errors';
 import type { Services } from '@/services/device/services';
 
 type Tokens = Schemas['TokenPair'];
@@ -90,7 +90,7 @@ export class Session {
   private async readOrFetchAccount(): Promise<Account | null> {
     const cachedAccount = await this.storage.read<Account>(ACCOUNT_KEY);
     if (cachedAccount) return cachedAccount;
-    const account = await unwrap(this.api.GET('/account')).catch(() => null);
+    const account = await unwrapVerified(this.api.GET('/account'), 'id').catch(() => null);
     await this.storage.write(ACCOUNT_KEY, account);
     return account;
   }
@@ -139,9 +139,10 @@ export class Session {
   private async refreshTokens(expiredTokens: Tokens): Promise<void> {
     try {
       const body = { refresh: expiredTokens.refresh };
-      const tokens = await unwrap(this.anonymousApi.POST('/auth/refresh', { body }));
-      // A captive portal can answer 200 with an empty body or JSON of its own.
-      if (!tokens?.refresh) throw new NetworkError();
+      const tokens = await unwrapVerified(
+        this.anonymousApi.POST('/auth/refresh', { body }),
+        'refresh',
+      );
       if (this.tokens === expiredTokens) await this.saveTokens(tokens);
     } catch (error) {
       if (hasErrorCode(error, 'refresh_refused') && this.tokens === expiredTokens) {

@@ -1,6 +1,6 @@
 import { toMinorUnits } from '@/core/money';
 import type { Schemas, Valuation } from '@/core/types';
-import { type ApiClient, unwrap } from '@/services/api/client';
+import { type ApiClient, unwrapVerified } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
 import type { LocalCollection } from '@/services/sync/LocalCollection';
 
@@ -9,7 +9,7 @@ export async function pullRows(collection: LocalCollection, api: ApiClient): Pro
   for (let hasMore = true; hasMore;) {
     try {
       const query = { cursor: collection.position.cursor };
-      const page = await unwrap(api.GET('/sync', { params: { query } }));
+      const page = await unwrapVerified(api.GET('/sync', { params: { query } }), 'cursor');
       const { records, gear, spins, cursor } = page;
       hasMore = page.has_more;
       await collection.saveChanges({ records, gear, spins }, { cursor });
@@ -24,7 +24,10 @@ export async function pullRows(collection: LocalCollection, api: ApiClient): Pro
 export async function pullValuations(collection: LocalCollection, api: ApiClient): Promise<void> {
   const updatedSince = collection.position.valuationsUpdatedSince ?? undefined;
   const fetchPage = (cursor?: string) =>
-    unwrap(api.GET('/valuations', { params: { query: { updated_since: updatedSince, cursor } } }));
+    unwrapVerified(
+      api.GET('/valuations', { params: { query: { updated_since: updatedSince, cursor } } }),
+      'results',
+    );
 
   let page = await fetchPage();
   const valuationsUpdatedSince = page.next_updated_since;

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/core/types';
 import type { Operation } from '@/db/outbox';
-import { type ApiClient, unwrap } from '@/services/api/client';
+import { type ApiClient, unwrap, unwrapVerified } from '@/services/api/client';
 
 /** Sends the API call of `operation`, and returns what the server rejected of a bulk call. */
 export async function sendOperation(
@@ -10,12 +10,16 @@ export async function sendOperation(
 ): Promise<Schemas['RecordBulkResult'] | undefined> {
   if (operation.type === 'updateRecords') {
     const body = { ...operation.changes, record_ids: operation.recordIds, edited_at: editedAt };
-    return unwrap(api.PATCH('/records', { body }));
+    return unwrapVerified(api.PATCH('/records', { body }), 'rejected_record_ids');
   }
   if (operation.type === 'deleteRecords') {
-    return unwrap(api.POST('/records/bulk-delete', { body: { record_ids: operation.recordIds } }));
+    const body = { record_ids: operation.recordIds };
+    return unwrapVerified(api.POST('/records/bulk-delete', { body }), 'rejected_record_ids');
   }
-  await unwrap<unknown>(callApi(api, operation, editedAt));
+  const call = callApi(api, operation, editedAt);
+  await unwrap<unknown>(call);
+  // A deletion has no body. Every other call returns the row.
+  if ((await call).response.status !== 204) await unwrapVerified<unknown>(call, 'id');
   return undefined;
 }
 

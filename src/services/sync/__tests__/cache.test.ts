@@ -1,3 +1,4 @@
+import { NetworkError } from '@/services/api/errors';
 import { StorageFullError } from '@/services/sync/LocalCollection';
 import { openDevice } from '@/testing/openDevice';
 import { FakeApi } from '@dev/api/FakeApi';
@@ -116,4 +117,13 @@ test('an edit that cannot be stored is refused and not shown', async () => {
     StorageFullError,
   );
   expect(device.getState().records.get(record.id).notes).toBe('');
+});
+
+test("a captive portal's JSON leaves the cursor as it was", async () => {
+  const { cursor } = device.collection.position;
+  api.on('get', '/sync', () => Response.json({ captive: true }));
+
+  await expect(device.sync()).rejects.toThrow(NetworkError);
+
+  expect(device.collection.position.cursor).toBe(cursor);
 });

@@ -62,6 +62,8 @@ test.each([
   ['401', () => createErrorResponse(401, 'authentication_failed')],
   ["a proxy's error page", () => new Response('<html>', { status: 403 })],
   ["a captive portal's page", () => new Response('<html>')],
+  ["a captive portal's JSON", () => Response.json({ captive: true })],
+  ['an empty 200', () => new Response('', { headers: { 'Content-Length': '0' } })],
 ])('%s keeps the entry however often it occurs', async (_, respond) => {
   api.on('patch', '/records/{record_id}', respond);
   await device.records.update(record, { notes: 'Cleaned' });
