@@ -27,6 +27,11 @@ export function createFakePhotoFiles(content = new Blob(['photo'])): PhotoFiles 
     getUri: (mediaId) => `file:///photos/${mediaId}.jpg`,
     open: async (mediaId) => (mediaIds.has(mediaId) ? content : null),
     remove: async (mediaId) => void mediaIds.delete(mediaId),
+    async removeAllExcept(keptMediaIds) {
+      for (const mediaId of mediaIds) {
+        if (!keptMediaIds.includes(mediaId)) mediaIds.delete(mediaId);
+      }
+    },
     openPicked: async () => content,
   };
 }

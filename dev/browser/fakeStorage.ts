@@ -33,6 +33,13 @@ export async function createFakePhotoFiles(): Promise<PhotoFiles> {
     getUri: (mediaId) => uris.get(mediaId) ?? '',
     open: async (mediaId) => (await idb.get<Blob>(mediaId, store)) ?? null,
     remove: (mediaId) => idb.del(mediaId, store),
+    async removeAllExcept(keptMediaIds) {
+      const mediaIds = await idb.keys<string>(store);
+      await idb.delMany(
+        mediaIds.filter((mediaId) => !keptMediaIds.includes(mediaId)),
+        store,
+      );
+    },
     openPicked,
   };
 }

@@ -36,6 +36,13 @@ export class JsonStorage {
     return values;
   }
 
+  /** Returns the names under which `createChild` finds values. */
+  async getChildNames(): Promise<string[]> {
+    const paths = (await this.getKeys()).map((key) => key.slice(this.prefix.length));
+    const nestedPaths = paths.filter((path) => path.includes('/'));
+    return [...new Set(nestedPaths.map((path) => path.slice(0, path.indexOf('/'))))];
+  }
+
   write(name: string, value: unknown): Promise<void> {
     return this.writeAll(new Map([[name, value]]));
   }
@@ -61,6 +68,12 @@ export class JsonStorage {
   }
 }
 
+const getUsersStorage = (store: KeyValueStore) => new JsonStorage(store).createChild('users');
+
 export function getUserStorage(store: KeyValueStore, userId: string): JsonStorage {
-  return new JsonStorage(store).createChild(`users/${userId}`);
+  return getUsersStorage(store).createChild(userId);
+}
+
+export function listStoredUserIds(store: KeyValueStore): Promise<string[]> {
+  return getUsersStorage(store).getChildNames();
 }

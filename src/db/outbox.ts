@@ -1,4 +1,10 @@
 import type { CollectionRecord, Schemas } from '@/core/types';
+import {
+  getUserStorage,
+  type JsonStorage,
+  type KeyValueStore,
+  listStoredUserIds,
+} from '@/db/keyValueStore';
 
 export type RecordFields = Required<Omit<Schemas['PatchedRecordUpdateRequest'], 'edited_at'>>;
 export type GearFields = Required<Omit<Schemas['PatchedGearUpdateRequest'], 'edited_at'>>;
@@ -56,6 +62,23 @@ export function getPhotoToUpload(operation: Operation): string | null {
     default:
       return null;
   }
+}
+
+export function getOutboxStorage(userStorage: JsonStorage): JsonStorage {
+  return userStorage.createChild('outbox');
+}
+
+/** Returns the ids of the photo files that the stored outboxes of all users need. */
+export async function listPhotosToUpload(store: KeyValueStore): Promise<string[]> {
+  const mediaIds: string[] = [];
+  for (const userId of await listStoredUserIds(store)) {
+    const entries = await getOutboxStorage(getUserStorage(store, userId)).readAll<OutboxEntry>();
+    for (const { operation } of entries.values()) {
+      const mediaId = getPhotoToUpload(operation);
+      if (mediaId) mediaIds.push(mediaId);
+    }
+  }
+  return mediaIds;
 }
 
 function getCreatedId(operation: Operation): string | null {

@@ -11,7 +11,6 @@ export function useSignOut(): () => Promise<void> {
   const { collection } = useUserData();
 
   return async () => {
-    await collection.removeEntries(collection.store.getState().outbox);
     await collection.close();
     await session.signOut();
     await Promise.all([reminders.replaceAll([]), Image.clearDiskCache()]);

@@ -2,13 +2,17 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Account, Schemas } from '@/core/types';
 import { getUserStorage, JsonStorage } from '@/db/keyValueStore';
+import { listPhotosToUpload } from '@/db/outbox';
 import { type ApiClient, createApiClient, unwrap, unwrapVerified } from '@/services/api/client';
 import { Connection } from '@/services/api/Connection';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Services } from '@/services/device/services';
 
 type Tokens = Schemas['TokenPair'];
-type SessionServices = Pick<Services, 'apiUrl' | 'fetch' | 'tokenStore' | 'keyValueStore'>;
+type SessionServices = Pick<
+  Services,
+  'apiUrl' | 'fetch' | 'tokenStore' | 'keyValueStore' | 'photoFiles'
+>;
 
 export interface SessionState {
   isLoaded: boolean;
@@ -70,7 +74,10 @@ export class Session {
       this.anonymousApi.POST('/auth/sign-out', { body }).catch(() => undefined);
     }
     await this.end({ hasExpired: false });
-    if (account) await getUserStorage(this.services.keyValueStore, account.id).clear();
+    const { keyValueStore, photoFiles } = this.services;
+    if (account) await getUserStorage(keyValueStore, account.id).clear();
+    // The remaining outboxes belong to users whose sessions have expired.
+    await photoFiles.removeAllExcept(await listPhotosToUpload(keyValueStore));
   }
 
   async reloadAccount(): Promise<void> {

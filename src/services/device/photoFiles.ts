@@ -7,6 +7,7 @@ export interface PhotoFiles {
   getUri: (mediaId: string) => string;
   open(mediaId: string): Promise<Blob | null>;
   remove(mediaId: string): Promise<void>;
+  removeAllExcept(keptMediaIds: readonly string[]): Promise<void>;
   /** Opens a picked photo that has not been saved. */
   openPicked(sourceUri: string): Promise<Blob>;
 }
@@ -27,6 +28,14 @@ export const photoFiles: PhotoFiles = {
   async remove(mediaId) {
     const file = getFile(mediaId);
     if (file.exists) file.delete();
+  },
+  async removeAllExcept(keptMediaIds) {
+    const directory = getDirectory();
+    if (!directory.exists) return;
+    const keptNames = keptMediaIds.map((mediaId) => getFile(mediaId).name);
+    for (const file of directory.list()) {
+      if (!keptNames.includes(file.name)) file.delete();
+    }
   },
   openPicked: async (sourceUri) => new File(sourceUri),
 };

@@ -9,7 +9,7 @@ import {
   type Tables,
 } from '@/db/CollectionCache';
 import type { JsonStorage } from '@/db/keyValueStore';
-import { getPhotoToUpload, type Operation, type OutboxEntry } from '@/db/outbox';
+import { getOutboxStorage, getPhotoToUpload, type Operation, type OutboxEntry } from '@/db/outbox';
 import type { PhotoFiles } from '@/services/device/photoFiles';
 import { EditClock } from '@/services/sync/EditClock';
 
@@ -47,7 +47,7 @@ export class LocalCollection {
     getPhoneTime: () => number = Date.now,
   ) {
     this.cache = new CollectionCache(storage.createChild('cache'));
-    this.outboxStorage = storage.createChild('outbox');
+    this.outboxStorage = getOutboxStorage(storage);
     this.clock = new EditClock(storage, getPhoneTime);
   }
 

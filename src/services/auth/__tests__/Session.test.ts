@@ -8,6 +8,10 @@ import { buildAccount } from '@dev/api/rows';
 
 const STORED_TOKENS = { access: 'access', refresh: 'refresh' };
 const NEW_TOKENS = { access: 'new-access', refresh: 'new-refresh' };
+const PHOTO_ENTRY = {
+  sequence: 1,
+  operation: { type: 'addRecordPhoto', recordId: 'record', mediaId: 'unsent-photo' },
+};
 
 async function openSession({ isSignedIn = true } = {}) {
   const api = new FakeApi();
@@ -207,11 +211,33 @@ describe('signOut', () => {
   test("keeps another user's outbox", async () => {
     const { services, session } = await openSession();
     const otherStorage = getUserStorage(services.keyValueStore, 'other-user');
-    await otherStorage.write('outbox/1', { sequence: 1 });
+    await otherStorage.write('outbox/1', PHOTO_ENTRY);
 
     await session.signOut();
 
-    expect(await otherStorage.read('outbox/1')).toEqual({ sequence: 1 });
+    expect(await otherStorage.read('outbox/1')).toEqual(PHOTO_ENTRY);
+  });
+
+  test('removes the photo files of drafts and unsent edits', async () => {
+    const { services, session, storage } = await openSession();
+    await storage.write('outbox/1', PHOTO_ENTRY);
+    await services.photoFiles.save('unsent-photo', 'file:///picked.jpg');
+    await services.photoFiles.save('draft-photo', 'file:///picked.jpg');
+
+    await session.signOut();
+
+    expect(await services.photoFiles.open('unsent-photo')).toBeNull();
+    expect(await services.photoFiles.open('draft-photo')).toBeNull();
+  });
+
+  test("keeps the photo files of another user's outbox", async () => {
+    const { services, session } = await openSession();
+    await getUserStorage(services.keyValueStore, 'other-user').write('outbox/1', PHOTO_ENTRY);
+    await services.photoFiles.save('unsent-photo', 'file:///picked.jpg');
+
+    await session.signOut();
+
+    expect(await services.photoFiles.open('unsent-photo')).not.toBeNull();
   });
 
   test('is not undone by a refresh in progress', async () => {
