@@ -2,7 +2,9 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from rest_framework.exceptions import Throttled
 
+from ringwear.catalog.discogs.errors import DiscogsError
 from ringwear.catalog.models import Release
 from ringwear.catalog.services.releases import fetch_price_suggestions
 from ringwear.common.grades import MediaGrade
@@ -16,12 +18,20 @@ PRICE_REQUESTS_PER_USER = "8/minute"
 
 
 def price_release(*, user_id: UUID, release_id: int) -> Valuation:
-    """Return the valuation of release_id, first fetching its suggestions unless they are fresh."""
+    """Return the valuation of release_id, first fetching its suggestions unless they are fresh.
+
+    A failed or throttled fetch is raised only if the release has no stored valuation.
+    """
     get_object_or_404(Release, id=release_id)
+    valuations = get_valuations().filter(release_id=release_id)
     if not has_fresh_suggestions(release_id):
-        enforce_rate_limit(PRICE_REQUESTS_PER_USER, action="price_release", subject=user_id)
-        refresh_suggestions(release_id, is_interactive=True)
-    return get_valuations().get(release_id=release_id)
+        try:
+            enforce_rate_limit(PRICE_REQUESTS_PER_USER, action="price_release", subject=user_id)
+            refresh_suggestions(release_id, is_interactive=True)
+        except (DiscogsError, Throttled):
+            if not valuations.exists():
+                raise
+    return valuations.get()
 
 
 def has_fresh_suggestions(release_id: int) -> bool:

@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
 from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.catalog.tests.factories import ReleaseFactory
 from ringwear.valuations.services import suggestions
@@ -39,3 +43,25 @@ def test_missing_token_is_reported(client, settings):
     settings.DISCOGS_TOKEN = ""
 
     assert request_price(client, ReleaseFactory()).json()["code"] == "catalog_not_configured"
+
+
+def create_stale_valuation():
+    return ValuationFactory(suggestions_fetched_at=timezone.now() - timedelta(days=1))
+
+
+def test_stale_valuation_is_returned_when_discogs_cannot_be_asked(client, settings):
+    settings.DISCOGS_TOKEN = ""
+    release = create_stale_valuation().release
+
+    response = request_price(client, release)
+
+    assert (response.status_code, response.json()["release_id"]) == (200, release.id)
+
+
+def test_stale_valuation_is_returned_over_the_user_limit(client, fake_discogs, monkeypatch):
+    monkeypatch.setattr(suggestions, "PRICE_REQUESTS_PER_USER", "1/minute")
+    request_price(client, ReleaseFactory())
+
+    response = request_price(client, create_stale_valuation().release)
+
+    assert (response.status_code, fake_discogs.count_requests()) == (200, 1)
