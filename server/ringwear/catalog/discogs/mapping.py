@@ -18,6 +18,8 @@ VINYL_FORMAT_NAME = "Vinyl"
 NAME_SUFFIX_PATTERN = re.compile(r"(?:\*| \(\d{1,3}\))+(?=$|[\s,])")
 # The descriptions that name the disc, which a quantity prefixes: `2xLP`.
 DISC_SIZE_PATTERN = re.compile(r'LP|[\d½.]+"')
+# NUL, and the unpaired surrogate that JSON holds when a text was cut in the middle of an emoji.
+UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 
 def parse_release(data: Json) -> Release:
@@ -126,8 +128,8 @@ def clean_catno(catno: str) -> str:
 
 
 def clean_text(value: object) -> str:
-    """Return value as trimmed text without NUL characters, which PostgreSQL cannot store."""
-    return str(value or "").replace("\x00", "").strip()
+    """Return value as trimmed text that PostgreSQL can store."""
+    return UNSTORABLE_CHARACTER_PATTERN.sub("", str(value or "")).strip()
 
 
 def join_distinct(texts: Iterable[str]) -> str:

@@ -1,3 +1,4 @@
+import pytest
 from django.utils import timezone
 
 from ringwear.catalog.models import Release
@@ -13,6 +14,15 @@ def test_values_of_every_type_are_stored_unchanged(db):
         "tracklist": [{"title": "A", "is_heading": False}],
         "details_fetched_at": timezone.now(),
     }
+
+    insert_rows([Release(**fields)])
+
+    assert Release.objects.values(*fields).get() == fields
+
+
+@pytest.mark.parametrize("text", ["", "null", "NULL", "{a,b}", "%s", "\\u0000", " a\r\n\t\x1f "])
+def test_text_that_resembles_syntax_is_stored_unchanged(db, text):
+    fields = {"id": 1, "title": text, "genres": [text], "tracklist": [{"title": text}]}
 
     insert_rows([Release(**fields)])
 

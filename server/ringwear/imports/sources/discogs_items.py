@@ -9,6 +9,10 @@ from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
 from ringwear.collection.serializers.records import MAX_NOTES_LENGTH
 from ringwear.imports.items import ImportItem
 
+# Discogs' own placeholders. The API and the CSV import refuse a record without these two fields.
+DEFAULT_ARTIST = "Unknown Artist"
+DEFAULT_TITLE = "Untitled"
+
 
 def find_field_ids(collection_fields: list[Json]) -> dict[str, int]:
     """Return the ids of the user's fields for media_grade, sleeve_grade and notes, if they exist.
@@ -32,6 +36,8 @@ def parse_item(data: Json, release: Release, field_ids: dict[str, int]) -> Impor
     values = {name: clean_text(values_by_id.get(field_id)) for name, field_id in field_ids.items()}
     record_fields: dict[str, Any] = {
         **{name: getattr(release, name) for name in PRESSING_FIELD_NAMES},
+        "artist": release.artist or DEFAULT_ARTIST,
+        "title": release.title or DEFAULT_TITLE,
         "release_id": release.id,
         "media_grade": MEDIA_GRADES_BY_NAME.get(values.get("media_grade", "")),
         "sleeve_grade": SLEEVE_GRADES_BY_NAME.get(values.get("sleeve_grade", "")),

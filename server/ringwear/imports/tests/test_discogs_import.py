@@ -89,6 +89,19 @@ def test_grades_and_notes_are_kept(import_one_item):
     assert [record.media_grade, record.sleeve_grade, record.notes] == ["VG+", "None", values[2]]
 
 
+@pytest.mark.parametrize("character", ["\x00", "\ud83c"], ids=["nul", "unpaired_surrogate"])
+def test_unstorable_character_does_not_fail_the_page(import_one_item, character):
+    record = import_one_item(notes=[{"field_id": 3, "value": f"Signed{character}"}])
+
+    assert record.notes == "Signed"
+
+
+def test_item_without_artist_or_title_gets_values_that_the_api_accepts(import_one_item):
+    record = import_one_item(basic_information={"id": 5, "title": "", "artists": []})
+
+    assert (record.artist, record.title) == ("Unknown Artist", "Untitled")
+
+
 def test_ungraded_item_gets_no_grade(import_one_item):
     record = import_one_item()
 
