@@ -101,6 +101,6 @@ def find_invalid_cause(parsed: ParsedRow, table: Table) -> str | None:
     absent_field_names = {column.field_name for i, column in table.columns if i >= len(cells)}
     if absent_field_names & REQUIRED_FIELD_NAMES:
         return "missing_cells"
-    if not parsed.fields.keys() >= {"artist", "title"}:
+    if not (parsed.fields.get("artist") and parsed.fields.get("title")):
         return "missing_artist_or_title"
     return parsed.causes.get("release_id")

@@ -62,6 +62,7 @@ def test_unusable_file_is_refused_with_its_cause(client, code):
         (b"A,B,C,8", "extra_cells"),
         (b"A,B", "missing_cells"),
         (b"A,,8", "missing_artist_or_title"),
+        (b"*,B,8", "missing_artist_or_title"),
     ],
 )
 def test_bad_row_does_not_affect_the_next(line, expected_cause):
