@@ -8,6 +8,8 @@ from django.core.mail import send_mail
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
+from django.utils.encoding import punycode
+from rest_framework.exceptions import ValidationError
 
 from ringwear.accounts.errors import ExpiredCodeError, MailUnavailableError, WrongCodeError
 from ringwear.accounts.models import SignInCode, User
@@ -19,6 +21,7 @@ MAX_FAILED_ATTEMPTS = 5
 
 def send_sign_in_code(*, email: str, client_ip: str) -> None:
     """Mail a new code to email, replacing any earlier one."""
+    validate_recipient(email)
     enforce_rate_limit(settings.SIGN_IN_SENDS_PER_IP, action="send_code", subject=client_ip)
     enforce_rate_limit(settings.SIGN_IN_SENDS_PER_ADDRESS, action="send_code", subject=email)
     code = f"{secrets.randbelow(1_000_000):06}"
@@ -42,6 +45,19 @@ def send_sign_in_code(*, email: str, client_ip: str) -> None:
         )
     except OSError as error:
         raise MailUnavailableError from error
+
+
+def validate_recipient(email: str) -> None:
+    """Refuse what Django's EmailValidator accepts but mail cannot deliver as written.
+
+    IDNA drops some invisible characters, so a pasted address could start a second account.
+    """
+    if not email.isprintable():
+        raise ValidationError({"email": ["Contains an invisible character."]})
+    try:
+        punycode(email.rpartition("@")[2])
+    except UnicodeError as error:
+        raise ValidationError({"email": ["The domain is not valid IDNA."]}) from error
 
 
 def verify_sign_in_code(*, email: str, code: str, client_ip: str) -> User:

@@ -116,3 +116,12 @@ def test_smtp_failure_is_reported(monkeypatch):
     monkeypatch.setattr("ringwear.accounts.services.sign_in.send_mail", refuse_connection)
 
     assert start_sign_in().json()["code"] == "mail_unavailable"
+
+
+@pytest.mark.parametrize(
+    "email",
+    ["mara@example.com\u200b", "mara@example.com\u200e", "mara@a\u05d0.com"],
+    ids=["zero_width_space", "direction_mark", "mixed_direction_domain"],
+)
+def test_undeliverable_address_is_refused(email):
+    assert start_sign_in(email).json()["fields"].keys() == {"email"}
