@@ -6,7 +6,7 @@ from uuid import UUID
 
 from django.conf import settings
 
-from ringwear.catalog.discogs.budget import get_redis
+from ringwear.common.redis_client import get_redis
 
 # Sockets renew their entries well within this time. Those of a dead process expire.
 PRESENCE_LIFETIME_SECONDS = 50

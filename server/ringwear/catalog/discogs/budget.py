@@ -8,15 +8,14 @@ what imports leave. A 429 from Discogs pauses every priority.
 
 import time
 from enum import Enum, auto
-from functools import cache
 from typing import cast
 
 from django.conf import settings
 from limits import RateLimitItemPerMinute
-from redis import Redis
 
 from ringwear.catalog.discogs.errors import BudgetExhaustedError
 from ringwear.common.rate_limits import get_rate_limiter
+from ringwear.common.redis_client import get_redis
 
 INTERACTIVE_RESERVE = 12
 # Covers the time in which an import stores one page and asks for the next.
@@ -74,8 +73,3 @@ def get_pause_seconds(priority: Priority) -> float:
 
 def get_pause_key(priority: Priority) -> str:
     return f"{settings.REDIS_KEY_PREFIX}:discogs_paused_until:{priority.name}"
-
-
-@cache
-def get_redis() -> Redis:
-    return Redis.from_url(settings.REDIS_URL)

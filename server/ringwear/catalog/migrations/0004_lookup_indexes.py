@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('catalog', '0003_search_indexes'),
+        ("catalog", "0003_search_indexes"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='release',
-            name='master_id',
+            model_name="release",
+            name="master_id",
             field=models.IntegerField(db_index=True, null=True),
         ),
     ]
