@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { LocalDate } from '@/core/localDate';
 import { useToday } from '@/hooks/useToday';
+import { formatDay, formatTime } from '@/i18n/formatDay';
 import type { ChatMessage } from '@/services/chat/MessageHistory';
 import { Bubble } from '@/ui/chat/Bubble';
 import type { MessageRow } from '@/ui/chat/messageRows';
@@ -12,7 +13,6 @@ import { AppText } from '@/ui/components/AppText';
 import { Avatar } from '@/ui/components/Avatar';
 import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
-import { formatDay, formatTime } from '@/ui/listening/formatDay';
 import { createThemedStyles } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { type LocalDate, parseLocalDate } from '@/core/localDate';
 import { formatNumber, joinDetails } from '@/i18n/format';
+import { formatDay } from '@/i18n/formatDay';
 import { AppText } from '@/ui/components/AppText';
 import { Cover } from '@/ui/components/Cover';
 import { Touchable } from '@/ui/components/Touchable';
-import { formatDay } from '@/ui/listening/formatDay';
 import { useDayRecord } from '@/ui/listening/useDayRecord';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';

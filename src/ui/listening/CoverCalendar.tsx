@@ -11,13 +11,13 @@ import { useSpins } from '@/hooks/useCollection';
 import { useToday } from '@/hooks/useToday';
 import { getFirstWeekday } from '@/i18n/firstWeekday';
 import { formatDate } from '@/i18n/format';
+import { formatMonth } from '@/i18n/formatDay';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
 import { IconButton } from '@/ui/components/IconButton';
 import { Row } from '@/ui/components/Layout';
 import { CalendarDay } from '@/ui/listening/CalendarDay';
 import { DAYS_PER_WEEK, listCalendarWeeks } from '@/ui/listening/calendarWeeks';
-import { formatMonth } from '@/ui/listening/formatDay';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
 /** The screen's gutter, and the card's padding and border. */

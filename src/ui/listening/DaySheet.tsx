@@ -6,11 +6,12 @@ import type { LocalDate } from '@/core/localDate';
 import { groupSpinsByDate, sortLatestFirst } from '@/core/spinsByDate';
 import { useSpins } from '@/hooks/useCollection';
 import { useToday } from '@/hooks/useToday';
+import { formatDay } from '@/i18n/formatDay';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ListCard } from '@/ui/components/Card';
 import { Sheet, type SheetProps } from '@/ui/components/Sheet';
-import { formatDay, getSpinDay } from '@/ui/listening/formatDay';
+import { getSpinDay } from '@/ui/listening/getSpinDay';
 import { SpinRow } from '@/ui/listening/SpinRow';
 
 /** The spins of one day. Today and yesterday also offer to log one. */

@@ -5,13 +5,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatTime } from '@/i18n/formatDay';
 import { useServices } from '@/providers/ServicesProvider';
 import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { ListCard } from '@/ui/components/Card';
 import { Column } from '@/ui/components/Layout';
 import { ListRow, SwitchRow } from '@/ui/components/ListRow';
-import { formatTime } from '@/ui/listening/formatDay';
 import { useReminderPreference } from '@/ui/listening/useReminderPreference';
 import { showErrorToast } from '@/ui/toast';
 

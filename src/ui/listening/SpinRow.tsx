@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import type { Spin } from '@/core/types';
 import { useRecord, useRepositories } from '@/hooks/useCollection';
 import { joinDetails } from '@/i18n/format';
+import { formatTime } from '@/i18n/formatDay';
 import { IconButton } from '@/ui/components/IconButton';
 import { Column, Row } from '@/ui/components/Layout';
 import { RecordRow } from '@/ui/components/RecordRow';
 import { playHaptic } from '@/ui/haptics';
-import { formatTime } from '@/ui/listening/formatDay';
 import { showErrorToast, showToast } from '@/ui/toast';
 import { SPACING } from '@/ui/tokens';
 

@@ -1,18 +1,11 @@
 import { addLocalDays, type LocalDate, parseLocalDate } from '@/core/localDate';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
-import type { SpinDay } from '@/repositories/spins';
-
-/** Returns undefined for a date on which a spin can no longer be logged. */
-export function getSpinDay(date: LocalDate, today: LocalDate): SpinDay | undefined {
-  if (date === today) return 'today';
-  return date === addLocalDays(today, -1) ? 'yesterday' : undefined;
-}
 
 /** Returns "Today", "Yesterday" or "Friday, January 8", with the year unless it is today's. */
 export function formatDay(date: LocalDate, today: LocalDate): string {
-  const spinDay = getSpinDay(date, today);
-  if (spinDay) return i18n.t(`listening.${spinDay}`);
+  if (date === today) return i18n.t('listening.today');
+  if (date === addLocalDays(today, -1)) return i18n.t('listening.yesterday');
   return formatDate(parseLocalDate(date), {
     weekday: 'long',
     day: 'numeric',
