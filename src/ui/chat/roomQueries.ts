@@ -15,6 +15,13 @@ export function useRoom(roomId: string) {
   });
 }
 
+export function useAllRooms() {
+  const api = useApi();
+  return usePagedQuery(['rooms', 'all'], (cursor) =>
+    unwrap(api.GET('/rooms', { params: { query: { cursor } } })),
+  );
+}
+
 export function useJoinedRooms() {
   const api = useApi();
   return usePagedQuery(['rooms', 'joined'], (cursor) =>
@@ -49,7 +56,7 @@ export function useSetMembership(roomId: string) {
           : api.DELETE('/rooms/{room_id}/membership', options),
       ),
     onSuccess: (room) => {
-      queryClient.setQueryData(['rooms', roomId], room);
+      queryClient.setQueryData(['rooms', room.id], room);
       return queryClient.invalidateQueries({
         predicate: ({ queryKey }) => queryKey[0] === 'rooms' || queryKey[0] === 'discover',
       });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/core/types';
+import { useAllRooms } from '@/ui/chat/roomQueries';
 import { RoomRow } from '@/ui/chat/RoomRow';
 import { OfflineBanner } from '@/ui/components/Banner';
 import { DiscogsAttribution } from '@/ui/components/DiscogsAttribution';
@@ -18,7 +19,7 @@ import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { CollectorSuggestionList } from '@/ui/discover/CollectorSuggestionList';
 import { NoPressings } from '@/ui/discover/NoSuggestions';
 import { PressingTile } from '@/ui/discover/PressingTile';
-import { useAllRooms, useSuggestions } from '@/ui/discover/queries';
+import { useSuggestions } from '@/ui/discover/queries';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
 interface SuggestionsScreenProps {

@@ -4,7 +4,6 @@ import { useCallback } from 'react';
 
 import { getOwnership } from '@/core/ownership';
 import { useOwnedRecords } from '@/hooks/useCollection';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 
@@ -36,11 +35,4 @@ export function useSearch(text: string) {
     queryFn: () => unwrap(api.GET('/search', { params: { query: { q: text } } })),
     placeholderData: keepPreviousData,
   });
-}
-
-export function useAllRooms() {
-  const api = useApi();
-  return usePagedQuery(['rooms', 'all'], (cursor) =>
-    unwrap(api.GET('/rooms', { params: { query: { cursor } } })),
-  );
 }

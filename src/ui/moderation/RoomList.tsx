@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/providers/SessionProvider';
+import { useAllRooms } from '@/ui/chat/roomQueries';
 import { RoomRow } from '@/ui/chat/RoomRow';
 import { Button } from '@/ui/components/Button';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { PagedList } from '@/ui/components/PagedList';
-import { useAllRooms } from '@/ui/moderation/queries';
 
 export function RoomList() {
   const { t } = useTranslation();

@@ -100,13 +100,6 @@ export function useSetPrompt(date: LocalDate) {
   });
 }
 
-export function useAllRooms() {
-  const api = useApi();
-  return usePagedQuery(['rooms', 'all'], (cursor) =>
-    unwrap(api.GET('/rooms', { params: { query: { cursor } } })),
-  );
-}
-
 export function useCreateRoom() {
   const api = useApi();
   return useMutation({
