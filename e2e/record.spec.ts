@@ -30,9 +30,10 @@ test('check 2: manual add and total value', async ({ app, page, user }) => {
   await expect.poll(() => listRecords(user)).toMatchObject([{ media_grade: 'VG+' }]);
 });
 
-test('check 11: offline behaviour of the collection', async ({ app, page, user }) => {
-  const record = await addRecord(user, MANUAL_RECORD);
-  await app.openAs(user, `/record/${record.id}`);
+test('check 11: offline behaviour', async ({ app, page, user }) => {
+  await addRecord(user, MANUAL_RECORD);
+  await app.openAs(user);
+  await page.getByRole('button', { name: /Blue Hours/ }).click();
   await expect(page.getByRole('heading', { name: 'Blue Hours' })).toBeVisible();
   await app.goOffline();
 
@@ -43,7 +44,14 @@ test('check 11: offline behaviour of the collection', async ({ app, page, user }
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
   await expect(page.getByText('Bought on the ferry')).toBeVisible();
   expect(await listRecords(user)).toMatchObject([{ notes: '' }]);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Market' }).click();
+  const offlineBanner = page.getByText('Offline. This needs a connection.');
+  await expect(offlineBanner).toBeVisible();
+
   await app.goOnline();
+  await expect(offlineBanner).toBeHidden();
   await expect.poll(() => listRecords(user)).toMatchObject([{ notes: 'Bought on the ferry' }]);
 });
 
