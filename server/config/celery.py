@@ -39,6 +39,10 @@ app.conf.beat_schedule = {
         "task": "ringwear.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(hour=4, minute=0),
     },
+    "delete-pending-files": {
+        "task": "ringwear.profiles.tasks.delete_pending_files",
+        "schedule": crontab(minute=15),
+    },
     "delete-unreferenced-media": {
         "task": "ringwear.media.tasks.delete_unreferenced_media",
         "schedule": crontab(hour=4, minute=30),
