@@ -21,7 +21,7 @@ export const TEST_SETTINGS: Environment = {
 
 let pythonPath: string | undefined;
 
-export function getPythonPath(): string {
+function getPythonPath(): string {
   if (pythonPath === undefined) {
     const poetry = spawnSync('poetry', ['env', 'info', '--executable'], {
       cwd: SERVER_DIRECTORY,
