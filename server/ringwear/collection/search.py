@@ -11,10 +11,10 @@ SEARCHED_FIELD_NAMES = ["artist", "title", "label", "catno", "variant"]
 IGNORED_CHARACTERS = r"[\u0300-\u036f\u0027\u2019]"
 
 
-def build_search_vector(*, prefix: str = "") -> SearchVector:
-    """Return the words of the record at the lookup path prefix, as the search index has them."""
+def build_search_vector() -> SearchVector:
+    """Return the words of a record, as the search index has them."""
     text = Func(
-        *(prefix + name for name in SEARCHED_FIELD_NAMES),
+        *SEARCHED_FIELD_NAMES,
         arg_joiner=" || ' ' || ",
         output_field=TextField(),
         template="normalize(%(expressions)s, NFKD)",
