@@ -1,8 +1,10 @@
 """Orders in every state with the test login as buyer and as seller, and the community's ratings."""
 
 import uuid
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import timedelta
+from itertools import cycle
 from random import Random
 from typing import cast
 
@@ -75,6 +77,7 @@ class OrderSimulator:
     gateway: FakeGateway
     moderator: User
     random: Random
+    ratings: Iterator[tuple[int, str]]
 
     def create_order(
         self, buyer: User, seller: User, age_days: int, steps: list[str], address: dict[str, str]
@@ -129,7 +132,7 @@ class OrderSimulator:
                     note=SETTLEMENT_NOTE,
                 )
             case "rate":
-                stars, text = self.random.choice(SELLER_RATINGS)
+                stars, text = next(self.ratings)
                 create_rating(
                     rating_id=uuid.uuid4(),
                     rater_id=buyer_id,
@@ -150,8 +153,8 @@ def seed_data(user: User) -> None:
     moderator = User.objects.filter(role=Role.MODERATOR).earliest("created_at")
     own_address, member_address = ADDRESSES
     with use_in_process_gateway() as gateway:
-        simulator = OrderSimulator(gateway, moderator, Random("orders"))
-        for index, seller in enumerate(members[:-2]):
+        simulator = OrderSimulator(gateway, moderator, Random("orders"), cycle(SELLER_RATINGS))
+        for index, seller in enumerate(members):
             steps = [*COMPLETED, "rate", "transfer"]
             simulator.create_order(members[index - 1], seller, 60 + index, steps, member_address)
         for seller, (age_days, steps) in zip(members, PURCHASES, strict=False):

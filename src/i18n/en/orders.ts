@@ -214,7 +214,7 @@ export const orders = {
     payments_unavailable: 'Payments aren’t set up on Ringwear right now. You can still trade.',
     payment_provider_unavailable: 'The payment service isn’t answering. Try again in a moment.',
     buying_own_listing: 'This is your own listing.',
-    listing_not_for_sale: 'Someone else got there first, or the seller took it off sale.',
+    listing_not_for_sale: 'It’s reserved, sold or withdrawn. If you ordered it, it’s in My Market.',
     order_terms_changed: 'The seller has just changed this listing. Check it again before you pay.',
     too_many_unpaid_orders: 'You have 3 unpaid orders. Pay or cancel one in My Market first.',
     order_state_conflict: 'This order has moved on, so that’s no longer possible.',
