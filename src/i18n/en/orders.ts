@@ -1,6 +1,6 @@
 export const orders = {
   title: 'Order',
-  deletedUser: 'a former member',
+  deletedUser: 'a deleted account',
   fromSeller: 'from {{handle}}',
   toBuyer: 'to {{handle}}',
   message: 'Message {{handle}}',

@@ -13,7 +13,7 @@ MAX_STARS = 5
 
 
 class Rating(models.Model):
-    """One party's rating of the other. Its share of User.seller_rating outlives the row."""
+    """One party's rating of the other."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     order = models.ForeignKey(

@@ -1,18 +1,15 @@
 from uuid import UUID
 
-from django.db.models import Case, Q, QuerySet, TextField, Value, When
-from django.db.models.functions import Cast, Concat
+from django.db.models import Q, QuerySet
 
 from ringwear.market.models.orders import (
     FUNDED_ORDER_STATES,
     OPEN_ORDER_STATES,
     Order,
     OrderAddress,
-    OrderGroup,
     OrderState,
 )
-
-GROUP_RANKS = {OrderGroup.NEEDS_ACTION: "3", OrderGroup.IN_PROGRESS: "2", OrderGroup.CLOSED: "1"}
+from ringwear.market.selectors.groups import annotate_groups
 
 
 def get_visible_orders(user_id: UUID) -> QuerySet[Order]:
@@ -31,15 +28,11 @@ def build_needs_action_filter(user_id: UUID) -> Q:
 
 
 def get_grouped_orders(user_id: UUID) -> QuerySet[Order]:
-    """Return the visible orders with `group`, and a `sort_key` of group rank, then created_at."""
-    group = Case(
-        When(build_needs_action_filter(user_id), then=Value(OrderGroup.NEEDS_ACTION)),
-        When(state__in=OPEN_ORDER_STATES, then=Value(OrderGroup.IN_PROGRESS)),
-        default=Value(OrderGroup.CLOSED),
+    orders: QuerySet[Order] = annotate_groups(
+        get_visible_orders(user_id),
+        needs_action=build_needs_action_filter(user_id),
+        is_open=Q(state__in=OPEN_ORDER_STATES),
     )
-    rank = Case(*(When(group=name, then=Value(rank)) for name, rank in GROUP_RANKS.items()))
-    sort_key = Concat(rank, Cast("created_at", TextField()), output_field=TextField())
-    orders = get_visible_orders(user_id).annotate(group=group).annotate(sort_key=sort_key)
     return orders.select_related("release", "buyer__avatar", "seller__avatar").defer(
         "release__tracklist", "release__identifiers"
     )

@@ -1,13 +1,12 @@
 """What happens to orders without a request. Each step re-reads the order under its lock."""
 
-import logging
-from collections.abc import Callable
 from uuid import UUID
 
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from ringwear.market.models.orders import Order, OrderEventKind, OrderState
+from ringwear.market.services.batches import process_rows
 from ringwear.market.services.checkout import apply_payment
 from ringwear.market.services.order_closing import complete_order, reverse_order
 from ringwear.market.services.order_states import apply_event, lock_order, notify_party
@@ -15,25 +14,14 @@ from ringwear.notifications.models import NotificationKind
 from ringwear.payments.selectors import get_paid_subject_ids, get_refunded_subject_ids
 from ringwear.payments.services.payments import check_payment_before_expiry
 
-logger = logging.getLogger(__name__)
-
 
 def process_expired_orders() -> None:
     now = timezone.now()
     unpaid_orders = Order.objects.filter(state=OrderState.PENDING_PAYMENT)
-    process_orders(unpaid_orders.filter(id__in=get_paid_subject_ids()), apply_payment)
-    process_orders(Order.objects.filter(deadline_at__lte=now), expire_order)
-    process_orders(Order.objects.filter(reminder_at__lte=now), send_ship_reminder)
-    process_orders(get_unreported_late_refunds(), report_late_refund)
-
-
-def process_orders(orders: QuerySet[Order], process_order: Callable[[UUID], None]) -> None:
-    """Call process_order on each of orders. One that fails does not hold up the others."""
-    for order_id in orders.order_by("deadline_at").values_list("id", flat=True):
-        try:
-            process_order(order_id)
-        except Exception:
-            logger.exception("%s failed for order %s.", process_order.__name__, order_id)
+    process_rows(unpaid_orders.filter(id__in=get_paid_subject_ids()), apply_payment)
+    process_rows(Order.objects.filter(deadline_at__lte=now), expire_order)
+    process_rows(Order.objects.filter(reminder_at__lte=now), send_ship_reminder)
+    process_rows(get_unreported_late_refunds(), report_late_refund)
 
 
 def expire_order(order_id: UUID) -> None:
