@@ -33,6 +33,7 @@ from ringwear.market.services.order_states import (
     notify_party,
 )
 from ringwear.market.services.reservations import reserve_records
+from ringwear.market.services.subject_ids import claim_subject_id
 from ringwear.notifications.models import NotificationKind
 from ringwear.payments.models import PaymentSubject
 from ringwear.payments.provider import require_payment_provider
@@ -67,6 +68,7 @@ def create_order(
     with lock_collections(buyer_id, seller_id) as counters:
         if order := find_repeated_order(order_id, buyer_id):
             return order
+        claim_subject_id(order_id)
         listing = get_object_or_404(listings.select_for_update())
         order = build_order(order_id, buyer_id, listing)
         if order.total != expected_total or expected_revision not in (None, listing.revision):

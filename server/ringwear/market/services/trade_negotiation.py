@@ -29,6 +29,7 @@ from ringwear.market.models.trades import (
 from ringwear.market.selectors.listings import get_visible_listings
 from ringwear.market.selectors.trade_records import get_tradable_listings
 from ringwear.market.services.reservations import reserve_records
+from ringwear.market.services.subject_ids import claim_subject_id
 from ringwear.market.services.trade_states import (
     apply_trade_event,
     lock_trade_as_party,
@@ -50,6 +51,7 @@ def propose_trade(*, proposer_id: UUID, listing_id: UUID, draft: TermsDraft) -> 
     with lock_collections(proposer_id, listing.seller_id):
         if is_repeated_draft(draft, trade_id=draft.id, author_id=proposer_id):
             return
+        claim_subject_id(draft.id)
         if not get_tradable_listings(listing.seller_id).contains(listing):
             raise ListingNotForTradeError
         proposals = Trade.objects.filter(listing=listing, state__in=NEGOTIATING_TRADE_STATES)
