@@ -34,12 +34,18 @@ def reserve_records(counters: Counters, record_ids: Collection[UUID]) -> list[Re
 def release_records(
     counters: Counters, record_ids: Collection[UUID], *, relist: bool = True
 ) -> None:
-    """End the reservation of record_ids. Their listings become active, or else withdrawn."""
+    """End the reservation of record_ids. Their listings become active, or else withdrawn.
+
+    A suspension withdraws its user's active listings, so theirs are withdrawn despite relist.
+    """
     records = Record.objects.filter(id__in=record_ids, market_state=MarketState.RESERVED).in_bulk()
-    listings = lock_open_listings(records)
-    for listing in listings:
-        set_listing_state(listing, ListingState.ACTIVE if relist else ListingState.WITHDRAWN)
-    relisted_ids = {listing.record_id for listing in listings if relist}
+    relisted_ids = set()
+    for listing in lock_open_listings(records):
+        if relist and listing.seller.suspended_at is None:
+            set_listing_state(listing, ListingState.ACTIVE)
+            relisted_ids.add(listing.record_id)
+        else:
+            set_listing_state(listing, ListingState.WITHDRAWN)
     for record in records.values():
         state = MarketState.LISTED if record.id in relisted_ids else MarketState.NONE
         set_market_state(counters[record.owner_id], record, state)

@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from django.utils import timezone
 
 from ringwear.catalog.tests.factories import ReleaseFactory
 from ringwear.collection.models import Record, RecordPhoto
@@ -134,3 +135,14 @@ def test_record_is_transferred_once(user):
         transfer_to(user, listing)
 
     assert Record.objects.filter(deleted=False).count() == 1
+
+
+def test_released_listing_of_a_suspended_seller_is_withdrawn():
+    listing = ListingFactory()
+    call_locked(reserve_records, listing.record)
+    listing.seller.suspended_at = timezone.now()
+    listing.seller.save()
+
+    call_locked(release_records, listing.record)
+
+    assert get_states(listing) == ("withdrawn", "none")
