@@ -11,6 +11,7 @@ from ringwear.market.services.trade_states import (
     apply_trade_event,
     lock_trade_for_action,
 )
+from ringwear.market.trade_rules import TRADE_TIMEOUT, is_ready_to_ship
 
 
 def set_trade_address(*, trade_id: UUID, user_id: UUID, address: dict[str, str]) -> None:
@@ -20,6 +21,9 @@ def set_trade_address(*, trade_id: UUID, user_id: UUID, address: dict[str, str])
         party = trade.parties.filter(role=role)
         is_first_address = party.filter(address__isnull=True).exists()
         party.update(address=address)
+        if is_first_address and is_ready_to_ship(trade):
+            # Neither party could ship until now, so both get the full time.
+            trade.deadline_at = timezone.now() + TRADE_TIMEOUT
         apply_trade_event(trade, TradeEventKind.ADDRESS_SET, role)
         if is_first_address:
             announce_readiness(trade, role)

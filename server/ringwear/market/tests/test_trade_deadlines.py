@@ -16,6 +16,7 @@ from ringwear.market.tests.trade_steps import (
     post_counter,
     post_shipment,
     post_trade_action,
+    put_address,
     start_top_up,
 )
 
@@ -121,3 +122,20 @@ def test_top_up_that_arrives_after_expiry_is_refunded_once(fake_payments):
     for day_count in (8, 9, 10):
         run_periodic_tasks_after(days=day_count)
     assert (get_state(trade), len(fake_payments.refunds)) == ("cancelled", 1)
+
+
+def test_last_address_restarts_the_deadline():
+    trade = create_accepted_trade()
+    put_address(trade.proposer, trade)
+    with travel_days(6):
+        put_address(trade.receiver, trade)
+    run_periodic_tasks_after(days=8)
+    assert get_state(trade) == "accepted"
+
+
+def test_corrected_address_keeps_the_deadline():
+    trade = create_ready_trade()
+    with travel_days(6):
+        put_address(trade.receiver, trade, city="York")
+    run_periodic_tasks_after(days=7)
+    assert get_last_event_kind(trade) == "shipping_expired"
