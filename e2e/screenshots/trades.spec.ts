@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getData } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { createModerator, openSection } from '../support/moderation';
 import { saveScreenshots } from '../support/screenshots';
 import { createProposal } from '../support/trades';
 import { createUser } from '../support/users';
@@ -60,7 +61,9 @@ test('the forms of a trade', async ({ app, page, mara }) => {
   await page.getByRole('searchbox').fill('no such record');
   await expect(page.getByText('No records match')).toBeVisible();
   await saveScreenshots(page, 'trade-picker-empty');
-  await pressButton(page, /^Done/);
+  await pressButton(page, 'Close');
+  await expect(page.getByText('Choose at least one record.')).toBeHidden();
+  await saveScreenshots(page, 'trade-proposal');
   await page.setViewportSize({ width: 320, height: 844 });
   await saveScreenshots(page, 'trade-proposal-narrow');
 });
@@ -89,4 +92,11 @@ test('a trade that is out of date, offline or missing', async ({ app, page, user
   await app.goOffline();
   await expect(page.getByText('This needs a connection.')).toBeVisible();
   await saveScreenshots(page, 'trade-outdated-offline');
+});
+
+test('a disputed trade in the Moderator tab', async ({ app, page }) => {
+  await app.openAs(await createModerator(), '/moderator');
+  await openSection(page, 'Disputes');
+  await page.getByText('Not shipped').first().scrollIntoViewIfNeeded();
+  await saveScreenshots(page, 'trade-dispute-case');
 });

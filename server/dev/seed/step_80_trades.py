@@ -162,7 +162,7 @@ class TradeSimulator:
 
 
 def seed_data(user: User) -> None:
-    members = User.objects.filter(handle__in=SELLER_COUNTRIES).order_by("-handle")
+    members = User.objects.filter(handle__in=SELLER_COUNTRIES).order_by("handle")
     with use_in_process_gateway() as gateway:
         simulator = TradeSimulator(gateway, user, Random("trades"))
         # The oldest come first, so that a later trade never names a record that is gone.

@@ -12,7 +12,7 @@ export const trades = {
   balance: {
     even: 'An even trade',
     ahead: '{{amount}} in your favour',
-    behind: '{{amount}} in {{handle}}’s favour',
+    behind: '{{amount}} in their favour',
     unvalued_one: '{{count}} record has no value yet and isn’t counted.',
     unvalued_other: '{{count}} records have no value yet and aren’t counted.',
   },

@@ -13,25 +13,23 @@ import { calculateSideValue, type TradeSide } from '@/ui/trades/tradeSides';
 interface BalanceCardProps {
   given: TradeSide;
   received: TradeSide;
-  otherHandle: string;
 }
 
-/** A smaller difference, in minor units, reads as an even trade. */
-const MIN_DIFFERENCE = 100;
+/** Rounds minor units as the totals are shown, so that their difference adds up on screen. */
+const roundToMajorUnit = (amount: number) => Math.round(amount / 100) * 100;
 
 /** The value of both sides, top-up included, and their difference. */
-export function BalanceCard({ given, received, otherHandle }: BalanceCardProps) {
+export function BalanceCard({ given, received }: BalanceCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatRounded } = useMoneyFormat();
   const givenValue = calculateSideValue(given);
   const receivedValue = calculateSideValue(received);
   const unvaluedCount = givenValue.unvaluedCount + receivedValue.unvaluedCount;
-  const difference = receivedValue.amount - givenValue.amount;
-  const isEven = Math.abs(difference) < MIN_DIFFERENCE;
+  const difference = roundToMajorUnit(receivedValue.amount) - roundToMajorUnit(givenValue.amount);
+  const isEven = difference === 0;
   const verdict = t(`trades.balance.${difference > 0 ? 'ahead' : 'behind'}`, {
     amount: formatRounded(Math.abs(difference)),
-    handle: otherHandle,
   });
   return (
     <Card>
@@ -43,18 +41,16 @@ export function BalanceCard({ given, received, otherHandle }: BalanceCardProps) 
         <View style={[styles.bar, styles.given, { flexGrow: givenValue.amount || 1 }]} />
         <View style={[styles.bar, styles.received, { flexGrow: receivedValue.amount || 1 }]} />
       </Row>
-      <Column>
-        {!(isEven && unvaluedCount > 0) && (
-          <AppText variant="bodyStrong" color={!isEven && difference > 0 ? 'success' : 'text'}>
-            {isEven ? t('trades.balance.even') : verdict}
-          </AppText>
-        )}
-        {unvaluedCount > 0 && (
-          <AppText variant="detail" color="textMuted">
-            {t('trades.balance.unvalued', { count: unvaluedCount })}
-          </AppText>
-        )}
-      </Column>
+      {unvaluedCount === 0 ? (
+        <AppText variant="bodyStrong" color={difference > 0 ? 'success' : 'text'}>
+          {isEven ? t('trades.balance.even') : verdict}
+        </AppText>
+      ) : (
+        <AppText variant="detail" color="textMuted">
+          {t('trades.balance.unvalued', { count: unvaluedCount })}
+        </AppText>
+      )}
+
       {(givenValue.isEstimate || receivedValue.isEstimate) && <DiscogsAttribution />}
     </Card>
   );
@@ -76,7 +72,7 @@ function SideTotal({ label, value, isTrailing }: SideTotalProps) {
         {label}
       </AppText>
       <AppText variant="heading">
-        {formatRounded(value.amount)}
+        {value.amount > 0 ? formatRounded(value.amount) : '—'}
         {value.isEstimate && (
           <AppText variant="detailStrong" color="textMuted">
             {` ${t('common.price.estimate')}`}

@@ -1,10 +1,10 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBackButton } from '@/hooks/useBackButton';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -43,7 +43,8 @@ export function RecordPicker(props: RecordPickerProps) {
   const query = useCandidates(negotiation, ownerRole, search);
   const isOwn = ownerRole === negotiation.role;
   const handle = negotiation.otherHandle;
-  useBackButton(true, onDone);
+  // Close and Android's back button return to the form instead of leaving it.
+  usePreventRemove(true, onDone);
 
   function toggleRecord(record: TradeRecord) {
     const otherRecords = records.filter(({ record_id }) => record_id !== record.record_id);

@@ -83,14 +83,14 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
     },
   });
   const values = useWatch({ control, compute: (current: TermsFormValues) => current });
-  const { allowClose } = useDiscardConfirmation(formState.isDirty);
+  const { allowClose } = useDiscardConfirmation(formState.isDirty && !pickerRole);
   const roles = [negotiation.role, OTHER_ROLES[negotiation.role]] as const;
   const hasDroppedRecords = roles.some(
     (role) => initialRecords[role].length < initialRecordIds[role].length,
   );
 
   function setRecords(role: TradeRole, records: RecordsByRole[TradeRole]) {
-    setValue(role, records, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    setValue(role, records, { shouldDirty: true, shouldValidate: true });
   }
 
   const submission = useMutation({
@@ -163,7 +163,6 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
         <BalanceCard
           given={getFormSide(values, roles[0])}
           received={getFormSide(values, roles[1])}
-          otherHandle={negotiation.otherHandle}
         />
       )}
       <FormTextField

@@ -1,26 +1,23 @@
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/core/types';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { Cover } from '@/ui/components/Cover';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { Touchable } from '@/ui/components/Touchable';
 import { formatDay, getHandleText } from '@/ui/orders/orderText';
-import { createThemedStyles } from '@/ui/theme';
-import { RADIUS, SPACING } from '@/ui/tokens';
+import { SPACING } from '@/ui/tokens';
+import { CoverPair } from '@/ui/trades/CoverPair';
 import { useTrades } from '@/ui/trades/queries';
 import { getOtherUser, getSide, OTHER_ROLES } from '@/ui/trades/tradeSides';
 import { abbreviateSide, getTradeHeadline } from '@/ui/trades/tradeText';
 
-const COVER_SIZE = 44;
-const COVER_OFFSET = 20;
 const STATUS_COLORS = {
   needs_action: 'accentText',
   in_progress: 'text',
@@ -49,19 +46,13 @@ export function TradeList() {
 
 function TradeRow({ trade }: { trade: Schemas['TradeSummary'] }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const given = getSide(trade.terms, trade.role);
   const received = getSide(trade.terms, OTHER_ROLES[trade.role]);
   const deadline = trade.group === 'needs_action' ? trade.deadline_at : null;
   return (
     <Touchable onPress={() => router.push(`/trade/${trade.id}`)}>
       <Row gap="md" style={styles.row}>
-        <View style={styles.covers}>
-          {given.records[0] && <Cover source={given.records[0]} size={COVER_SIZE} />}
-          <View style={styles.frontCover}>
-            {received.records[0] && <Cover source={received.records[0]} size={COVER_SIZE} />}
-          </View>
-        </View>
+        <CoverPair trade={trade} />
         <Column isFlexible>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {t('trades.list.exchange', {
@@ -87,15 +78,4 @@ function TradeRow({ trade }: { trade: Schemas['TradeSummary'] }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { paddingVertical: SPACING.sm + 2 },
-  covers: { width: COVER_SIZE + COVER_OFFSET, height: COVER_SIZE + COVER_OFFSET },
-  frontCover: {
-    position: 'absolute',
-    right: -2,
-    bottom: -2,
-    padding: 2,
-    borderRadius: RADIUS.cover + 2,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm + 2 } });

@@ -40,9 +40,10 @@ export function TradeRecordRow({ record, note, trailing }: TradeRecordRowProps) 
               {joinDetails([record.artist, record.year, record.variant])}
             </AppText>
           </Column>
-          <PriceTag value={getTradeRecordValue(record)} />
+          {trailing}
         </Row>
         <Row gap="xs" isWrapping>
+          <PriceTag value={getTradeRecordValue(record)} />
           <GradeChip
             label={
               mediaGrade ? `${t('common.grade.media')} ${mediaGrade}` : t('common.grade.ungraded')
@@ -56,7 +57,6 @@ export function TradeRecordRow({ record, note, trailing }: TradeRecordRowProps) 
           </AppText>
         )}
       </Column>
-      {trailing}
     </Row>
   );
 }

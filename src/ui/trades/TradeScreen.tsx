@@ -10,7 +10,7 @@ import { useOpenThread } from '@/ui/chat/useOpenThread';
 import { AppText } from '@/ui/components/AppText';
 import { Banner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
-import { Card } from '@/ui/components/Card';
+import { Card, Separator } from '@/ui/components/Card';
 import { IconButton } from '@/ui/components/IconButton';
 import { QueryContent } from '@/ui/components/QueryContent';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -21,6 +21,7 @@ import { DisputeCard } from '@/ui/orders/DisputeCard';
 import { OrderSkeleton } from '@/ui/orders/OrderSkeleton';
 import { RatingCard } from '@/ui/orders/RatingCard';
 import { Timeline } from '@/ui/orders/Timeline';
+import { CoverPair } from '@/ui/trades/CoverPair';
 import { OfferHistory, OfferMessage } from '@/ui/trades/OfferHistory';
 import { useTrade } from '@/ui/trades/queries';
 import { TradeActions } from '@/ui/trades/TradeActions';
@@ -148,8 +149,13 @@ function OtherUserCard({ trade, hasMessage }: { trade: Trade; hasMessage: boolea
       : t('trades.rating', { stars: user.seller_rating.toFixed(1), count: user.rating_count });
   return (
     <Card>
-      <UserRow user={user} subtitle={rating} isCompact />
-      {hasMessage && !!offer?.message && <OfferMessage trade={trade} offer={offer} />}
+      <UserRow user={user} subtitle={rating} trailing={<CoverPair trade={trade} />} isCompact />
+      {hasMessage && !!offer?.message && (
+        <>
+          <Separator />
+          <OfferMessage trade={trade} offer={offer} />
+        </>
+      )}
     </Card>
   );
 }

@@ -6,16 +6,9 @@ import { getMoneyFormat } from '@/i18n/format';
 import { ListCard } from '@/ui/components/Card';
 import { Section } from '@/ui/components/Section';
 import { Touchable } from '@/ui/components/Touchable';
-import { getHandleText } from '@/ui/orders/orderText';
 import { BalanceCard } from '@/ui/trades/BalanceCard';
 import { TopUpRow, TradeRecordRow } from '@/ui/trades/TradeRecordRow';
-import {
-  getOtherUser,
-  getSide,
-  OTHER_ROLES,
-  type Trade,
-  type TradeRole,
-} from '@/ui/trades/tradeSides';
+import { getSide, OTHER_ROLES, type Trade, type TradeRole } from '@/ui/trades/tradeSides';
 
 /** Both sides of the current terms, with their values. */
 export function TradeTerms({ trade }: { trade: Trade }) {
@@ -24,11 +17,7 @@ export function TradeTerms({ trade }: { trade: Trade }) {
     <>
       <SideSection trade={trade} ownerRole={role} />
       <SideSection trade={trade} ownerRole={OTHER_ROLES[role]} />
-      <BalanceCard
-        given={getSide(terms, role)}
-        received={getSide(terms, OTHER_ROLES[role])}
-        otherHandle={getHandleText(getOtherUser(trade))}
-      />
+      <BalanceCard given={getSide(terms, role)} received={getSide(terms, OTHER_ROLES[role])} />
     </>
   );
 }
