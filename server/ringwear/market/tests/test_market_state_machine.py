@@ -207,7 +207,6 @@ def test_no_record_or_money_is_lost_or_duplicated(caplog):
     )
     # The periodic tasks log an exception instead of raising it.
     assert [record.message for record in caplog.records if record.levelno >= logging.ERROR] == []
-    print(reached_events)
     # A run that stopped short of these would prove little.
     expected = {"paid", "completed", "disputed"}
     assert expected <= reached_events[OrderEvent] & reached_events[TradeEvent]
