@@ -47,6 +47,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: delete_account
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/deletion-blockers:
+    get:
+      operationId: get_deletion_blockers
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionBlockerList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /account/handle-availability:
     get:
       operationId: get_handle_availability
@@ -4717,6 +4752,40 @@ components:
           format: binary
       required:
       - file
+    DeletionBlocker:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/DeletionBlockerKind'
+        subject_kind:
+          $ref: '#/components/schemas/PaymentSubject'
+        subject_id:
+          type: string
+          format: uuid
+          description: The order or trade.
+        title:
+          type: string
+      required:
+      - kind
+      - subject_id
+      - subject_kind
+      - title
+    DeletionBlockerKind:
+      enum:
+      - open_order
+      - accepted_trade
+      - due_payout
+      - pending_refund
+      type: string
+    DeletionBlockerList:
+      type: object
+      properties:
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionBlocker'
+      required:
+      - blockers
     Dispute:
       type: object
       properties:

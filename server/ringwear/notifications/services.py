@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -49,9 +50,9 @@ def notify_user(
         transaction.on_commit(lambda: send_notification_email.delay(notification.id), robust=True)
 
 
-def delete_notifications(*, target_id: UUID) -> None:
-    """Delete every entry about target_id, which no longer exists."""
-    Notification.objects.filter(target_id=target_id).delete()
+def delete_notifications(*, target_ids: Iterable[UUID]) -> None:
+    """Delete every entry about target_ids, which no longer exist."""
+    Notification.objects.filter(target_id__in=target_ids).delete()
 
 
 def mark_notifications_read(*, recipient_id: UUID, until: datetime) -> None:

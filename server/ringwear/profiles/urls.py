@@ -8,6 +8,7 @@ urlpatterns = [
     path("auth/refresh", auth.RefreshView.as_view()),
     path("auth/sign-out", auth.SignOutView.as_view()),
     path("account", account.AccountView.as_view()),
+    path("account/deletion-blockers", account.DeletionBlockerListView.as_view()),
     path("account/handle-availability", account.HandleAvailabilityView.as_view()),
     path("blocks", blocks.BlockListView.as_view()),
     path("users/<slug:handle>", users.ProfileView.as_view()),

@@ -130,7 +130,7 @@ def test_entries_of_a_deleted_target_are_deleted(client, user, actor):
     add_entry(user, actor, target_id=post_id)
     add_entry(user, actor, target_id=uuid4(), subject="Kept")
 
-    delete_notifications(target_id=post_id)
+    delete_notifications(target_ids=[post_id])
 
     assert [entry["subject"] for entry in list_entries(client)] == ["Kept"]
 

@@ -7,12 +7,15 @@ from ringwear.accounts.selectors import is_handle_available
 from ringwear.accounts.services.users import update_user
 from ringwear.common.callers import get_user_id
 from ringwear.profiles.selectors.account import get_account
+from ringwear.profiles.selectors.deletion import get_deletion_blockers
 from ringwear.profiles.serializers.account import (
     AccountSerializer,
     AccountUpdateSerializer,
     HandleAvailabilitySerializer,
     HandleQuerySerializer,
 )
+from ringwear.profiles.serializers.deletion import DeletionBlockerListSerializer
+from ringwear.profiles.services.deletion import delete_account
 
 
 class AccountView(APIView):
@@ -27,6 +30,18 @@ class AccountView(APIView):
         changes = AccountUpdateSerializer.parse(request.data, partial=True)
         user = update_user(user_id=get_user_id(request), changes=changes)
         return Response(AccountSerializer(get_account(user.id)).data)
+
+    @extend_schema(operation_id="delete_account", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_account(get_user_id(request))
+        return Response(status=204)
+
+
+class DeletionBlockerListView(APIView):
+    @extend_schema(operation_id="get_deletion_blockers", responses=DeletionBlockerListSerializer)
+    def get(self, request: Request) -> Response:
+        blockers = get_deletion_blockers(get_user_id(request))
+        return Response(DeletionBlockerListSerializer({"blockers": blockers}).data)
 
 
 class HandleAvailabilityView(APIView):
