@@ -116,7 +116,56 @@ export const account = {
       '{{count, number}} changes haven’t been sent yet. Signing out deletes them.',
     stay: 'Stay signed in',
   },
+  deletion: {
+    title: 'Delete account',
+    message:
+      'This deletes @{{handle}} right away. It can’t be undone, and anyone can take the handle afterwards.',
+    export: 'Export your collection first',
+    deleted: 'What goes',
+    kept: 'What stays',
+    topics: {
+      collection: {
+        title: 'Your collection',
+        detail: 'Records, gear, spins, photos and value history',
+      },
+      profile: {
+        title: 'Your profile',
+        detail: 'Email, follows and the link to Discogs. Your Discogs collection isn’t touched.',
+      },
+      community: {
+        title: 'What you wrote',
+        detail: 'Posts, comments, likes, messages and reports',
+      },
+      market: { title: 'Your market', detail: 'Listings, trade proposals, ratings and addresses' },
+      orders: {
+        title: 'Past orders and trades',
+        detail:
+          'The records and amounts, for accounting. Not your name, handle, address or tracking.',
+      },
+      moderation: {
+        title: 'Moderators’ decisions',
+        detail: 'What was decided and when, not about whom',
+      },
+    },
+    blockedTitle: 'Not just yet',
+    blockedMessage_one: 'You can delete your account once this is settled.',
+    blockedMessage_other: 'You can delete your account once these are settled.',
+    blockers: {
+      open_order: 'Order still open',
+      accepted_trade: 'Trade under way',
+      due_payout: 'Payout still owed to you',
+      pending_refund: 'Refund on its way to you',
+    },
+    action: 'Delete my account',
+    confirmTitle: 'Delete @{{handle}} for good?',
+    confirmMessage:
+      'Your collection and everything you posted will be gone. We can’t bring it back.',
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+  },
   errors: {
+    deletion_blocked:
+      'Your account wasn’t deleted. An order, trade or payment has to be settled first.',
     wrong_code: 'That code isn’t right. Check the newest email and try again.',
     expired_code: 'That code no longer works. Send yourself a new one.',
     mail_unavailable: 'We couldn’t send the email just now. Try again in a moment.',

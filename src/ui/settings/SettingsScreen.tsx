@@ -5,9 +5,9 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '@/providers/UserProvider';
 import { AboutLinks } from '@/ui/about/AboutLinks';
@@ -19,14 +19,12 @@ import { ListCard } from '@/ui/components/Card';
 import { ListRow } from '@/ui/components/ListRow';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
-import { useExportCsv } from '@/ui/csv/useExportCsv';
 import { DiscogsLinkCard } from '@/ui/import/DiscogsLinkCard';
 import { ReminderSettings } from '@/ui/listening/ReminderSettings';
 import { SuspensionNotice } from '@/ui/profile/SuspensionNotice';
+import { ExportRow } from '@/ui/settings/ExportRow';
 import { PrivacySettings } from '@/ui/settings/PrivacySettings';
 import { useUnsentCount } from '@/ui/sync/useUnsentCount';
-import { useColors } from '@/ui/theme';
-import { showErrorToast } from '@/ui/toast';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -75,6 +73,12 @@ export function SettingsScreen() {
             isDestructive
             onPress={signOut}
           />
+          <ListRow
+            icon={Trash}
+            title={t('account.deletion.title')}
+            isDestructive
+            onPress={() => router.push('/settings/delete-account')}
+          />
         </ListCard>
       </Section>
       <AppText variant="caption" color="textMuted" style={styles.version}>
@@ -86,8 +90,6 @@ export function SettingsScreen() {
 
 function CollectionSettings() {
   const { t } = useTranslation();
-  const colors = useColors();
-  const exportCsv = useExportCsv();
   const count = useUnsentCount();
   return (
     <ListCard>
@@ -97,14 +99,7 @@ function CollectionSettings() {
         subtitle={t('account.settings.importDetail')}
         onPress={() => router.push('/import')}
       />
-      <ListRow
-        icon={Share}
-        title={t('account.settings.export')}
-        subtitle={t('account.settings.exportDetail')}
-        trailing={exportCsv.isPending && <ActivityIndicator color={colors.textMuted} />}
-        isDisabled={exportCsv.isPending}
-        onPress={() => exportCsv.mutate(undefined, { onError: showErrorToast })}
-      />
+      <ExportRow title={t('account.settings.export')} />
       <ListRow
         icon={count > 0 ? CloudUpload : CloudCheck}
         title={t('account.settings.unsent')}
