@@ -78,10 +78,10 @@ export function DeleteAccountScreen() {
       <Stack.Screen options={{ title: t('account.deletion.title') }} />
       <OfflineBanner />
       <AppText>{t('account.deletion.message', { handle })}</AppText>
-      {isBlocked && <DeletionBlockers blockers={blockers} />}
       <ListCard>
         <ExportRow title={t('account.deletion.export')} />
       </ListCard>
+      {isBlocked && <DeletionBlockers blockers={blockers} />}
       <TopicSection group="deleted" />
       <TopicSection group="kept" />
     </ScrollScreen>
