@@ -18,7 +18,9 @@ function FakeTimePicker({ value, onChange, accessibilityLabel }: TimePickerProps
 
 /** Keeps the scheduled reminders in localStorage, under `reminders`. */
 export const fakeReminders: Reminders = {
+  hasPermission: async () => isPermissionGranted('notifications'),
   requestPermission: async () => isPermissionGranted('notifications'),
   replaceAll: async (reminders) => localStorage.setItem('reminders', JSON.stringify(reminders)),
+  subscribeToTaps: () => () => undefined,
   TimePicker: FakeTimePicker,
 };

@@ -35,8 +35,10 @@ export function createFakeServices(api: FakeApi, { isSignedIn = true } = {}): Se
       pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///picked.jpg' })),
     },
     reminders: {
+      hasPermission: jest.fn(async () => true),
       requestPermission: jest.fn(async () => true),
       replaceAll: jest.fn(async () => undefined),
+      subscribeToTaps: jest.fn(() => () => undefined),
       TimePicker: jest.fn(() => null),
     },
     shareSheet: {

@@ -21,9 +21,12 @@ export interface TimePickerProps {
 }
 
 export interface Reminders {
+  hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** Cancels every scheduled local notification and schedules `reminders`. */
   replaceAll(reminders: readonly Reminder[]): Promise<void>;
+  /** Reports each tap on a reminder once, including the tap that launched the app. */
+  subscribeToTaps(onTap: () => void): () => void;
   TimePicker: ComponentType<TimePickerProps>;
 }
 
@@ -76,6 +79,9 @@ async function replaceNotifications(newReminders: readonly Reminder[]): Promise<
 let lastReplacement: Promise<unknown> = Promise.resolve();
 
 export const reminders: Reminders = {
+  async hasPermission() {
+    return (await Notifications.getPermissionsAsync()).granted;
+  },
   async requestPermission() {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
@@ -85,6 +91,15 @@ export const reminders: Reminders = {
     const replacement = lastReplacement.then(() => replaceNotifications(newReminders));
     lastReplacement = replacement.catch(() => undefined);
     return replacement;
+  },
+  subscribeToTaps(onTap) {
+    const reportTap = () => {
+      Notifications.clearLastNotificationResponse();
+      onTap();
+    };
+    if (Notifications.getLastNotificationResponse()) reportTap();
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+    return () => subscription.remove();
   },
   TimePicker,
 };

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -19,12 +20,14 @@ function composeReminder({ date, streakDays }: PlannedReminder): Reminder {
   };
 }
 
-/** Keeps the phone's scheduled notifications in line with the preference and the spins. */
+/** Schedules notifications from the preference and the spins, and opens Listening on a tap. */
 export function ReminderScheduler(): null {
   const { reminders } = useServices();
   const [{ isEnabled, time }] = useReminderPreference();
   const spins = useSpins();
   const today = useToday();
+
+  useEffect(() => reminders.subscribeToTaps(() => router.navigate('/listening')), [reminders]);
 
   useEffect(() => {
     // A failure leaves at most the reminders that were already scheduled.

@@ -12,6 +12,7 @@ import { Button } from '@/ui/components/Button';
 import { ListCard } from '@/ui/components/Card';
 import { Column } from '@/ui/components/Layout';
 import { ListRow, SwitchRow } from '@/ui/components/ListRow';
+import { useReminderPermission } from '@/ui/listening/useReminderPermission';
 import { useReminderPreference } from '@/ui/listening/useReminderPreference';
 import { showErrorToast } from '@/ui/toast';
 
@@ -20,12 +21,15 @@ export function ReminderSettings() {
   const { t } = useTranslation();
   const { reminders, browser } = useServices();
   const [{ isEnabled, time }, setPreference] = useReminderPreference();
-  const [isDenied, setIsDenied] = useState(false);
+  const { hasPermission, requestPermission } = useReminderPermission();
+  const [wasRequested, setWasRequested] = useState(false);
+  const isActive = isEnabled && hasPermission;
+  const isDenied = (isEnabled || wasRequested) && !hasPermission;
   const pickerValue = set(new Date(), time);
 
   async function setIsEnabled(isRequested: boolean) {
-    const isGranted = isRequested && (await reminders.requestPermission());
-    setIsDenied(isRequested && !isGranted);
+    const isGranted = isRequested && (await requestPermission());
+    setWasRequested(isRequested);
     setPreference({ isEnabled: isGranted, time });
   }
 
@@ -40,10 +44,10 @@ export function ReminderSettings() {
           icon={Bell}
           title={t('listening.reminder.title')}
           subtitle={t('listening.reminder.subtitle')}
-          isOn={isEnabled}
+          isOn={isActive}
           onChange={(isOn) => void setIsEnabled(isOn).catch(showErrorToast)}
         />
-        {isEnabled && (
+        {isActive && (
           <ListRow
             icon={Clock}
             title={t('listening.reminder.time')}

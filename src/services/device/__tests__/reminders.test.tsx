@@ -14,7 +14,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => ({ actionIdentifier: 'default' })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -40,6 +43,15 @@ test('overlapping replacements leave only the later reminders', async () => {
   );
 
   expect(scheduledTitles).toEqual(['later']);
+});
+
+test('the tap that launched the app is reported and cleared', () => {
+  const onTap = jest.fn();
+
+  reminders.subscribeToTaps(onTap);
+
+  expect(onTap).toHaveBeenCalledTimes(1);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
 test('asking for permission creates a channel on Android only', async () => {

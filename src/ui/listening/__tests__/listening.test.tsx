@@ -1,5 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { createFakeServices } from '@/testing/createFakeServices';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { buildDailySpins, buildRecord, buildSpin } from '@dev/api/rows';
@@ -200,6 +202,30 @@ describe('reminder', () => {
 
     expect(getScheduledReminders(services)).toEqual([]);
     expect(services.browser.openSettings).toHaveBeenCalled();
+  });
+
+  test('links to Settings when the permission was revoked in the background', async () => {
+    const { services } = await openListening([]);
+    await switchReminder(true);
+    act(() => focusManager.setFocused(false));
+    jest.mocked(services.reminders.hasPermission).mockResolvedValue(false);
+
+    act(() => focusManager.setFocused(true));
+    await advanceTime();
+
+    expect(screen.getByRole('switch', { name: 'Daily reminder' })).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
+  test('opens Listening when tapped', async () => {
+    const api = new FakeApi();
+    const { services } = await renderApp('/', api, createFakeServices(api));
+    const [onTap] = jest.mocked(services.reminders.subscribeToTaps).mock.lastCall;
+
+    act(onTap);
+    await advanceTime();
+
+    expect(screen).toHavePathname('/listening');
   });
 });
 
