@@ -31,7 +31,7 @@ export const listening = {
     ended: 'Play a record to start again',
     longest: 'longest\u00A0{{dayCount, number}}',
   },
-  noRecords: {
+  empty: {
     title: 'Nothing to play yet',
     message: 'Add a record, then log a spin whenever you play it. A spin a day builds your streak.',
     add: 'Add a record',
@@ -89,7 +89,7 @@ export const listening = {
     title: 'Daily reminder',
     subtitle: 'Only on days you haven’t logged a spin',
     time: 'Remind me at',
-    denied: 'Notifications are off for Ringwear. Allow them in Settings, then turn this on.',
+    denied: 'Notifications are off for Ringwear. Allow them in Settings to get reminders.',
     failed: 'Your reminder couldn’t be set. Turn it off and on again.',
     streakTitle: 'Your {{dayCount, number}}-day streak ends at midnight',
     streakBody: 'One side is enough. Put a record on and log the spin.',

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +6,7 @@ import { EMPTY_FILTER } from '@/core/recordFilter';
 import { useGridLayout } from '@/ui/collection/useGridLayout';
 import type { RecordQuery } from '@/ui/collection/useRecordQuery';
 import { Button } from '@/ui/components/Button';
-import { SleeveWithDisc } from '@/ui/components/Disc';
+import { EmptyCollection } from '@/ui/components/EmptyCollection';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column, Row } from '@/ui/components/Layout';
@@ -34,25 +32,6 @@ function GridSkeleton() {
         ))}
       </Skeleton>
     </Column>
-  );
-}
-
-function EmptyCollection() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      illustration={<SleeveWithDisc size={150} />}
-      title={t('collection.empty.title')}
-      message={t('collection.empty.message')}
-    >
-      <Button label={t('collection.empty.add')} icon={Plus} onPress={() => router.push('/add')} />
-      <Button
-        label={t('collection.empty.import')}
-        icon={Download}
-        variant="secondary"
-        onPress={() => router.push('/import')}
-      />
-    </EmptyState>
   );
 }
 
@@ -83,7 +62,11 @@ function NoResults({ query }: { query: RecordQuery }) {
 export function NoRecords({ query }: { query: RecordQuery }) {
   return (
     <FirstSyncGate skeleton={<GridSkeleton />}>
-      {query.ownedRecords.length === 0 ? <EmptyCollection /> : <NoResults query={query} />}
+      {query.ownedRecords.length === 0 ? (
+        <EmptyCollection purpose="collection" />
+      ) : (
+        <NoResults query={query} />
+      )}
     </FirstSyncGate>
   );
 }

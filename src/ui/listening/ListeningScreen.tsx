@@ -8,6 +8,7 @@ import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
 import { useRequestSync } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { ListCard } from '@/ui/components/Card';
+import { EmptyCollection } from '@/ui/components/EmptyCollection';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column, Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
@@ -18,7 +19,6 @@ import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { CoverCalendar } from '@/ui/listening/CoverCalendar';
 import { DaySheet } from '@/ui/listening/DaySheet';
 import { MilestoneBadges } from '@/ui/listening/MilestoneBadges';
-import { NoRecordsState } from '@/ui/listening/NoRecordsState';
 import { ReminderSettings } from '@/ui/listening/ReminderSettings';
 import { StreakSummary } from '@/ui/listening/StreakSummary';
 import { SuggestionCard } from '@/ui/listening/SuggestionCard';
@@ -50,7 +50,7 @@ function ListeningContent() {
   if (!hasRecords && spinCount === 0) {
     return (
       <ScrollScreen refreshControl={refreshControl}>
-        <NoRecordsState />
+        <EmptyCollection purpose="listening" />
       </ScrollScreen>
     );
   }

@@ -2,17 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { searchRecords } from '@/core/recordSearch';
-import { getDefaultSort, sortRecords } from '@/core/recordSort';
-import { getSpinStatisticsByRecordId } from '@/core/spinStatistics';
-import { useOwnedRecords, useSpins } from '@/hooks/useCollection';
+import { useOwnedRecords } from '@/hooks/useCollection';
+import { useRecordsByLastPlayed } from '@/hooks/useRecordsByLastPlayed';
 import type { SpinDay } from '@/repositories/spins';
 import { ListCardItem } from '@/ui/components/Card';
+import { EmptyCollection } from '@/ui/components/EmptyCollection';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Icon } from '@/ui/components/Icon';
@@ -21,7 +20,6 @@ import { RecordRow } from '@/ui/components/RecordRow';
 import { SearchField } from '@/ui/components/SearchField';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { ListSkeleton } from '@/ui/components/Skeleton';
-import { NoRecordsState } from '@/ui/listening/NoRecordsState';
 import { useLogSpin } from '@/ui/listening/useLogSpin';
 import { goBack } from '@/ui/navigation/goBack';
 import { GUTTER, SPACING } from '@/ui/tokens';
@@ -33,15 +31,10 @@ export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const records = useOwnedRecords();
-  const spinStatistics = getSpinStatisticsByRecordId(useSpins());
   const logSpin = useLogSpin();
   const [day, setDay] = useState(initialDay);
   const [query, setQuery] = useState('');
-  const sortedRecords = useMemo(
-    () => sortRecords(records, getDefaultSort('lastPlayed'), { spinStatistics }),
-    [records, spinStatistics],
-  );
-  const matches = useMemo(() => searchRecords(sortedRecords, query), [query, sortedRecords]);
+  const matches = useRecordsByLastPlayed(query);
 
   return (
     <>
@@ -81,7 +74,9 @@ export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={records.length > 0 ? NoMatchesState : NoRecordsState}
+          ListEmptyComponent={
+            records.length > 0 ? <NoMatchesState /> : <EmptyCollection purpose="listening" />
+          }
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
         />
       </FirstSyncGate>

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +11,9 @@ import { joinDetails } from '@/i18n/format';
 import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Banner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
-import { SleeveWithDisc } from '@/ui/components/Disc';
 import { DiscogsAttribution } from '@/ui/components/DiscogsAttribution';
-import { EmptyState } from '@/ui/components/EmptyState';
+import { EmptyCollection } from '@/ui/components/EmptyCollection';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -46,7 +44,7 @@ export function ValueScreen() {
       <FirstSyncGate isScreen skeleton={<ValueSkeleton />}>
         <ScrollScreen refreshControl={refreshControl}>
           <OfflineBanner areEditsSaved />
-          {hasRecords ? <ValueContent /> : <NoRecords />}
+          {hasRecords ? <ValueContent /> : <EmptyCollection purpose="value" />}
         </ScrollScreen>
       </FirstSyncGate>
     </>
@@ -115,24 +113,6 @@ function Summary() {
         {t('value.valuedCount', { valuedCount, count: recordCount })}
       </AppText>
     </Column>
-  );
-}
-
-function NoRecords() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      illustration={<SleeveWithDisc size={150} />}
-      title={t('value.empty.title')}
-      message={t('value.empty.message')}
-    >
-      <Button label={t('value.empty.add')} onPress={() => router.push('/add')} />
-      <Button
-        label={t('value.empty.import')}
-        variant="secondary"
-        onPress={() => router.push('/import')}
-      />
-    </EmptyState>
   );
 }
 
