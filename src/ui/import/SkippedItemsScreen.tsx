@@ -1,29 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, Stack } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useConfirm } from '@/hooks/useConfirm';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
-import { OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
-import { ListCardItem } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { ErrorState } from '@/ui/components/ErrorState';
 import { Column } from '@/ui/components/Layout';
+import { PagedList } from '@/ui/components/PagedList';
 import { QueryContent } from '@/ui/components/QueryContent';
 import { BottomBar, ScrollScreen } from '@/ui/components/Screen';
 import { ListSkeleton } from '@/ui/components/Skeleton';
-import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { playHaptic } from '@/ui/haptics';
 import type { SkipReason } from '@/ui/import/importJob';
 import { useAddSkippedItems, useImportJob, useSkippedItems } from '@/ui/import/queries';
 import { InvalidRow, SkippedItemRow } from '@/ui/import/SkippedItemRow';
 import { showErrorToast, showToast } from '@/ui/toast';
-import { GUTTER, SPACING } from '@/ui/tokens';
 
 interface SkippedGroup {
   jobId: string;
@@ -57,45 +50,17 @@ export function SkippedItemsScreen({ reason }: { reason: SkipReason }) {
 function SkippedItemList(group: SkippedGroup) {
   const { jobId, reason } = group;
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const query = useSkippedItems(jobId, reason);
-  const refreshControl = useRefreshControl(query.refetch);
-  const items = query.data ?? [];
   const canAdd = reason !== 'invalid_row';
   return (
     <Column isFlexible>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => String(item.id)}
-        renderItem={({ item, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
-            {canAdd ? <SkippedItemRow jobId={jobId} item={item} /> : <InvalidRow item={item} />}
-          </ListCardItem>
-        )}
-        ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
-            <OfflineBanner />
-            <AppText color="textMuted">{t(`imports.skipped.explanations.${reason}`)}</AppText>
-          </Column>
+      <PagedList
+        query={query}
+        renderItem={(item) =>
+          canAdd ? <SkippedItemRow jobId={jobId} item={item} /> : <InvalidRow item={item} />
         }
-        ListEmptyComponent={
-          <QueryContent query={query} skeleton={<ListSkeleton />}>
-            {() => <NothingSkipped />}
-          </QueryContent>
-        }
-        ListFooterComponent={
-          query.isFetchingNextPage ? (
-            <ActivityIndicator style={styles.spinner} />
-          ) : query.isFetchNextPageError ? (
-            <ErrorState error={query.error} onRetry={query.fetchNextPage} />
-          ) : null
-        }
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        refreshControl={refreshControl}
-        contentContainerStyle={{
-          paddingHorizontal: GUTTER,
-          paddingBottom: SPACING.xl + (canAdd ? 0 : bottom),
-        }}
+        header={<AppText color="textMuted">{t(`imports.skipped.explanations.${reason}`)}</AppText>}
+        emptyState={<NothingSkipped />}
       />
       {canAdd && (
         <BottomBar>
@@ -149,8 +114,3 @@ function NothingSkipped() {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-  spinner: { padding: SPACING.lg },
-});

@@ -1,6 +1,7 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/core/types';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRequestSync } from '@/hooks/useSync';
 import { useServices } from '@/providers/ServicesProvider';
 import { useApi, useSession } from '@/providers/SessionProvider';
@@ -94,17 +95,11 @@ export function useAddSkippedItems(jobId: string) {
 
 export function useSkippedItems(jobId: string, reason: SkipReason) {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: [...SKIPPED_ITEMS_KEY, jobId, reason],
-    queryFn: ({ pageParam: cursor }) =>
-      unwrap(
-        api.GET('/imports/{job_id}/skipped-items', {
-          params: { path: { job_id: jobId }, query: { reason, cursor } },
-        }),
-      ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.results),
-    staleTime: 0,
-  });
+  return usePagedQuery([...SKIPPED_ITEMS_KEY, jobId, reason], (cursor) =>
+    unwrap(
+      api.GET('/imports/{job_id}/skipped-items', {
+        params: { path: { job_id: jobId }, query: { reason, cursor } },
+      }),
+    ),
+  );
 }
