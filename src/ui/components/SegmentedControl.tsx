@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/ui/components/AppText';
 import { Touchable } from '@/ui/components/Touchable';
 import { playHaptic } from '@/ui/haptics';
-import { createThemedStyles } from '@/ui/theme';
+import { createThemedStyles, useIsDark } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
 interface SegmentedControlProps<Value extends string> {
@@ -18,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const selectedStyle = useIsDark() ? styles.selectedInDark : styles.selected;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -28,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             hitSlop={{ top: 7, bottom: 7 }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isSelected && selectedStyle]}
             onPress={() => {
               playHaptic('selection');
               onChange(option.value);
@@ -58,6 +59,10 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control - 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
   selected: { backgroundColor: colors.surface },
+  // The dark surface is too close to the track's colour to mark a selection.
+  selectedInDark: { borderColor: colors.borderStrong, backgroundColor: colors.border },
 }));
