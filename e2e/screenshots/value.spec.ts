@@ -67,7 +67,9 @@ test('value screen while loading', async ({ app, page, user }) => {
 });
 
 test('value screen without its history', async ({ app, mara, page }) => {
-  await page.route('**/collection/value/history', (route) => route.abort());
+  await page.route('**/collection/value/history', (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
   await app.openAs(mara, '/value');
   await expect(page.getByText('Your history didn’t load.')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Most valuable' })).toBeVisible();
