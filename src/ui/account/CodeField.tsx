@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { CODE_LENGTH, parseCodeInput } from '@/ui/account/signInInput';
 import { AppText } from '@/ui/components/AppText';
+import { FieldError } from '@/ui/components/FieldError';
 import { Column, Row } from '@/ui/components/Layout';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
@@ -53,11 +54,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
           style={styles.input}
         />
       </View>
-      {!!error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -23,8 +24,13 @@ interface BannerProps {
 export function Banner({ icon, title, message, isError, action }: BannerProps) {
   const styles = useStyles();
   const color = isError ? 'danger' : 'text';
+  useAnnouncement(isError ? message : undefined);
   return (
-    <Row role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.banner}>
+    <Row
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? 'off' : 'polite'}
+      style={styles.banner}
+    >
       <Icon icon={icon} size={18} color={color} />
       <AppText variant="detail" color={color} style={styles.message}>
         {!!title && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getCountryName, getDeviceCountry, searchCountries } from '@/i18n/countries';
 import { AppText } from '@/ui/components/AppText';
 import { ChoiceList } from '@/ui/components/ChoiceList';
+import { FieldError } from '@/ui/components/FieldError';
 import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
 import { SearchField } from '@/ui/components/SearchField';
@@ -45,11 +46,7 @@ export function CountryField({ label, value, onChange, error }: CountryFieldProp
         </AppText>
         <Icon icon={ChevronDown} color="textMuted" />
       </Touchable>
-      {!!error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <CountrySearch
           value={value}

@@ -7,6 +7,7 @@ import { MEDIA_GRADES, SLEEVE_GRADES } from '@/core/grades';
 import type { MediaGrade, SleeveGrade } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { type Choice, ChoiceList } from '@/ui/components/ChoiceList';
+import { FieldError } from '@/ui/components/FieldError';
 import { GradeChip } from '@/ui/components/GradeChip';
 import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
@@ -101,11 +102,7 @@ export function GradeField<Kind extends GradeKind>({
         </AppText>
         <Icon icon={ChevronDown} color="textMuted" />
       </Touchable>
-      {!!error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       <GradeSheet {...picker} title={label} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </Column>
   );

@@ -68,6 +68,7 @@ export function Sheet({ title, isOpen, onClose, children }: PropsWithChildren<Sh
       <BottomSheetScrollView
         role="dialog"
         aria-label={title}
+        onAccessibilityEscape={onClose}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
       >

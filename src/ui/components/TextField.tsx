@@ -3,6 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/ui/components/AppText';
+import { FieldError } from '@/ui/components/FieldError';
 import { Column } from '@/ui/components/Layout';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/ui/tokens';
@@ -36,7 +37,6 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const message = error ?? hint;
   return (
     <Column gap="xs">
       {!isLabelHidden && <AppText variant="detailStrong">{label}</AppText>}
@@ -60,13 +60,10 @@ export function TextField({
         />
         {trailing}
       </View>
-      {!!message && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="detail"
-          color={error ? 'danger' : 'textMuted'}
-        >
-          {message}
+      <FieldError message={error} />
+      {!error && !!hint && (
+        <AppText variant="detail" color="textMuted">
+          {hint}
         </AppText>
       )}
     </Column>

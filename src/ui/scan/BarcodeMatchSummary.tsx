@@ -2,12 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Layers from 'lucide-react-native/icons/layers';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { BarcodeMatch, BarcodeStatus } from '@/core/barcodes';
 import type { CollectionRecord } from '@/core/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -53,7 +52,7 @@ export function BarcodeMatchSummary({ barcode, match }: { barcode: string; match
   const { copies, otherPressings } = match;
   const bestMatches = copies.length > 0 ? copies : otherPressings;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(statusText), [statusText]);
+  useAnnouncement(statusText);
 
   return (
     <Column gap="sm">

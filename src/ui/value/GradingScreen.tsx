@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { findValuation } from '@/core/collectionValue';
 import type { CollectionRecord } from '@/core/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useValuations } from '@/hooks/useCollection';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { joinDetails } from '@/i18n/format';
@@ -99,8 +100,9 @@ function Progress({ queue }: { queue: GradingQueue }) {
 
 /** Its lines are capped so that the grades stay under the thumb from one record to the next. */
 function RecordHeader({ record }: { record: CollectionRecord }) {
+  useAnnouncement(joinDetails([record.title, record.artist]));
   return (
-    <Row gap="lg" aria-live="polite">
+    <Row gap="lg">
       <Cover source={record} size={COVER_SIZE} />
       <Column isFlexible>
         <AppText role="heading" variant="heading" numberOfLines={2}>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '@/testing/createFakeServices';
 import { pressButton } from '@/testing/pressButton';
@@ -41,6 +42,14 @@ test('a malformed address is explained and not sent', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email address like/);
   expect(api.requests).toEqual([]);
+});
+
+test('a field error is announced to screen readers', async () => {
+  await submitEmail(new FakeApi(), 'mara@example');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('Enter an email address like'),
+  );
 });
 
 test('a failed send can be retried', async () => {
