@@ -85,20 +85,25 @@ test('listening after a missed day, then offline', async ({ app, page, user }) =
 
   await app.disconnectServer();
   await page.getByRole('button', { name: 'Log spin' }).click();
-  await expect(page.getByText('Offline.')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline.' })).toBeVisible();
   await saveScreenshots(page, 'listening-offline');
 });
 
 test('a year of days', async ({ app, mara, page, user }) => {
+  test.slow();
   const { results: records } = await getData(mara.api.GET('/records'));
   const releaseIds = records.flatMap(({ release_id: releaseId }) => releaseId ?? []);
   for (const [index, releaseId] of releaseIds.slice(0, 46).entries()) {
     const record = await addRecord(user, { release_id: releaseId });
     await addDailySpins(user, record.id, { dayCount: 8, lastAgeInDays: index * 8 });
   }
-  await app.openAs(user, '/listening/milestone?days=365');
-  await expect(page.getByRole('heading', { name: '365 days in a row' })).toBeVisible();
-  await saveScreenshots(page, 'listening-milestone-365');
+  await app.openAs(user, '/listening');
+  for (const dayCount of [100, 365]) {
+    await page.getByRole('button', { name: `${dayCount} days, reached` }).click();
+    await expect(page.getByRole('heading', { name: `${dayCount} days in a row` })).toBeVisible();
+    await saveScreenshots(page, `listening-milestone-${dayCount}`);
+    await page.getByRole('button', { name: 'Close' }).click();
+  }
 });
 
 test('listening before the first sync', async ({ app, page, user }) => {

@@ -1,4 +1,3 @@
-import Flame from 'lucide-react-native/icons/flame';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,16 +7,13 @@ import { listMilestoneDates, type Milestone } from '@/core/milestones';
 import { useSpins } from '@/hooks/useCollection';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { Card } from '@/ui/components/Card';
-import { EmptyState } from '@/ui/components/EmptyState';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Column } from '@/ui/components/Layout';
-import { ProgressBar } from '@/ui/components/ProgressBar';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { Confetti } from '@/ui/listening/Confetti';
 import { MilestoneCard } from '@/ui/listening/MilestoneCard';
-import { useStreak } from '@/ui/listening/useStreak';
+import { MilestoneProgress } from '@/ui/listening/MilestoneProgress';
 import { CARD_SIZE } from '@/ui/recaps/ShareCardFrame';
 import { useShareCard } from '@/ui/recaps/useShareCard';
 import { RADIUS } from '@/ui/tokens';
@@ -40,7 +36,7 @@ export function MilestoneScreen({ milestone }: { milestone: Milestone }) {
       {dates.length > 0 ? (
         <Celebration milestone={milestone} dates={dates} />
       ) : (
-        <Progress milestone={milestone} />
+        <MilestoneProgress milestone={milestone} />
       )}
     </FirstSyncGate>
   );
@@ -80,25 +76,6 @@ function Celebration({ milestone, dates }: { milestone: Milestone; dates: LocalD
       <Confetti />
       {exportView}
     </>
-  );
-}
-
-function Progress({ milestone }: { milestone: Milestone }) {
-  const { t } = useTranslation();
-  const { currentDays } = useStreak();
-  const label = t('listening.milestone.progress', { current: currentDays, dayCount: milestone });
-  return (
-    <ScrollScreen>
-      <EmptyState
-        icon={Flame}
-        title={t('listening.milestone.remaining', { count: milestone - currentDays })}
-        message={t('listening.milestone.pendingMessage', { dayCount: milestone })}
-      />
-      <Card>
-        <AppText variant="bodyStrong">{label}</AppText>
-        <ProgressBar fraction={currentDays / milestone} accessibilityLabel={label} />
-      </Card>
-    </ScrollScreen>
   );
 }
 
