@@ -11,7 +11,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { getDiscColor } from '@/core/discColor';
 import { DURATION_MS } from '@/ui/motion';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsDark } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 
 interface DiscProps {
@@ -91,9 +91,10 @@ export function SleeveWithDisc({ size, children, ...disc }: SleeveWithDiscProps)
 
 function PlainSleeve({ size }: { size: number }) {
   const { surface, background, border } = useColors();
+  const fill = useIsDark() ? border : surface;
   return (
     <Svg width={size} height={size} style={styles.sleeve}>
-      <Path d={`M0 0h${size}v${size}H0z`} fill={surface} stroke={border} strokeWidth={2} />
+      <Path d={`M0 0h${size}v${size}H0z`} fill={fill} stroke={border} strokeWidth={2} />
       <Circle cx={size / 2} cy={size / 2} r={size * 0.19} fill={background} stroke={border} />
     </Svg>
   );

@@ -85,7 +85,12 @@ export function Sheet({ title, isOpen, onClose, children }: PropsWithChildren<Sh
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { borderRadius: 20, backgroundColor: colors.background },
+  background: {
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   handle: { width: 36, backgroundColor: colors.borderStrong },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
   header: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
