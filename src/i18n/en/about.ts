@@ -11,7 +11,7 @@ export const about = {
       'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.',
   },
   licenses: {
-    title: 'Licences',
+    title: 'Licenses',
     message: 'Ringwear is made with these open-source typefaces and libraries.',
   },
   privacy: {

@@ -87,7 +87,7 @@ export const listening = {
   },
   reminder: {
     title: 'Daily reminder',
-    subtitle: 'Only on days you haven’t logged a spin',
+    subtitle: 'Only on days without a spin',
     time: 'Remind me at',
     denied: 'Notifications are off for Ringwear. Allow them in Settings to get reminders.',
     failed: 'Your reminder couldn’t be set. Turn it off and on again.',
