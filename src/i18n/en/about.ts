@@ -20,11 +20,11 @@ export const about = {
     topics: {
       private: {
         title: 'Only you',
-        text: 'Your email address, what your collection is worth, what you paid, your notes, shelf locations, record photos, gear and listening history. Your collection too, unless you make it public.',
+        text: 'What your collection is worth, what you paid, your notes, shelf locations, record photos, gear and listening history. Your collection too, unless you make it public.',
       },
       public: {
         title: 'Other collectors',
-        text: 'Your handle, picture, bio, genres, streak, followers, posts, comments, room messages, listings and ratings.',
+        text: 'Your handle, picture, bio, genres, streak, followers, posts, comments, room messages, listings and ratings. Never your email address.',
       },
       market: {
         title: 'People you deal with',
@@ -32,7 +32,7 @@ export const about = {
       },
       moderators: {
         title: 'Moderators',
-        text: 'Content that someone has reported, and the details of a disputed order or trade.',
+        text: 'Content that someone has reported, the details of a disputed order or trade, and your email address while a payout to you is due.',
       },
       discogs: {
         title: 'Discogs',
@@ -44,7 +44,7 @@ export const about = {
       },
       deletion: {
         title: 'If you leave',
-        text: 'Deleting your account removes your records, gear, spins, posts, messages and photos. Completed orders are kept for accounting, without your name, handle or address. You can export your collection first.',
+        text: 'Deleting your account removes your records, gear, spins, posts, messages and photos. Past orders, trades and moderators’ decisions are kept, without your name, handle or address. You can export your collection first.',
       },
     },
   },
