@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, Stack } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
@@ -79,6 +80,8 @@ function CheckoutForm({ listing, price }: { listing: Schemas['Listing']; price: 
     resetOptions: { keepDirtyValues: true },
   });
   const { allowClose } = useDiscardConfirmation(Object.keys(formState.dirtyFields).length > 0);
+  // A reload replaces the revision that is sent, so the server cannot refuse that change.
+  const [initialRevision] = useState(listing.revision);
   const { shipping_price: shipping, currency } = listing;
   const total = toDecimalAmount(toMinorUnits(price) + toMinorUnits(shipping));
 
@@ -104,6 +107,9 @@ function CheckoutForm({ listing, price }: { listing: Schemas['Listing']; price: 
       footer={
         <>
           <ErrorBanner error={creation.error} />
+          {!creation.error && listing.revision !== initialRevision && (
+            <Banner icon={CircleAlert} message={t('orders.errors.order_terms_changed')} isError />
+          )}
           <Button
             label={t('orders.checkout.submit', { amount: formatAmount(total, currency) })}
             isBusy={creation.isPending}

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Schemas } from '@/core/types';
 import { pressButton } from '@/testing/pressButton';
@@ -83,6 +84,21 @@ describe('Checkout', () => {
     expect(screen.getByText(/The seller has just changed this listing/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pay $35.00' })).toBeOnTheScreen();
     expect(screen.getByLabelText('City or town')).toHaveDisplayValue('Leiden');
+  });
+
+  test('warns of terms that changed while the app was in the background', async () => {
+    const api = createCheckoutApi();
+    await renderApp('/checkout/listing-1', api);
+    api.on('get', '/listings/{listing_id}', () =>
+      buildListing({ media_grade: 'G', revision: 'second' }),
+    );
+
+    act(() => focusManager.setFocused(false));
+    await advanceTime(60_000);
+    act(() => focusManager.setFocused(true));
+    await advanceTime();
+
+    expect(screen.getByText(/The seller has just changed this listing/)).toBeOnTheScreen();
   });
 
   test('is unavailable without a payment provider', async () => {
