@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/core/types';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useIsOnline } from '@/providers/SessionProvider';
-import { Button } from '@/ui/components/Button';
-import { Row } from '@/ui/components/Layout';
+import { type ActionHandler, ActionRow } from '@/ui/orders/ActionRow';
 import { formatAmount, getCounterparty, getHandleText } from '@/ui/orders/orderText';
 import {
   useCancelOrder,
@@ -27,7 +24,6 @@ const PRIMARY_ACTIONS: OrderAction[] = ['pay', 'ship', 'confirm_received', 'rate
 /** A button for each action that the server allows now, with the sheets that they open. */
 export function OrderActions({ order }: { order: Schemas['Order'] }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const [openSheet, setOpenSheet] = useState<'tracking' | 'rating' | null>(null);
   const payment = useOrderPayment(order.id);
@@ -59,7 +55,7 @@ export function OrderActions({ order }: { order: Schemas['Order'] }) {
     if (isConfirmed) receipt.mutate(undefined, { onError: showErrorToast });
   }
 
-  const buttonProps: Record<OrderAction, { onPress: () => void; isBusy?: boolean }> = {
+  const handlers: Record<OrderAction, ActionHandler> = {
     pay: { onPress: payment.mutate, isBusy: payment.isPending },
     cancel: { onPress: cancelOrder, isBusy: cancellation.isPending },
     ship: { onPress: () => setOpenSheet('tracking') },
@@ -72,20 +68,14 @@ export function OrderActions({ order }: { order: Schemas['Order'] }) {
   );
 
   return (
-    <Row isWrapping>
-      {actions.map((action) => {
-        const variant = PRIMARY_ACTIONS.includes(action) ? 'primary' : 'secondary';
-        return (
-          <Button
-            key={action}
-            label={t(`orders.actions.${action}`, { handle })}
-            variant={variant}
-            isDisabled={!isOnline}
-            style={styles[variant]}
-            {...buttonProps[action]}
-          />
-        );
-      })}
+    <>
+      <ActionRow
+        actions={actions.map((action) => ({
+          label: t(`orders.actions.${action}`, { handle }),
+          variant: PRIMARY_ACTIONS.includes(action) ? 'primary' : 'secondary',
+          ...handlers[action],
+        }))}
+      />
       <TrackingSheet
         isOpen={openSheet === 'tracking'}
         onClose={closeSheet}
@@ -97,11 +87,6 @@ export function OrderActions({ order }: { order: Schemas['Order'] }) {
         isOpen={openSheet === 'rating'}
         onClose={closeSheet}
       />
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  primary: { flexGrow: 6, flexShrink: 1 },
-  secondary: { flexGrow: 1, flexShrink: 1 },
-});

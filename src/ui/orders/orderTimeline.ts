@@ -57,13 +57,17 @@ function buildUpcomingSteps(order: Order): TimelineStep[] {
   }));
 }
 
-function buildRefundSteps({ payment_status: status, total, currency }: Order): TimelineStep[] {
+export function buildRefundSteps(
+  status: Order['payment_status'],
+  amount: string,
+  currency: string,
+): TimelineStep[] {
   if (status !== 'refunded' && status !== 'refund_pending') return [];
   return [
     {
       key: 'refund',
       title: i18n.t(`orders.timeline.${status}`),
-      detail: i18n.t('orders.timeline.refundDetail', { amount: formatAmount(total, currency) }),
+      detail: i18n.t('orders.timeline.refundDetail', { amount: formatAmount(amount, currency) }),
       status: status === 'refunded' ? 'done' : 'current',
     },
   ];
@@ -71,5 +75,9 @@ function buildRefundSteps({ payment_status: status, total, currency }: Order): T
 
 /** Returns what has happened to `order`, then what comes next with its deadline. */
 export function buildOrderTimeline(order: Order): TimelineStep[] {
-  return [...buildPastSteps(order), ...buildUpcomingSteps(order), ...buildRefundSteps(order)];
+  return [
+    ...buildPastSteps(order),
+    ...buildUpcomingSteps(order),
+    ...buildRefundSteps(order.payment_status, order.total, order.currency),
+  ];
 }

@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/core/types';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useIsOnline } from '@/providers/SessionProvider';
-import { Button } from '@/ui/components/Button';
-import { Row } from '@/ui/components/Layout';
+import { type ActionHandler, ActionRow } from '@/ui/orders/ActionRow';
 import { formatAmount, getHandleText } from '@/ui/orders/orderText';
 import { RatingSheet } from '@/ui/orders/RatingSheet';
 import { TrackingSheet } from '@/ui/orders/TrackingSheet';
@@ -29,7 +26,6 @@ const PRIMARY_ACTIONS: TradeAction[] = ['accept', 'pay', 'ship', 'confirm_receiv
 /** The user's next step, after the other choices that the server allows now. */
 export function TradeActions({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const [openSheet, setOpenSheet] = useState<'tracking' | 'rating' | null>(null);
   const confirmedAction = useConfirmedAction(trade.id);
@@ -54,8 +50,8 @@ export function TradeActions({ trade }: { trade: Trade }) {
     },
   });
 
-  const buttonProps: Record<TradeAction, { onPress: () => void; isBusy?: boolean }> = {
-    accept: buildConfirmedProps('accept'),
+  const handlers: Record<TradeAction, ActionHandler> = {
+    accept: { ...buildConfirmedProps('accept'), isDisabled: trade.outdated_record_ids.length > 0 },
     decline: buildConfirmedProps('decline'),
     withdraw: buildConfirmedProps('withdraw'),
     cancel: buildConfirmedProps('cancel'),
@@ -70,23 +66,16 @@ export function TradeActions({ trade }: { trade: Trade }) {
   const isAllowed = (action: TradeAction) => trade.actions.includes(action);
   const nextAction = trade.required_action ?? PRIMARY_ACTIONS.find(isAllowed);
   const actions = [...SECONDARY_ACTIONS.filter(isAllowed), ...(nextAction ? [nextAction] : [])];
-  const isOutdated = trade.outdated_record_ids.length > 0;
 
   return (
-    <Row isWrapping>
-      {actions.map((action) => {
-        const variant = action === nextAction ? 'primary' : 'secondary';
-        return (
-          <Button
-            key={action}
-            label={t(`trades.actions.${action}`, { handle, amount })}
-            variant={variant}
-            isDisabled={!isOnline || (action === 'accept' && isOutdated)}
-            style={styles[variant]}
-            {...buttonProps[action]}
-          />
-        );
-      })}
+    <>
+      <ActionRow
+        actions={actions.map((action) => ({
+          label: t(`trades.actions.${action}`, { handle, amount }),
+          variant: action === nextAction ? 'primary' : 'secondary',
+          ...handlers[action],
+        }))}
+      />
       <TrackingSheet
         isOpen={openSheet === 'tracking'}
         onClose={closeSheet}
@@ -98,11 +87,6 @@ export function TradeActions({ trade }: { trade: Trade }) {
         isOpen={openSheet === 'rating'}
         onClose={closeSheet}
       />
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  primary: { flexGrow: 6, flexShrink: 1 },
-  secondary: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,7 +1,8 @@
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
-import { formatAmount, formatDay, formatDayAndTime, getHandleText } from '@/ui/orders/orderText';
+import { formatDay, formatDayAndTime, getHandleText } from '@/ui/orders/orderText';
+import { buildRefundSteps } from '@/ui/orders/orderTimeline';
 import type { TimelineStep } from '@/ui/orders/Timeline';
 import {
   findParty,
@@ -25,7 +26,11 @@ export function buildTradeTimeline(trade: Trade): TimelineStep[] {
     const status = index === events.length - 1 ? getLastEventStatus(trade) : 'done';
     return { key: `event-${index}`, status, ...describeEvent(trade, event) };
   });
-  return [...pastSteps, ...buildUpcomingSteps(trade), ...buildRefundSteps(trade)];
+  return [
+    ...pastSteps,
+    ...buildUpcomingSteps(trade),
+    ...buildRefundSteps(trade.payment_status, trade.terms.cash_top_up, trade.terms.currency),
+  ];
 }
 
 function getLastEventStatus({ state }: Trade): TimelineStep['status'] {
@@ -101,17 +106,4 @@ function buildDeliverySteps(trade: Trade): TimelineStep[] {
     .filter((role) => !findParty(trade, role)?.received_at)
     .map((role) => buildPartyStep(trade, 'receive', role));
   return [...shipSteps, ...receiveSteps];
-}
-
-function buildRefundSteps({ payment_status: status, terms }: Trade): TimelineStep[] {
-  if (status !== 'refunded' && status !== 'refund_pending') return [];
-  const amount = formatAmount(terms.cash_top_up, terms.currency);
-  return [
-    {
-      key: 'refund',
-      title: i18n.t(`orders.timeline.${status}`),
-      detail: i18n.t('orders.timeline.refundDetail', { amount }),
-      status: status === 'refunded' ? 'done' : 'current',
-    },
-  ];
 }
