@@ -19,6 +19,8 @@ export function buildListing(fields: Partial<Schemas['Listing']> = {}): Schemas[
       rating_count: 12,
     },
     is_own: false,
+    order_id: null,
+    trade_id: null,
     kind: 'both',
     state: 'active',
     price: '20.00',

@@ -67,6 +67,8 @@ export const market = {
     edit: 'Edit listing',
     withdraw: 'Withdraw',
     reserved: 'This record is held for an order or a trade.',
+    viewOrder: 'View order',
+    viewTrade: 'View trade',
     sold: 'This record has found a new home.',
     withdrawn: 'Only you can see this listing.',
     goneTitle: 'No longer listed',

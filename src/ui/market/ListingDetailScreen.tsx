@@ -26,6 +26,7 @@ import { ListingShelf } from '@/ui/market/ListingShelf';
 import { PayoutSummary } from '@/ui/market/PayoutSummary';
 import { type Listing, useListing } from '@/ui/market/queries';
 import { ReportAction } from '@/ui/market/ReportAction';
+import { ReservationLink } from '@/ui/market/ReservationLink';
 import { SellerActions } from '@/ui/market/SellerActions';
 import { SellerSection } from '@/ui/market/SellerSection';
 import { ValueComparison } from '@/ui/market/ValueComparison';
@@ -43,17 +44,24 @@ export function ListingDetailScreen({ listingId }: { listingId: string }) {
   );
 }
 
+function renderFooter(listing: Listing) {
+  if (listing.state === 'active') {
+    return listing.is_own ? (
+      <SellerActions listing={listing} />
+    ) : (
+      <BuyerActions listing={listing} />
+    );
+  }
+  return listing.order_id || listing.trade_id ? <ReservationLink listing={listing} /> : null;
+}
+
 function ListingDetail({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(useListing(listing.id).refetch);
   const { state, is_own: isOwn, seller } = listing;
-  const Actions = isOwn ? SellerActions : BuyerActions;
   const price = listing.price === null ? null : toMinorUnits(listing.price);
   return (
-    <ScrollScreen
-      refreshControl={refreshControl}
-      footer={state === 'active' && <Actions listing={listing} />}
-    >
+    <ScrollScreen refreshControl={refreshControl} footer={renderFooter(listing)}>
       {!isOwn && <ReportAction listingId={listing.id} />}
       <OfflineBanner />
       {state !== 'active' && (

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Prefetch, Q, QuerySet, TextChoices
+from django.db.models import F, OuterRef, Prefetch, Q, QuerySet, Subquery, TextChoices
 
 from ringwear.accounts.selectors import get_hidden_user_ids
 from ringwear.collection.models import MarketState
@@ -13,6 +13,9 @@ from ringwear.market.models.listings import (
     ListingPhoto,
     ListingState,
 )
+from ringwear.market.models.trades import BINDING_TRADE_STATES, NEGOTIATING_TRADE_STATES, Trade
+from ringwear.market.selectors.orders import get_open_orders
+from ringwear.market.selectors.trades import get_own_trades
 
 
 class ListingSort(TextChoices):
@@ -65,11 +68,23 @@ def get_listing_details(viewer_id: UUID) -> QuerySet[Listing]:
     """Return the listings that viewer_id may open. Only its seller may open a withdrawn one."""
     is_own = Q(seller_id=viewer_id)
     listings = get_visible_listings(viewer_id).filter(is_own | ~Q(state=ListingState.WITHDRAWN))
+    orders = get_open_orders(viewer_id).filter(listing=OuterRef("id"))
     return (
         load_listing_relations(listings)
         .select_related("record__release__valuation")
-        .annotate(is_own=is_own)
+        .annotate(
+            is_own=is_own,
+            order_id=Subquery(orders.values("id")[:1]),
+            trade_id=Subquery(get_listing_trades(viewer_id).values("id")[:1]),
+        )
     )
+
+
+def get_listing_trades(viewer_id: UUID) -> QuerySet[Trade]:
+    """Return the outer listing's trades that viewer_id proposed or is bound by, newest first."""
+    is_own_proposal = Q(proposer_id=viewer_id, state__in=NEGOTIATING_TRADE_STATES)
+    trades = get_own_trades(viewer_id).filter(is_own_proposal | Q(state__in=BINDING_TRADE_STATES))
+    return trades.filter(listing=OuterRef("id")).order_by("-created_at")
 
 
 def load_summaries(listings: QuerySet[Listing]) -> QuerySet[Listing]:

@@ -68,6 +68,12 @@ class ListingPageSerializer(PageSerializer):
 class ListingSerializer(ListingSummarySerializer):
     revision = serializers.CharField(help_text="Changes whenever a term of the listing does.")
     is_own = serializers.BooleanField()
+    order_id = serializers.UUIDField(
+        allow_null=True, help_text="The listing's open order, if the caller is a party to it."
+    )
+    trade_id = serializers.UUIDField(
+        allow_null=True, help_text="The caller's open proposal or accepted trade for the listing."
+    )
     condition_notes = serializers.CharField()
     photos = MediaSerializer(many=True)
     label = serializers.CharField(source="record.label")  # type: ignore[assignment]

@@ -124,3 +124,16 @@ test('the form of a reserved record offers only its private fields', async () =>
   expect(screen.queryByLabelText(/^Media grade/)).toBeNull();
   expect(screen.queryByLabelText('Title')).toBeNull();
 });
+
+test.each([
+  ['View order', { state: 'reserved', order_id: 'order-1' }, '/order/order-1'],
+  ['View trade', { state: 'reserved', trade_id: 'trade-1' }, '/trade/trade-1'],
+  ['View trade', { state: 'active', trade_id: 'trade-1' }, '/trade/trade-1'],
+] as const)('Listing Detail offers %s for %o', async (label, fields, expectedPath) => {
+  const listing = buildListing(fields);
+  await renderApp(`/listing/${listing.id}`, createApi(listing));
+
+  await pressButton(label);
+
+  expect(screen).toHavePathname(expectedPath);
+});
