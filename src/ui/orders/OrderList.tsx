@@ -18,16 +18,12 @@ import {
   formatDay,
   formatDeadline,
   getHeadline,
+  STATUS_COLORS,
 } from '@/ui/orders/orderText';
 import { useOrders } from '@/ui/orders/queries';
 import { SPACING } from '@/ui/tokens';
 
 const COVER_SIZE = 56;
-const STATUS_COLORS = {
-  needs_action: 'accentText',
-  in_progress: 'text',
-  closed: 'textMuted',
-} as const;
 
 /** The user's purchases and sales. The server puts those that need action first. */
 export function OrderList() {

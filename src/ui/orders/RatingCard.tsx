@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import type { Schemas } from '@/core/types';
 import { formatDate } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -29,4 +31,23 @@ export function RatingCard({ rating, title }: { rating: Schemas['Rating']; title
       {!!rating.text && <AppText>{rating.text}</AppText>}
     </Card>
   );
+}
+
+interface PartyRatingsProps {
+  ratings: readonly Schemas['Rating'][];
+  counterpartyId: string | undefined;
+}
+
+/** The ratings that the two parties of an order or a trade gave each other. */
+export function PartyRatings({ ratings, counterpartyId }: PartyRatingsProps) {
+  const { t } = useTranslation();
+  return ratings.map((rating) => (
+    <RatingCard
+      key={rating.id}
+      rating={rating}
+      title={t(`orders.rating.${rating.ratee_id === counterpartyId ? 'given' : 'received'}`, {
+        handle: rating.rater.handle,
+      })}
+    />
+  ));
 }

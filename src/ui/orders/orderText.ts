@@ -8,6 +8,13 @@ type OrderSummary = Schemas['OrderSummary'];
 const DAY_FORMAT = { day: 'numeric', month: 'short' } as const;
 const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' } as const;
 
+/** The color of the status line in a list of orders or trades. */
+export const STATUS_COLORS = {
+  needs_action: 'accentText',
+  in_progress: 'text',
+  closed: 'textMuted',
+} as const;
+
 /** Formats an amount of the API in the currency that was stored with it. */
 export function formatAmount(amount: string, currency: string): string {
   return getMoneyFormat(currency).formatExact(toMinorUnits(amount));

@@ -11,18 +11,12 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { Touchable } from '@/ui/components/Touchable';
-import { formatDay, getHandleText } from '@/ui/orders/orderText';
+import { formatDay, getHandleText, STATUS_COLORS } from '@/ui/orders/orderText';
 import { SPACING } from '@/ui/tokens';
 import { CoverPair } from '@/ui/trades/CoverPair';
 import { useTrades } from '@/ui/trades/queries';
 import { getOtherUser, getSide, OTHER_ROLES } from '@/ui/trades/tradeSides';
 import { abbreviateSide, getTradeHeadline } from '@/ui/trades/tradeText';
-
-const STATUS_COLORS = {
-  needs_action: 'accentText',
-  in_progress: 'text',
-  closed: 'textMuted',
-} as const;
 
 /** The user's trades. The server puts those that need action first. */
 export function TradeList() {

@@ -1,26 +1,24 @@
 import { router, Stack } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestSync } from '@/hooks/useSync';
 import { useIsOnline } from '@/providers/SessionProvider';
-import { useOpenThread } from '@/ui/chat/useOpenThread';
 import { AppText } from '@/ui/components/AppText';
 import { Banner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card, Separator } from '@/ui/components/Card';
-import { IconButton } from '@/ui/components/IconButton';
 import { QueryContent } from '@/ui/components/QueryContent';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { UserRow } from '@/ui/components/UserRow';
 import { AddressCard } from '@/ui/orders/AddressCard';
+import { DeclinedBanner } from '@/ui/orders/DeclinedBanner';
 import { DisputeCard } from '@/ui/orders/DisputeCard';
+import { MessageButton } from '@/ui/orders/MessageButton';
 import { OrderSkeleton } from '@/ui/orders/OrderSkeleton';
-import { RatingCard } from '@/ui/orders/RatingCard';
+import { PartyRatings } from '@/ui/orders/RatingCard';
 import { Timeline } from '@/ui/orders/Timeline';
+import { useSyncOnStateChange } from '@/ui/orders/useSyncOnStateChange';
 import { CoverPair } from '@/ui/trades/CoverPair';
 import { OfferHistory, OfferMessage } from '@/ui/trades/OfferHistory';
 import { useTrade } from '@/ui/trades/queries';
@@ -35,13 +33,7 @@ export function TradeScreen({ tradeId }: { tradeId: string }) {
   const query = useTrade(tradeId);
   const trade = query.data;
   const refreshControl = useRefreshControl(query.refetch);
-  const requestSync = useRequestSync();
-
-  // A change of state may have reserved, released or moved records of the collection.
-  const state = trade?.state;
-  useEffect(() => {
-    if (state) void requestSync();
-  }, [requestSync, state]);
+  useSyncOnStateChange(trade?.state);
 
   return (
     <ScrollScreen
@@ -51,7 +43,10 @@ export function TradeScreen({ tradeId }: { tradeId: string }) {
       <Stack.Screen
         options={{
           title: t('trades.title'),
-          headerRight: () => trade && <MessageButton trade={trade} />,
+          headerRight: () =>
+            trade && (
+              <MessageButton listingId={trade.listing_id} counterparty={getOtherUser(trade)} />
+            ),
         }}
       />
       <OfflineBanner />
@@ -62,50 +57,25 @@ export function TradeScreen({ tradeId }: { tradeId: string }) {
   );
 }
 
-function MessageButton({ trade }: { trade: Trade }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const openThread = useOpenThread();
-  const otherUser = getOtherUser(trade);
-  const listingId = trade.listing_id;
-  if (!otherUser || !listingId) return null;
-  return (
-    <IconButton
-      icon={MessagesSquare}
-      accessibilityLabel={t('orders.message', { handle: otherUser.handle })}
-      isDisabled={!isOnline}
-      onPress={() => openThread({ listingId, counterpartyId: otherUser.id })}
-    />
-  );
-}
-
 /** The terms come first while they are negotiated, and the progress once they are accepted. */
 function TradeDetails({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
   const timeline = <Timeline steps={buildTradeTimeline(trade)} />;
   const isNegotiated = trade.state === 'proposed' || trade.state === 'countered';
-  const otherUserId = getOtherUser(trade)?.id;
   return (
     <>
       <AppText role="heading" variant="title">
         {getTradeHeadline(trade)}
       </AppText>
-      <ProblemBanner trade={trade} />
+      <OutdatedBanner trade={trade} />
+      <DeclinedBanner subject={trade} />
       <OtherUserCard trade={trade} hasMessage={isNegotiated} />
       {trade.ship_to && trade.actions.includes('ship') && (
         <AddressCard address={trade.ship_to} title={t('orders.address.title')} />
       )}
       {!isNegotiated && timeline}
       {trade.dispute && <DisputeCard dispute={trade.dispute} />}
-      {trade.ratings.map((rating) => (
-        <RatingCard
-          key={rating.id}
-          rating={rating}
-          title={t(`orders.rating.${rating.ratee_id === otherUserId ? 'given' : 'received'}`, {
-            handle: rating.rater.handle,
-          })}
-        />
-      ))}
+      <PartyRatings ratings={trade.ratings} counterpartyId={getOtherUser(trade)?.id} />
       <TradeTerms trade={trade} />
       {isNegotiated && timeline}
       <OwnAddress trade={trade} />
@@ -114,25 +84,15 @@ function TradeDetails({ trade }: { trade: Trade }) {
   );
 }
 
-function ProblemBanner({ trade }: { trade: Trade }) {
+function OutdatedBanner({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
-  if (trade.outdated_record_ids.length > 0) {
-    const remedy = trade.actions.includes('withdraw') ? 'withdraw' : 'counter';
-    return (
-      <Banner
-        icon={CircleAlert}
-        title={t('trades.outdatedBanner.title')}
-        message={t(`trades.outdatedBanner.${remedy}`)}
-        isError
-      />
-    );
-  }
-  if (!trade.actions.includes('pay') || trade.payment_status !== 'declined') return null;
+  if (trade.outdated_record_ids.length === 0) return null;
+  const remedy = trade.actions.includes('withdraw') ? 'withdraw' : 'counter';
   return (
     <Banner
       icon={CircleAlert}
-      title={t('orders.declined.title')}
-      message={t('orders.declined.message')}
+      title={t('trades.outdatedBanner.title')}
+      message={t(`trades.outdatedBanner.${remedy}`)}
       isError
     />
   );
