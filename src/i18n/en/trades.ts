@@ -41,7 +41,7 @@ export const trades = {
     withdrawn: '{{name}} withdrew the offer',
     superseded: 'A record went to another trade',
     proposal_expired: 'Not answered within 7 days',
-    address_set: '{{name}} gave an address',
+    address_set: '{{name}} changed the address',
     paid: '{{name}} paid the top-up',
     cancelled: '{{name}} cancelled',
     payment_expired: 'Top-up not paid within 7 days',

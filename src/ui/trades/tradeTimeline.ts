@@ -21,7 +21,7 @@ export function buildTradeTimeline(trade: Trade): TimelineStep[] {
   const offerIndex = trade.events.findLastIndex(
     ({ kind }) => kind === 'proposed' || kind === 'countered',
   );
-  const events = trade.events.slice(offerIndex).filter(({ kind }) => kind !== 'address_set');
+  const events = trade.events.slice(offerIndex).filter((event) => !isFirstAddress(trade, event));
   const pastSteps = events.map((event, index): TimelineStep => {
     const status = index === events.length - 1 ? getLastEventStatus(trade) : 'done';
     return { key: `event-${index}`, status, ...describeEvent(trade, event) };
@@ -31,6 +31,12 @@ export function buildTradeTimeline(trade: Trade): TimelineStep[] {
     ...buildUpcomingSteps(trade),
     ...buildRefundSteps(trade.payment_status, trade.terms.cash_top_up, trade.terms.currency),
   ];
+}
+
+/** A later address is shown, because the other party may have written the first on a parcel. */
+function isFirstAddress({ events }: Trade, event: TradeEvent): boolean {
+  const addressEvents = events.filter(({ kind }) => kind === 'address_set');
+  return event === addressEvents.find(({ actor_role: actor }) => actor === event.actor_role);
 }
 
 function getLastEventStatus({ state }: Trade): TimelineStep['status'] {

@@ -85,3 +85,18 @@ test.each([
 
   expect(getTradeHeadline(buildWaitingTrade({ parties }))).toBe(expected);
 });
+
+test('the timeline shows a changed address, and not a first one', () => {
+  const events = [
+    buildTradeEvent('proposed', 'proposer'),
+    buildTradeEvent('address_set', 'proposer'),
+    buildTradeEvent('address_set', 'receiver'),
+    buildTradeEvent('address_set', 'proposer'),
+  ];
+
+  const titles = buildTradeTimeline(buildWaitingTrade({ events })).map(({ title }) => title);
+
+  expect(titles.filter((title) => title.includes('address'))).toEqual([
+    'theo_digs changed the address',
+  ]);
+});
