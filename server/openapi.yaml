@@ -5430,6 +5430,16 @@ components:
           description: Changes whenever a term of the listing does.
         is_own:
           type: boolean
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The listing's open order, if the caller is a party to it.
+        trade_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The caller's open proposal or accepted trade for the listing.
         condition_notes:
           type: string
         photos:
@@ -5472,6 +5482,7 @@ components:
       - kind
       - label
       - media_grade
+      - order_id
       - photos
       - pressing_country
       - price
@@ -5484,6 +5495,7 @@ components:
       - state
       - thumbnail_url
       - title
+      - trade_id
       - valuation
       - variant
       - year
