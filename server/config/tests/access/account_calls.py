@@ -11,6 +11,11 @@ ACCOUNT_CALLS = {
     "sign_out": Call("/auth/sign-out", allow_everyone(204), {"refresh": "{refresh_token}"}),
     "get_account": Call("/account", allow_signed_in()),
     "update_account": Call("/account", allow_owner(others=400), {"avatar_id": "{photos[0].id}"}),
+    # The owner has an open order.
+    "delete_account": Call("/account", allow_owner(409, others=204), rows=["paid_sale"]),
+    "get_deletion_blockers": Call(
+        "/account/deletion-blockers", allow_signed_in(), rows=["paid_sale"]
+    ),
     "get_handle_availability": Call("/account/handle-availability?handle=mara", allow_signed_in()),
     "create_media": Call("/media", allow_signed_in(201), {"id": "{new_id}"}, encode_image()),
     "get_media_file": Call("/media/files/{uploaded_photo.key}.jpg", allow_everyone()),
