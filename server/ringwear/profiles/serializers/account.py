@@ -54,6 +54,12 @@ class AccountUpdateSerializer(PlainSerializer):
             raise serializers.ValidationError(f"Requires {MIN_GENRE_COUNT} different genres.")
         return distinct_genres
 
+    def validate_setup_completed(self, setup_completed: bool) -> bool:
+        # A user without a completed setup has no profile that others could block or report.
+        if not setup_completed:
+            raise serializers.ValidationError("Can only be set to true.")
+        return setup_completed
+
 
 class HandleQuerySerializer(PlainSerializer):
     handle = serializers.RegexField(HANDLE_PATTERN)

@@ -44,6 +44,12 @@ def test_setup_cannot_finish_without_a_handle(db):
     assert client.patch("/account", {"setup_completed": True}).status_code == 400
 
 
+def test_setup_cannot_be_undone(client):
+    response = client.patch("/account", {"setup_completed": False})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, ["setup_completed"])
+
+
 def test_own_photo_becomes_the_avatar(client, user):
     media = MediaFactory(owner=user)
 
