@@ -28,6 +28,8 @@ export function ContentMenu({ type, content: { id, author }, onDelete }: Content
   const account = useAccount();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
+  // The sheets and the report form are mounted at the first tap, which keeps list rows cheap.
+  const [hasOpened, setHasOpened] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isReportOpen, setIsReportOpen] = useState(false);
 
@@ -59,20 +61,27 @@ export function ContentMenu({ type, content: { id, author }, onDelete }: Content
         icon={Ellipsis}
         accessibilityLabel={t(`feed.menu.${type}.open`, { handle: author.handle })}
         isDisabled={!isOnline}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => {
+          setHasOpened(true);
+          setIsMenuOpen(true);
+        }}
       />
-      <ActionSheet
-        title={t(`feed.menu.${type}.title`, { handle: author.handle })}
-        actions={[author.id === account.id ? deleteAction : reportAction]}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-      />
-      <ReportSheet
-        targetType={type}
-        targetId={id}
-        isOpen={isReportOpen}
-        onClose={() => setIsReportOpen(false)}
-      />
+      {hasOpened && (
+        <>
+          <ActionSheet
+            title={t(`feed.menu.${type}.title`, { handle: author.handle })}
+            actions={[author.id === account.id ? deleteAction : reportAction]}
+            isOpen={isMenuOpen}
+            onClose={() => setIsMenuOpen(false)}
+          />
+          <ReportSheet
+            targetType={type}
+            targetId={id}
+            isOpen={isReportOpen}
+            onClose={() => setIsReportOpen(false)}
+          />
+        </>
+      )}
     </View>
   );
 }
