@@ -11,6 +11,7 @@ import {
 } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
+import { createModerator } from './support/moderation';
 import { createUser, type TestUser } from './support/users';
 
 async function openSecondBrowser(browser: Browser, user: TestUser, path: string) {
@@ -82,4 +83,25 @@ test('a seller reads and answers a question about a listing', async ({
   await expect(sellerPage.getByRole('link', { name: 'You: None at all.' })).toBeVisible();
   await expect(sellerPage.getByRole('link', { name: 'unread' })).toBeHidden();
   await sellerPage.close();
+});
+
+test('a reported message reaches the moderators', async ({ app, browser, page, user }) => {
+  test.slow();
+  const text = `Cheap bootlegs here (${user.account.handle})`;
+  const roomPath = `/room/${(await findRoom(user, 'Front Porch')).id}`;
+  const authorPage = await openSecondBrowser(browser, await createUser(), roomPath);
+  await authorPage.getByRole('button', { name: 'Join room' }).click();
+  await sendConfirmedMessage(authorPage, text);
+  await authorPage.close();
+  await app.openAs(user, roomPath);
+
+  await openMessageMenu(page, text);
+  await page.getByRole('button', { name: 'Report message' }).click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  const moderator = await createModerator();
+  await expect
+    .poll(async () => (await getData(moderator.api.GET('/moderation/cases'))).results)
+    .toContainEqual(expect.objectContaining({ target_type: 'message', text }));
 });

@@ -76,3 +76,37 @@ test('"Now playing" makes the disc card and logs one spin', async ({ app, page, 
   await expect(page.getByRole('article')).toContainText(/Now playing.*Embers/);
   await expect.poll(async () => (await getData(user.api.GET('/spins'))).results).toHaveLength(1);
 });
+
+test('the empty feed leads to Discover', async ({ app, page, user }) => {
+  await app.openAs(user, '/feed');
+
+  await page.getByRole('button', { name: 'Find collectors' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Collectors like you' })).toBeVisible();
+});
+
+test('the record of a post opens its pressing', async ({ app, mara, page }) => {
+  await app.openAs(mara, '/feed');
+
+  await page.getByRole('link', { name: /^Embers/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Tracklist' })).toBeVisible();
+});
+
+test('blocking the author of a post takes the post out of the feed', async ({
+  app,
+  page,
+  user,
+}) => {
+  const author = await createUser();
+  await followUser(user, author);
+  await addPost(author, { text: 'Buy my mixtape.' });
+  await app.openAs(user, '/feed');
+
+  await page.getByRole('link', { name: author.account.handle ?? '' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: /^Block/ }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+
+  await expect(page.getByText('Quiet in here')).toBeVisible();
+});
