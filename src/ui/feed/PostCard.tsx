@@ -60,7 +60,7 @@ function PostBody({ post, isPreview }: { post: Post; isPreview: boolean }) {
 
 export function PostCard({ post, isPromptHidden, detail }: PostCardProps) {
   const { t } = useTranslation();
-  const deletePost = useDeletePost(post.id);
+  const deletePost = useDeletePost();
   const { prompt } = post;
   const openPost = () => router.push(`/post/${post.id}`);
   const record = post.record && <PostRecord post={post} record={post.record} />;
@@ -84,7 +84,7 @@ export function PostCard({ post, isPromptHidden, detail }: PostCardProps) {
               key={post.id}
               type="post"
               content={post}
-              onDelete={() => deletePost.mutateAsync().then(detail?.onDeleted)}
+              onDelete={() => deletePost.mutateAsync(post.id).then(detail?.onDeleted)}
             />
           }
         />

@@ -39,13 +39,14 @@ export function usePost(postId: string) {
   });
 }
 
-export function useDeletePost(postId: string) {
+/** The id is a variable, because a list may recycle the card while the request is pending. */
+export function useDeletePost() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () =>
+    mutationFn: (postId: string) =>
       unwrap(api.DELETE('/posts/{post_id}', { params: { path: { post_id: postId } } })),
-    onSuccess: () => {
+    onSuccess: (_, postId) => {
       updatePages<Post>(queryClient, POST_LISTS_KEY, (posts) =>
         posts.filter(({ id }) => id !== postId),
       );

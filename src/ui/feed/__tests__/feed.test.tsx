@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 
 import { toLocalDate } from '@/core/localDate';
 import type { Schemas } from '@/core/types';
@@ -75,6 +76,21 @@ describe('own post', () => {
     await pressButton('Delete post');
 
     expect(screen.getByRole('button', { name: 'Find collectors' })).toBeOnTheScreen();
+  });
+
+  test('does not take along the post that reuses its card during the deletion', async () => {
+    const { api } = await renderApp('/feed', createApi(buildPost({ author })));
+    api.on('delete', '/posts/{post_id}', () => new Promise((resolve) => setTimeout(resolve, 1000)));
+    await pressButton('Options for the post by mara_spins');
+    await pressButton('Delete post');
+    const otherPost = buildPost({ id: 'post-2', text: 'Another post.' });
+    api.on('get', '/posts', () => ({ results: [otherPost], next_cursor: null }));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
+    await advanceTime(2000);
+
+    expect(screen.getByText('Another post.')).toBeOnTheScreen();
   });
 });
 
