@@ -62,6 +62,7 @@ export function FeedScreen() {
   const queryClient = useQueryClient();
   const posts = usePosts();
   const prompt = useDailyPrompt();
+  const hasNothingLoaded = posts.isLoadingError && prompt.isLoadingError;
   useFocusEffect(useCallback(() => refreshStaleFirstPages(queryClient), [queryClient]));
 
   return (
@@ -84,7 +85,7 @@ export function FeedScreen() {
         query={posts}
         layout="cards"
         renderItem={(post) => <PostCard post={post} />}
-        header={<DailyPrompt query={prompt} />}
+        header={!hasNothingLoaded && <DailyPrompt query={prompt} />}
         skeleton={<PostSkeleton />}
         emptyState={<EmptyFeed />}
         onRefresh={prompt.refetch}

@@ -26,6 +26,16 @@ function listWrites(api: FakeApi, path: string) {
   return api.requests.filter((request) => request.method !== 'get' && request.path === path);
 }
 
+test('a feed that fails along with its prompt shows one error', async () => {
+  const api = createApi();
+  api.on('get', '/posts', () => createErrorResponse(500, 'server_error'));
+  api.on('get', '/prompts/daily', () => createErrorResponse(500, 'server_error'));
+
+  await renderApp('/feed', api);
+
+  expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
+});
+
 describe('likes', () => {
   test('fast taps show at once and reach the server one at a time, in order', async () => {
     const { api } = await renderApp('/feed', createApi());
