@@ -94,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { width: 36, backgroundColor: colors.borderStrong },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
   header: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));
