@@ -12,6 +12,9 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** More segments than this are sized by their labels, since equal widths wrap at 320 pt. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -19,6 +22,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const selectedStyle = useIsDark() ? styles.selectedInDark : styles.selected;
+  const widthStyle =
+    options.length > MAX_EQUAL_SEGMENT_COUNT ? styles.labelWidth : styles.equalWidth;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -29,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             hitSlop={{ top: 7, bottom: 7 }}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, widthStyle, isSelected && selectedStyle]}
             onPress={() => {
               playHaptic('selection');
               onChange(option.value);
@@ -52,8 +57,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     minHeight: 34,
     alignItems: 'center',
     justifyContent: 'center',
