@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '@/ui/components/Card';
@@ -27,7 +28,13 @@ export function ChoiceList<Value>({ choices, value, onChange }: ChoiceListProps<
           key={row.title}
           {...row}
           isChecked={choiceValue === value}
-          trailing={choiceValue === value && <Icon icon={Check} color="accentText" />}
+          trailing={
+            choiceValue === value ? (
+              <Icon icon={CircleCheck} color="accentText" />
+            ) : (
+              <Icon icon={Circle} color="textMuted" />
+            )
+          }
           onPress={() => {
             playHaptic('selection');
             onChange(choiceValue);
