@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useValuations } from '@/hooks/useCollection';
-import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { CountryField } from '@/ui/components/CountryField';
+import { CurrencyLabel } from '@/ui/components/CurrencyLabel';
 import { Column, Row } from '@/ui/components/Layout';
 import { Section } from '@/ui/components/Section';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
@@ -78,12 +78,7 @@ export function TermsFields({ control, releaseId }: TermsFieldsProps) {
 
 function AmountFields({ control }: Pick<TermsFieldsProps, 'control'>) {
   const { t } = useTranslation();
-  const currencyText = (
-    <AppText variant="detail" color="textMuted">
-      {useAccount().currency}
-    </AppText>
-  );
-  const sharedProps = { control, inputMode: 'decimal', trailing: currencyText } as const;
+  const sharedProps = { control, inputMode: 'decimal', trailing: <CurrencyLabel /> } as const;
   return (
     <Row gap="md" style={styles.amounts}>
       <Column isFlexible>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/core/types';
-import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
+import { CurrencyLabel } from '@/ui/components/CurrencyLabel';
 import { GenreChips } from '@/ui/components/GenreChips';
 import { GradeField } from '@/ui/components/GradePicker';
 import { Column, Row } from '@/ui/components/Layout';
@@ -72,7 +72,6 @@ export function CopyFields({
   marketState,
 }: SectionProps & { marketState: Schemas['MarketState'] }) {
   const { t } = useTranslation();
-  const { currency } = useAccount();
   return (
     <Section title={t('record.sections.copy')}>
       <Column gap="md">
@@ -112,11 +111,7 @@ export function CopyFields({
             name="purchase_price"
             inputMode="decimal"
             hint={t('record.form.privateHint')}
-            trailing={
-              <AppText variant="detail" color="textMuted">
-                {currency}
-              </AppText>
-            }
+            trailing={<CurrencyLabel />}
           />
         </FieldPair>
         <RecordTextField

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/ui/components/AppText';
 import { ListCard } from '@/ui/components/Card';
+import { CurrencyLabel } from '@/ui/components/CurrencyLabel';
 import { IconButton } from '@/ui/components/IconButton';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
@@ -91,6 +92,7 @@ export function TopUpField({ control, negotiation: { role, otherHandle } }: Fiel
             handle: otherHandle,
           })}
           inputMode="decimal"
+          trailing={<CurrencyLabel />}
         />
       )}
     </Section>
