@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { toMinorUnits } from '@/core/money';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { getCountryName } from '@/i18n/countries';
-import { formatDate, joinDetails } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { GradeChip } from '@/ui/components/GradeChip';
 import { Column, Row } from '@/ui/components/Layout';
@@ -53,15 +53,13 @@ export function ListingHeading({ listing }: { listing: Listing }) {
           </AppText>
         </Row>
       </Column>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <AskingPrice price={listing.price} size="large" />
-        <Column isFlexible>
-          <AppText variant="detailStrong">
-            {joinDetails([
-              listing.kind !== 'trade' && saleShippingText,
-              listing.kind !== 'sale' && t('market.detail.openToTrades'),
-            ])}
-          </AppText>
+        <Column isFlexible style={styles.terms}>
+          {listing.kind !== 'trade' && <AppText variant="detailStrong">{saleShippingText}</AppText>}
+          {listing.kind !== 'sale' && (
+            <AppText variant="detailStrong">{t('market.detail.openToTrades')}</AppText>
+          )}
           <AppText variant="detail" color="textMuted">
             {t('market.detail.shipsFrom', { country: getCountryName(listing.country) })}
           </AppText>
@@ -73,5 +71,7 @@ export function ListingHeading({ listing }: { listing: Listing }) {
 
 const styles = StyleSheet.create({
   grades: { marginTop: SPACING.sm },
+  // Moves below the price tag when a long price leaves less than this width.
+  terms: { minWidth: 160 },
   date: { marginLeft: 'auto' },
 });

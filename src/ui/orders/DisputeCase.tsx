@@ -8,7 +8,6 @@ import { AppText } from '@/ui/components/AppText';
 import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card, Separator } from '@/ui/components/Card';
-import { Column, Row } from '@/ui/components/Layout';
 import { UserRow } from '@/ui/components/UserRow';
 import { Evidence } from '@/ui/orders/Evidence';
 import { OrderItem } from '@/ui/orders/OrderItem';
@@ -49,15 +48,17 @@ function DisputedOrder({ order }: { order: Schemas['DisputedOrder'] }) {
   return (
     <>
       <OrderItem item={order} detail={formatAmount(order.total, order.currency)} />
-      <Row>
-        {(['buyer', 'seller'] as const).map((role) => (
-          <Column key={role} isFlexible>
-            {order[role] && (
-              <UserRow user={order[role]} subtitle={t(`orders.disputeQueue.${role}`)} isCompact />
-            )}
-          </Column>
-        ))}
-      </Row>
+      {(['buyer', 'seller'] as const).map(
+        (role) =>
+          order[role] && (
+            <UserRow
+              key={role}
+              user={order[role]}
+              subtitle={t(`orders.disputeQueue.${role}`)}
+              isCompact
+            />
+          ),
+      )}
       <AppText selectable variant="detail" color="textMuted">
         {joinDetails([
           t('orders.disputeQueue.shipped', { date: formatDay(order.shipped_at) }),

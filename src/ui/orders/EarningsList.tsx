@@ -75,9 +75,8 @@ function PayoutRow({ payout }: { payout: Schemas['Payout'] }) {
     : t('orders.earnings.dueSince', { date: formatDay(payout.created_at) });
   return (
     <ListRow
-      title={payout.description}
-      subtitle={joinDetails([status, payout.transfer_reference])}
-      value={formatAmount(payout.amount, payout.currency)}
+      title={formatAmount(payout.amount, payout.currency)}
+      subtitle={`${joinDetails([status, payout.transfer_reference])}\n${payout.description}`}
       onPress={() => router.push(`/${payout.subject_kind}/${payout.subject_id}`)}
     />
   );

@@ -54,17 +54,11 @@ function PayoutCard({ payout, onRecord }: { payout: DuePayout; onRecord: () => v
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isOwn = useAccount().id === payout.recipient?.id;
-  const amount = (
-    <AppText variant="heading">{formatAmount(payout.amount, payout.currency)}</AppText>
-  );
   const dueSince = t('orders.earnings.dueSince', { date: formatDay(payout.created_at) });
   return (
     <Card>
-      {payout.recipient ? (
-        <UserRow user={payout.recipient} subtitle={dueSince} trailing={amount} isCompact />
-      ) : (
-        amount
-      )}
+      <AppText variant="heading">{formatAmount(payout.amount, payout.currency)}</AppText>
+      {payout.recipient && <UserRow user={payout.recipient} subtitle={dueSince} isCompact />}
       <AppText selectable variant="detail" color="textMuted">
         {joinDetails([payout.description, payout.recipient_email])}
       </AppText>
