@@ -34,7 +34,7 @@ function buildPastSteps(order: Order): TimelineStep[] {
       key: kind,
       title: i18n.t(`orders.events.${kind}`),
       detail:
-        kind === 'shipped'
+        kind === 'shipped' && order.tracking
           ? joinDetails([formatDay(createdAt), tracking])
           : formatDayAndTime(createdAt),
       status: event === currentEvent ? 'current' : pastStatus,

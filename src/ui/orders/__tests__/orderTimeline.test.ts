@@ -55,3 +55,9 @@ test('a late payment ends with its refund', () => {
     'Refund on its way: current',
   ]);
 });
+
+test('a tracking number that was erased with an account leaves no label', () => {
+  const details = buildOrderTimeline(buildOrder({ tracking: '' })).map(({ detail }) => detail);
+
+  expect(details.join()).not.toContain('tracking');
+});
