@@ -62,14 +62,19 @@ function OrderRow({ order }: { order: Schemas['OrderSummary'] }) {
           <AppText variant="detail" color="textMuted" numberOfLines={1}>
             {joinDetails([formatDay(order.created_at), describeCounterparty(order)])}
           </AppText>
-          <AppText variant="detailStrong" color={STATUS_COLORS[order.group]}>
-            {status}
-          </AppText>
+          <Row isWrapping style={styles.statusLine}>
+            <AppText variant="detailStrong" color={STATUS_COLORS[order.group]}>
+              {status}
+            </AppText>
+            <AppText variant="bodyStrong">{formatAmount(order.total, order.currency)}</AppText>
+          </Row>
         </Column>
-        <AppText variant="bodyStrong">{formatAmount(order.total, order.currency)}</AppText>
       </Row>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm + 2 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm + 2 },
+  statusLine: { justifyContent: 'space-between', rowGap: 0 },
+});
