@@ -7,7 +7,7 @@ import { addRecord, type TestUser } from './users';
 import { ROOT_DIRECTORY } from '../../dev/scripts/server';
 import type { components } from '../../src/services/api/schema';
 
-export async function uploadPhoto(user: TestUser): Promise<string> {
+async function uploadPhoto(user: TestUser): Promise<string> {
   const id = randomUUID();
   const form = new FormData();
   form.append('id', id);

@@ -10,7 +10,7 @@ import type { TestUser } from './users';
 
 const SHIP_TO = { name: 'Mara Lind', line1: '12 Canal Street', city: 'Utrecht', country: 'NL' };
 
-export const toOrderParams = (orderId: string) => ({ params: { path: { order_id: orderId } } });
+const toOrderParams = (orderId: string) => ({ params: { path: { order_id: orderId } } });
 
 /** Lists "Slow Burn" at 20.00 plus 5.00, and has `buyer` order and pay for it. Returns the order's id. */
 export async function createPaidOrder(
