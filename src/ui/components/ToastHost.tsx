@@ -65,6 +65,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
+    // Separates the toast from a primary button under it, which has the same fill.
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.text,
   },
   message: { flex: 1 },
