@@ -21,6 +21,7 @@ export function ActionSheet({ actions, ...sheet }: SheetProps & { actions: Sheet
           <ListRow
             key={action.title}
             {...action}
+            isTitleBold={actions.some(({ subtitle }) => subtitle)}
             trailing={null}
             onPress={() => {
               sheet.onClose();

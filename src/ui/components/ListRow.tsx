@@ -12,6 +12,8 @@ import { SPACING, TOUCH_TARGET } from '@/ui/tokens';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** True by default above a subtitle. */
+  isTitleBold?: boolean;
   icon?: IconComponent;
   leading?: ReactNode;
   /** Bold text at the end of the row. */
@@ -28,6 +30,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  isTitleBold = !!subtitle,
   icon,
   leading,
   value,
@@ -43,7 +46,7 @@ export function ListRow({
       {icon && <Icon icon={icon} color={color} />}
       {leading}
       <Column isFlexible>
-        <AppText variant={subtitle ? 'bodyStrong' : 'body'} color={color}>
+        <AppText variant={isTitleBold ? 'bodyStrong' : 'body'} color={color}>
           {title}
         </AppText>
         {!!subtitle && (
