@@ -89,6 +89,22 @@ test('listening after a missed day, then offline', async ({ app, page, user }) =
   await saveScreenshots(page, 'listening-offline');
 });
 
+test('progress towards a milestone, then its celebration', async ({ app, page, user }) => {
+  const record = await addRecord(user, LONG_RECORD);
+  await addDailySpins(user, record.id, { dayCount: 6, lastAgeInDays: 1 });
+  await app.openAs(user, '/listening');
+  for (const dayCount of [7, 100, 365]) {
+    await page.getByRole('button', { name: `${dayCount} days, not reached yet` }).click();
+    await expect(page.getByText(`6 of ${dayCount} days`)).toBeVisible();
+    await saveScreenshots(page, `listening-progress-${dayCount}`);
+    await page.getByRole('button', { name: 'Close' }).click();
+  }
+
+  await page.getByRole('button', { name: 'Log spin' }).click();
+  await expect(page.getByRole('heading', { name: '7 days in a row' })).toBeVisible();
+  await saveScreenshots(page, 'listening-celebration');
+});
+
 test('a year of days', async ({ app, mara, page, user }) => {
   test.slow();
   const { results: records } = await getData(mara.api.GET('/records'));
