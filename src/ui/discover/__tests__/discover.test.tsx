@@ -64,7 +64,7 @@ test('each suggestion gives its reason in words', async () => {
 test('a new server shows its rooms before the empty sections', async () => {
   await renderApp('/discover', createApi({ suggestions: { pressings: [], collectors: [] } }));
 
-  expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
+  expect(screen.getAllByRole('heading', { name: /./ }).map((heading) => heading.props.children)).toEqual([
     'Discover',
     'Rooms',
     'Pressings for you',
