@@ -21,7 +21,9 @@ export function usePayment({ returnPath, startCheckout, refresh }: PaymentOption
     async mutationFn() {
       const returnUrl = browser.createReturnUrl(returnPath);
       const checkout = await startCheckout(returnUrl);
-      await browser.openAuthSession(checkout.checkout_url, returnUrl);
+      await browser.openAuthSession(checkout.checkout_url, returnUrl, {
+        preferEphemeralSession: true,
+      });
     },
     onError: showErrorToast,
     onSettled: () => refresh().catch(showErrorToast),

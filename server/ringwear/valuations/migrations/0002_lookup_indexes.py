@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('valuations', '0001_initial'),
+        ("valuations", "0001_initial"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='valuation',
-            name='updated_at',
+            model_name="valuation",
+            name="updated_at",
             field=models.DateTimeField(db_index=True),
         ),
     ]
