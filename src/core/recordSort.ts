@@ -45,7 +45,7 @@ export const getTextSortKeys = memoizeByIdentity(
   },
 );
 
-export function isTextSortField(field: SortField): field is TextSortField {
+function isTextSortField(field: SortField): field is TextSortField {
   return field === 'artist' || field === 'title';
 }
 

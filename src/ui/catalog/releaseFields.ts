@@ -6,7 +6,7 @@ export type ReleaseSummary = Schemas['ReleaseSummary'];
 export type PressingFields = Omit<ReleaseSummary, keyof ReleasePreview | 'discogs_url'>;
 
 /** Returns the fields of a record that describe `release`, and none that describe the copy. */
-export function getPressingFields(release: ReleaseSummary): PressingFields {
+function getPressingFields(release: ReleaseSummary): PressingFields {
   const { release_id, artist, title, label, catno, year, country, format, variant, genres } =
     release;
   return { release_id, artist, title, label, catno, year, country, format, variant, genres };
