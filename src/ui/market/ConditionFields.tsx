@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/ui/components/AppText';
 import { ListCard } from '@/ui/components/Card';
+import { FieldError } from '@/ui/components/FieldError';
 import { GradeSheet } from '@/ui/components/GradePicker';
 import { SwitchRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
@@ -34,11 +34,7 @@ export function ConditionFields({ control }: { control: Control<ListingFormValue
           onChange={confirmation.field.onChange}
         />
       </ListCard>
-      {!!error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       <FormTextField
         control={control}
         name="condition_notes"

@@ -9,6 +9,7 @@ import type { Photo } from '@/core/types';
 import { useUploadPhoto } from '@/hooks/useUploadPhoto';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
+import { FieldError } from '@/ui/components/FieldError';
 import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
 import { PhotoSourceSheet } from '@/ui/components/PhotoSourceSheet';
@@ -96,11 +97,7 @@ export function PhotoPickerGrid({
           </View>
         )}
       </View>
-      {!!error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       <PhotoSourceSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

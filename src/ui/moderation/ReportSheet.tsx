@@ -13,6 +13,7 @@ import { AppText } from '@/ui/components/AppText';
 import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { ChoiceList } from '@/ui/components/ChoiceList';
+import { FieldError } from '@/ui/components/FieldError';
 import { Sheet } from '@/ui/components/Sheet';
 import { FormTextField } from '@/ui/components/TextField';
 import { playHaptic } from '@/ui/haptics';
@@ -81,11 +82,7 @@ function TargetReportSheet({ targetType, targetId, isOpen, onClose }: ReportShee
         value={category.value}
         onChange={category.onChange}
       />
-      {fieldState.error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <FormTextField
         control={control}
         name="reason"

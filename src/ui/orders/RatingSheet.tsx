@@ -11,9 +11,9 @@ import { i18n } from '@/i18n';
 import { useServices } from '@/providers/ServicesProvider';
 import { useApi, useIsOnline } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { AppText } from '@/ui/components/AppText';
 import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
+import { FieldError } from '@/ui/components/FieldError';
 import { Sheet } from '@/ui/components/Sheet';
 import { FormTextField } from '@/ui/components/TextField';
 import { playHaptic } from '@/ui/haptics';
@@ -64,11 +64,7 @@ export function RatingSheet({ subject, handle, isOpen, onClose }: RatingSheetPro
     <Sheet title={t('orders.rating.title', { handle })} isOpen={isOpen} onClose={onClose}>
       <OfflineBanner />
       <StarPicker value={stars.value} onChange={stars.onChange} />
-      {fieldState.error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <FormTextField
         control={control}
         name="text"

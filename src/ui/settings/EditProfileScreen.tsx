@@ -18,6 +18,7 @@ import { useUpdateAccount } from '@/ui/account/queries';
 import { SaveAccountButton } from '@/ui/account/SaveAccountButton';
 import { AppText } from '@/ui/components/AppText';
 import { OfflineBanner } from '@/ui/components/Banner';
+import { FieldError } from '@/ui/components/FieldError';
 import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { FormTextField } from '@/ui/components/TextField';
@@ -52,11 +53,7 @@ export function EditProfileScreen() {
       footer={
         <>
           {/* The genres fill more than a screen, so their error stays beside the button. */}
-          {!!genresError && (
-            <AppText role="alert" variant="detail" color="danger">
-              {genresError}
-            </AppText>
-          )}
+          <FieldError message={genresError} />
           <SaveAccountButton label={t('common.save')} update={update} onPress={saveProfile} />
         </>
       }

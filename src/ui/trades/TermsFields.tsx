@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/ui/components/AppText';
 import { ListCard } from '@/ui/components/Card';
 import { CurrencyLabel } from '@/ui/components/CurrencyLabel';
+import { FieldError } from '@/ui/components/FieldError';
 import { IconButton } from '@/ui/components/IconButton';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
@@ -58,11 +58,7 @@ export function RecordsField(props: RecordsFieldProps) {
           onPress={onAdd}
         />
       </ListCard>
-      {fieldState.error && (
-        <AppText role="alert" variant="detail" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </Section>
   );
 }
