@@ -1,18 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { useRecordsByLastPlayed } from '@/hooks/useRecordsByLastPlayed';
-import { ListCardItem } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
-import { RecordRow } from '@/ui/components/RecordRow';
+import { RecordPickerList } from '@/ui/components/RecordPickerList';
 import { SearchField } from '@/ui/components/SearchField';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { type DraftContext, useDraft } from '@/ui/feed/useDraft';
@@ -22,7 +19,6 @@ import { GUTTER, SPACING } from '@/ui/tokens';
 /** Lists the collection, most recently played first. Choosing a record links it to the draft. */
 export function LinkRecordScreen({ context }: { context: DraftContext }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const { updateDraft } = useDraft(context);
   const records = useOwnedRecords();
   const [query, setQuery] = useState('');
@@ -42,32 +38,19 @@ export function LinkRecordScreen({ context }: { context: DraftContext }) {
             />
           </View>
         )}
-        <FlashList
-          data={matches}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
-              <RecordRow
-                record={item}
-                onPress={() => {
-                  updateDraft({ recordId: item.id });
-                  goBack();
-                }}
-              />
-            </ListCardItem>
-          )}
-          ListEmptyComponent={
+        <RecordPickerList
+          records={matches}
+          onPick={({ id }) => {
+            updateDraft({ recordId: id });
+            goBack();
+          }}
+          emptyState={
             <EmptyState
               icon={records.length > 0 ? SearchX : Disc3}
               title={t(`feed.compose.${emptyCause}Title`)}
               message={t(`feed.compose.${emptyCause}Message`)}
             />
           }
-          automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
         />
       </FirstSyncGate>
     </>

@@ -1,22 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { useRecordsByLastPlayed } from '@/hooks/useRecordsByLastPlayed';
 import type { SpinDay } from '@/repositories/spins';
-import { ListCardItem } from '@/ui/components/Card';
 import { EmptyCollection } from '@/ui/components/EmptyCollection';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
-import { RecordRow } from '@/ui/components/RecordRow';
+import { RecordPickerList } from '@/ui/components/RecordPickerList';
 import { SearchField } from '@/ui/components/SearchField';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { ListSkeleton } from '@/ui/components/Skeleton';
@@ -29,7 +26,6 @@ const SPIN_DAYS: readonly SpinDay[] = ['today', 'yesterday'];
 /** Lists the collection, most recently played first. Choosing a record logs it and goes back. */
 export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const records = useOwnedRecords();
   const logSpin = useLogSpin();
   const [day, setDay] = useState(initialDay);
@@ -54,30 +50,17 @@ export function LogSpinScreen({ initialDay }: { initialDay: SpinDay }) {
             />
           </Column>
         )}
-        <FlashList
-          data={matches}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
-              <RecordRow
-                record={item}
-                trailing={<Icon icon={CirclePlus} size={24} color="textMuted" />}
-                onPress={() => {
-                  // Going back comes first, because the spin may open a milestone.
-                  goBack();
-                  void logSpin(item, day);
-                }}
-              />
-            </ListCardItem>
-          )}
-          automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={
+        <RecordPickerList
+          records={matches}
+          trailing={<Icon icon={CirclePlus} size={24} color="textMuted" />}
+          onPick={(record) => {
+            // Going back comes first, because the spin may open a milestone.
+            goBack();
+            void logSpin(record, day);
+          }}
+          emptyState={
             records.length > 0 ? <NoMatchesState /> : <EmptyCollection purpose="listening" />
           }
-          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.xl }}
         />
       </FirstSyncGate>
     </>
