@@ -3,6 +3,7 @@ import uuid
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from django.db.models.functions import Coalesce
 
 from ringwear.accounts.models import User
 from ringwear.common.search import SearchText, build_search_index
@@ -32,11 +33,15 @@ class Pressing(models.Model):
 PRESSING_FIELD_NAMES = [field.name for field in Pressing._meta.fields]
 
 
+# Equal for all pressings of an album. Negation keeps release ids apart from master ids.
+ALBUM_KEY = Coalesce("master_id", -models.F("id"))
+
+
 class Release(Pressing):
     """A pressing in the Discogs catalog, shared by all of its owners."""
 
     id = models.IntegerField(primary_key=True)
-    master_id = models.IntegerField(null=True, db_index=True)
+    master_id = models.IntegerField(null=True)
     cover_url = models.TextField(default="")
     thumbnail_url = models.TextField(default="")
     # The fields below come only from the release's own Discogs resource.
@@ -50,6 +55,7 @@ class Release(Pressing):
 
     class Meta:
         indexes = [
+            models.Index(ALBUM_KEY, name="release_by_album"),
             build_search_index("release_search", RELEASE_SEARCH_TEXT),
             models.Index(name="release_by_artist", fields=["artist"]),
             GinIndex(name="release_by_genre", fields=["genres"]),

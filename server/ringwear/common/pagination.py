@@ -10,7 +10,7 @@ from rest_framework.fields import get_attribute
 
 from ringwear.common.serializers import PlainSerializer
 
-DEFAULT_PAGE_SIZE = 50
+DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 200
 
 

@@ -1,10 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.http import Http404
 
 from ringwear.accounts.models import User
+from ringwear.catalog.models import ALBUM_KEY, Release
 from ringwear.collection.models import Record
 from ringwear.collection.selectors import get_owned_records
 
@@ -13,11 +14,11 @@ SEARCH_FIELD_NAMES = ["artist", "title", "label", "catno"]
 
 def filter_common_records(records: QuerySet[Record], viewer_id: UUID) -> QuerySet[Record]:
     """Keep the records of which viewer_id owns any pressing."""
-    viewer_records = get_owned_records(viewer_id)
-    return records.filter(
-        Exists(viewer_records.filter(release=OuterRef("release")))
-        | Exists(viewer_records.filter(release__master_id=OuterRef("release__master_id")))
-    )
+    # Nested IN conditions let PostgreSQL start from whichever collection is smaller.
+    releases = Release.objects.annotate(album_key=ALBUM_KEY)
+    viewer_releases = releases.filter(id__in=get_owned_records(viewer_id).values("release_id"))
+    pressings = releases.filter(album_key__in=viewer_releases.values("album_key"))
+    return records.filter(release__in=pressings.values("id"))
 
 
 def get_public_records(
