@@ -220,7 +220,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - blocks
       security:
@@ -546,7 +546,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - conversations
       security:
@@ -602,7 +602,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - gear
       security:
@@ -899,7 +899,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: query
         name: reason
         schema:
@@ -1016,7 +1016,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: query
         name: max_price
         schema:
@@ -1204,7 +1204,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: query
         name: record_id
         schema:
@@ -1334,7 +1334,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - moderation
       security:
@@ -1369,7 +1369,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - moderation
       security:
@@ -1435,7 +1435,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - moderation
       security:
@@ -1503,7 +1503,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - moderation
       security:
@@ -1703,7 +1703,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - moderation
       security:
@@ -1760,7 +1760,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - notifications
       security:
@@ -1882,7 +1882,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - orders
       security:
@@ -2221,7 +2221,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - payouts
       security:
@@ -2287,7 +2287,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: query
         name: prompt_id
         schema:
@@ -2401,7 +2401,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: path
         name: post_id
         schema:
@@ -2590,7 +2590,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - ratings
       security:
@@ -2652,7 +2652,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - records
       security:
@@ -2972,7 +2972,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - rooms
       security:
@@ -3039,7 +3039,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: path
         name: room_id
         schema:
@@ -3162,7 +3162,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - spins
       security:
@@ -3274,7 +3274,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - threads
       security:
@@ -3412,7 +3412,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - trades
       security:
@@ -3869,7 +3869,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: query
         name: owner_id
         schema:
@@ -4048,7 +4048,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - users
       security:
@@ -4087,7 +4087,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       tags:
       - users
       security:
@@ -4134,7 +4134,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: query
         name: search
         schema:
@@ -4207,7 +4207,7 @@ paths:
           type: integer
           maximum: 200
           minimum: 1
-          default: 50
+          default: 20
       - in: path
         name: release_id
         schema:
