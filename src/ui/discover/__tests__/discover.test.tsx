@@ -64,12 +64,9 @@ test('each suggestion gives its reason in words', async () => {
 test('a new server shows its rooms before the empty sections', async () => {
   await renderApp('/discover', createApi({ suggestions: { pressings: [], collectors: [] } }));
 
-  expect(screen.getAllByRole('heading', { name: /./ }).map((heading) => heading.props.children)).toEqual([
-    'Discover',
-    'Rooms',
-    'Pressings for you',
-    'Collectors like you',
-  ]);
+  expect(
+    screen.getAllByRole('heading', { name: /./ }).map((heading) => heading.props.children),
+  ).toEqual(['Discover', 'Rooms', 'Pressings for you', 'Collectors like you']);
 });
 
 test('a pressing on the phone is left out although the server suggests it', async () => {
