@@ -4,6 +4,7 @@ import pytest
 
 from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import UserFactory
+from ringwear.common.pagination import MAX_PAGE_SIZE
 from ringwear.common.tests.queries import count_queries
 from ringwear.notifications.models import Notification, NotificationKind
 from ringwear.notifications.services import delete_notifications, notify_user
@@ -19,7 +20,7 @@ def add_entry(recipient, actor, kind=NotificationKind.POST_COMMENTED, **fields):
 
 
 def list_entries(client):
-    return client.get("/notifications").json()["results"]
+    return client.get("/notifications", {"limit": MAX_PAGE_SIZE}).json()["results"]
 
 
 def get_unread_count(client):
