@@ -25,6 +25,12 @@ class RefreshRefusedError(APIException):
     default_detail = "refresh is invalid, expired, superseded or revoked."
 
 
+class AccountDeletedError(APIException):
+    status_code = 401
+    default_code = "account_deleted"
+    default_detail = "The account to which refresh was issued has been deleted."
+
+
 class HandleTakenError(APIException):
     status_code = 409
     default_code = "handle_taken"

@@ -44,6 +44,18 @@ def test_refresh_token_is_refused_once_its_successor_was_used(tokens):
     assert refresh_tokens(tokens).json()["code"] == "refresh_refused"
 
 
+def test_refresh_reports_a_deleted_account(user, tokens):
+    user.delete()
+
+    assert refresh_tokens(tokens).json()["code"] == "account_deleted"
+
+
+def test_refresh_does_not_report_a_revoked_session_as_a_deleted_account(user, tokens):
+    user.sessions.all().delete()
+
+    assert refresh_tokens(tokens).json()["code"] == "refresh_refused"
+
+
 def test_access_token_is_not_a_refresh_token(tokens):
     assert refresh_tokens({"refresh": tokens["access"]}).status_code == 401
 
