@@ -9,6 +9,7 @@ from ringwear.accounts.models import User
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, Pressing, Release
 from ringwear.collection.search import build_search_vector
 from ringwear.common.grades import MediaGrade, SleeveGrade
+from ringwear.common.search import SearchText
 from ringwear.media.models import Media
 
 
@@ -57,6 +58,7 @@ IS_LISTED = Q(market_state=MarketState.LISTED)
 GRADE_FIELD_NAMES = ["media_grade", "sleeve_grade"]
 # What another user learns of a record in the market.
 DESCRIPTION_FIELD_NAMES = ["release_id", *PRESSING_FIELD_NAMES, *GRADE_FIELD_NAMES]
+RECORD_SEARCH_TEXT = SearchText("artist", "title", "label", "catno", "variant")
 
 
 class Record(EditableRow, Pressing):

@@ -1,11 +1,13 @@
-"""Text search that ignores case, accents and punctuation, and tolerates small typos."""
+"""Text search that ignores case, accents and punctuation."""
 
-from typing import Any
+from typing import Any, TypeVar
 
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.contrib.postgres.search import TrigramSimilarity, TrigramWordSimilarity
 from django.db import connection, transaction
 from django.db.models import Func, Q, QuerySet, TextField
+
+Rows = TypeVar("Rows", bound=QuerySet[Any, Any])
 
 # The share of a query's trigrams that a row must have. Two swapped letters in a word of seven
 # leave half of them.
@@ -33,6 +35,24 @@ def split_search_words(text: str) -> list[str]:
         return str(cursor.fetchone()[0]).split()
 
 
+def build_prefix_filter(words: list[str]) -> Q:
+    """Match the rows in whose alias `search_text` each of words starts a word."""
+    return Q(*(Q(search_text__contains=f" {word}") for word in words))
+
+
+def filter_by_words(rows: Rows, *, search_text: SearchText, text: str) -> Rows:
+    """Keep the rows in which each word of text starts a word of search_text.
+
+    A blank text keeps every row, and one of only punctuation keeps none.
+    """
+    if not text.strip():
+        return rows
+    words = split_search_words(text)
+    if not words:
+        return rows.none()
+    return rows.alias(search_text=search_text).filter(build_prefix_filter(words))
+
+
 def find_matching_ids(
     rows: QuerySet[Any], *, search_text: SearchText, words: list[str], limit: int
 ) -> list[Any]:
@@ -55,7 +75,7 @@ def find_matching_ids(
         )
         return [row[0] for row in ranking[:limit]]
 
-    if ids := rank_candidates(Q(*(Q(search_text__contains=f" {word}") for word in words))):
+    if ids := rank_candidates(build_prefix_filter(words)):
         return ids
     with transaction.atomic(), connection.cursor() as cursor:
         cursor.execute(

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import F, QuerySet
 
 from ringwear.accounts.models import User
-from ringwear.collection.models import MarketState, Record
+from ringwear.collection.models import RECORD_SEARCH_TEXT, MarketState, Record
 from ringwear.collection.selectors import get_owned_records
+from ringwear.common.search import filter_by_words
 from ringwear.market.models.listings import Listing, ListingKind, ListingState
 from ringwear.market.models.trades import NEGOTIATING_TRADE_STATES, Trade, TradeItem
 from ringwear.market.trade_rules import calculate_revision
@@ -42,8 +43,7 @@ def search_candidates(
     """Keep those of records that match each word of search and, if any are given, record_ids."""
     if record_ids:
         records = records.filter(id__in=record_ids)
-    for word in search.split():
-        records = records.filter(Q(artist__icontains=word) | Q(title__icontains=word))
+    records = filter_by_words(records, search_text=RECORD_SEARCH_TEXT, text=search)
     return records.annotate(record_id=F("id")).prefetch_related("release__valuation")
 
 

@@ -84,6 +84,11 @@ def test_candidates_match_each_word_of_the_search(user):
     assert get_candidate_ids(user, user, search="okafor burn") == {str(record.id)}
 
 
+def test_candidate_search_ignores_accents_and_punctuation(user):
+    record = create_record(user, artist="Björn Lind", title="Don't Wait")
+    assert get_candidate_ids(user, user, search="bjorn dont") == {str(record.id)}
+
+
 @pytest.mark.parametrize(
     "action",
     [
