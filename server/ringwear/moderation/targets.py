@@ -1,4 +1,8 @@
-"""How each kind of reportable content is read and removed."""
+"""How each kind of reportable content is read and removed.
+
+Reading ignores blocks, so that an author cannot escape a report by blocking the reporter. Only
+moderators see what is read here.
+"""
 
 from collections.abc import Callable, Sequence
 from contextlib import suppress
@@ -8,15 +12,14 @@ from uuid import UUID
 from django.shortcuts import get_object_or_404
 
 from ringwear.accounts.models import User
-from ringwear.accounts.selectors import get_visible_users
-from ringwear.chat.selectors.conversations import get_visible_messages
+from ringwear.chat.selectors.conversations import get_reportable_messages
 from ringwear.chat.services.messages import remove_message
 from ringwear.market.errors.listings import ListingClosedError
-from ringwear.market.selectors.listings import get_visible_listings
+from ringwear.market.models.listings import Listing
 from ringwear.market.services.listings import withdraw_listing
 from ringwear.media.models import Media
 from ringwear.moderation.models import ReportTargetType
-from ringwear.social.selectors import get_visible_comments, get_visible_posts
+from ringwear.social.models import Comment, Post
 from ringwear.social.services.comments import remove_comment
 from ringwear.social.services.posts import remove_post
 
@@ -32,14 +35,14 @@ class TargetContent:
 
 @dataclass(frozen=True)
 class TargetHandler:
-    # Takes viewer_id and target_id. Raises Http404 unless the viewer may see the target.
+    # Takes reporter_id and target_id. Raises Http404 unless the reporter may report the target.
     get_content: Callable[[UUID, UUID], TargetContent]
     # Takes target_id. May raise Http404 if the target no longer exists.
     remove_content: Callable[[UUID], None]
 
 
-def get_post_content(viewer_id: UUID, post_id: UUID) -> TargetContent:
-    post = get_object_or_404(get_visible_posts(viewer_id), id=post_id)
+def get_post_content(reporter_id: UUID, post_id: UUID) -> TargetContent:
+    post = get_object_or_404(Post, id=post_id, hidden=False)
     return TargetContent(
         author_id=post.author_id,
         text=post.text,
@@ -48,13 +51,13 @@ def get_post_content(viewer_id: UUID, post_id: UUID) -> TargetContent:
     )
 
 
-def get_comment_content(viewer_id: UUID, comment_id: UUID) -> TargetContent:
-    comment = get_object_or_404(get_visible_comments(viewer_id), id=comment_id)
+def get_comment_content(reporter_id: UUID, comment_id: UUID) -> TargetContent:
+    comment = get_object_or_404(Comment, id=comment_id)
     return TargetContent(author_id=comment.author_id, text=comment.text)
 
 
-def get_listing_content(viewer_id: UUID, listing_id: UUID) -> TargetContent:
-    listing = get_object_or_404(get_visible_listings(viewer_id), id=listing_id)
+def get_listing_content(reporter_id: UUID, listing_id: UUID) -> TargetContent:
+    listing = get_object_or_404(Listing, id=listing_id)
     return TargetContent(
         author_id=listing.seller_id,
         text=listing.condition_notes,
@@ -63,15 +66,15 @@ def get_listing_content(viewer_id: UUID, listing_id: UUID) -> TargetContent:
     )
 
 
-def get_profile_content(viewer_id: UUID, user_id: UUID) -> TargetContent:
-    user = get_object_or_404(get_visible_users(viewer_id), id=user_id)
+def get_profile_content(reporter_id: UUID, user_id: UUID) -> TargetContent:
+    user = get_object_or_404(User, id=user_id, setup_completed=True)
     return TargetContent(
         author_id=user.id, text=user.bio, photos=[user.avatar] if user.avatar else []
     )
 
 
-def get_message_content(viewer_id: UUID, message_id: UUID) -> TargetContent:
-    message = get_object_or_404(get_visible_messages(viewer_id), id=message_id)
+def get_message_content(reporter_id: UUID, message_id: UUID) -> TargetContent:
+    message = get_object_or_404(get_reportable_messages(reporter_id), id=message_id)
     return TargetContent(author_id=message.author_id, text=message.text)
 
 

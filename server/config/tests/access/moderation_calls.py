@@ -1,9 +1,9 @@
-from config.tests.access.operations import Call, allow_moderator, allow_unblocked
+from config.tests.access.operations import Call, allow_moderator, allow_signed_in
 
 MODERATION_CALLS = {
     "create_report": Call(
         "/reports",
-        allow_unblocked(201, owner=400),
+        allow_signed_in(201)._replace(owner=400),
         {"target_type": "post", "target_id": "{post.id}", "reason": "Advertising"},
     ),
     "list_report_cases": Call("/moderation/cases", allow_moderator(), rows=["report_case"]),

@@ -27,11 +27,12 @@ def get_visible_conversation(*, conversation_id: UUID, viewer_id: UUID) -> Room 
     return room or get_object_or_404(get_visible_threads(viewer_id), pk=conversation_id)
 
 
-def get_visible_messages(viewer_id: UUID) -> QuerySet[Message]:
-    """Return the messages of all conversations that viewer_id may read. Filter it by id."""
-    in_room = Q(conversation__room__isnull=False) & ~Q(author__in=get_hidden_user_ids(viewer_id))
-    in_thread = Q(conversation__in=get_visible_threads(viewer_id).values("pk"))
-    return Message.objects.filter(in_room | in_thread, is_removed=False).select_related("author")
+def get_reportable_messages(reporter_id: UUID) -> QuerySet[Message]:
+    """Return the messages of every room and of the threads of reporter_id, even across a block."""
+    memberships = Membership.objects.filter(user_id=reporter_id)
+    is_in_room = Q(conversation__room__isnull=False)
+    is_member = Q(conversation__in=memberships.values("conversation_id"))
+    return Message.objects.filter(is_in_room | is_member, is_removed=False)
 
 
 def get_conversation_messages(conversation: Conversation, viewer_id: UUID) -> QuerySet[Message]:

@@ -6,7 +6,7 @@ from ringwear.accounts.models import Block, User
 from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.chat.errors import NotMemberError
 from ringwear.chat.models import Message, Thread
-from ringwear.chat.selectors.conversations import get_visible_messages
+from ringwear.chat.selectors.conversations import get_reportable_messages
 from ringwear.chat.services.messages import remove_message
 from ringwear.chat.tests.factories import create_thread, send_text
 from ringwear.common.tests.concurrency import run_concurrently
@@ -91,7 +91,7 @@ def test_a_stranger_sees_nothing_of_a_thread(thread, user, other_user):
         stranger.get(f"{conversation_path}/changes?after=0"),
     ]
     assert {response.status_code for response in responses} == {404}
-    assert not get_visible_messages(other_user.id).exists()
+    assert not get_reportable_messages(other_user.id).exists()
 
 
 def test_the_list_has_the_latest_thread_first_and_no_empty_one(client, user, thread):

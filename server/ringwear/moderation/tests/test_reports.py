@@ -41,14 +41,33 @@ def test_own_content_cannot_be_reported(client, user, target_type):
 
 @for_each_target_type
 @pytest.mark.parametrize("is_reporter_blocker", [True, False])
-def test_content_across_a_block_is_not_found(client, user, target_type, is_reporter_blocker):
+def test_content_across_a_block_can_be_reported(client, user, target_type, is_reporter_blocker):
     author = UserFactory()
+    target = TARGET_FACTORIES[target_type](author)
     blocker, blocked = (user, author) if is_reporter_blocker else (author, user)
     Block.objects.create(blocker=blocker, blocked=blocked)
 
-    assert (
-        post_report(client, target_type, TARGET_FACTORIES[target_type](author)).status_code == 404
-    )
+    assert post_report(client, target_type, target).status_code == 201
+
+
+def test_message_of_a_thread_that_a_block_hides_can_be_reported(client, user):
+    listing = ListingFactory()
+    message = send_text(create_thread(listing, user), listing.seller)
+    Block.objects.create(blocker=listing.seller, blocked=user)
+
+    post_report(client, "message", message)
+
+    assert ReportCase.objects.get().text == message.text
+
+
+def test_response_has_nothing_of_the_blocker(client, user):
+    post = PostFactory(text="Written after the block")
+    Block.objects.create(blocker=post.author, blocked=user)
+
+    body = post_report(client, "post", post).content.decode()
+
+    for private_value in (post.text, post.author.handle, str(post.author_id)):
+        assert private_value not in body
 
 
 def test_hidden_post_is_not_found(client):
