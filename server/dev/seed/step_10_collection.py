@@ -17,6 +17,7 @@ from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
 from ringwear.collection.models import Record, RecordSource
 from ringwear.collection.services.versions import lock_collection, save_rows
 from ringwear.common.grades import MediaGrade
+from ringwear.imports.services.duplicates import get_pressing_key
 
 RELEASE_COUNT = 400
 SECOND_COPY_COUNT = 8
@@ -127,7 +128,7 @@ def build_record(release: Release, media_grade: str | None, random: Random) -> R
         **{name: getattr(release, name) for name in PRESSING_FIELD_NAMES},
         release=release,
         source=RecordSource.IMPORT if is_imported else RecordSource.SEARCH,
-        imported_release_id=release.id if is_imported else None,
+        imported_pressing_key=get_pressing_key({"release_id": release.id}) if is_imported else "",
         media_grade=media_grade,
         sleeve_grade=choose_sleeve_grade(media_grade, random),
         notes=random.choice(NOTES) if random.random() < 0.15 else "",

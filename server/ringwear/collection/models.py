@@ -67,8 +67,9 @@ class Record(EditableRow, Pressing):
     release = models.ForeignKey(Release, models.PROTECT, null=True, related_name="records")
     # When the record was created or last matched to another release.
     release_assigned_at = models.DateTimeField(default=timezone.now)
-    # Outlives a correction or deletion, so that a later import does not add the release again.
-    imported_release_id = models.IntegerField(null=True)
+    # The pressing key of the import item that added the record, or empty. It outlives an edit or
+    # a deletion, so that a later import does not add the item again.
+    imported_pressing_key = models.CharField(max_length=64, default="")
     source = models.CharField(max_length=10, choices=RecordSource)
     media_grade = models.CharField(max_length=10, choices=MediaGrade, null=True)  # noqa: DJ001
     sleeve_grade = models.CharField(max_length=10, choices=SleeveGrade, null=True)  # noqa: DJ001

@@ -49,13 +49,13 @@ def test_repeated_delete_succeeds(client, record):
     assert client.delete(f"/records/{record.id}").status_code == 204
 
 
-def test_correction_keeps_the_imported_release_id(client, user):
-    record = RecordFactory(owner=user, release=ReleaseFactory(id=1), imported_release_id=1)
+def test_correction_keeps_the_imported_pressing_key(client, user):
+    record = RecordFactory(owner=user, release=ReleaseFactory(id=1), imported_pressing_key="1")
 
     edit_record(client, record, release_id=ReleaseFactory(id=2).id)
 
     record.refresh_from_db()
-    assert (record.release_id, record.imported_release_id) == (2, 1)
+    assert (record.release_id, record.imported_pressing_key) == (2, "1")
 
 
 def test_bulk_edit_applies_to_own_records_and_reports_the_rest(client, record):

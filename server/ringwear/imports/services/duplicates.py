@@ -11,12 +11,12 @@ from typing import Any
 
 from django.db.models import Q
 
-from ringwear.collection.models import Record, RecordSource
+from ringwear.collection.models import Record
 from ringwear.imports.items import ImportItem
 from ringwear.imports.models import ImportJob, SkipReason
 
 # The fields that identify a pressing that has no release_id.
-DESCRIPTION_FIELD_NAMES = ["artist", "title", "label", "catno", "variant"]
+IDENTIFYING_FIELD_NAMES = ["artist", "title", "label", "catno", "variant"]
 
 
 def find_skip_reasons(job: ImportJob, items: Sequence[ImportItem]) -> list[SkipReason | None]:
@@ -57,20 +57,17 @@ def count_records(job: ImportJob, items: Sequence[ImportItem]) -> tuple[Counter[
     titles = {values.get("title", "") for values in fields if not values.get("release_id")}
     records = Record.objects.filter(
         Q(release_id__in=release_ids)
-        | Q(imported_release_id__in=release_ids)
-        | Q(release_id=None, title__in=titles),
-        Q(deleted=False) | Q(imported_release_id__isnull=False) | Q(source=RecordSource.IMPORT),
+        | Q(release_id=None, title__in=titles)
+        | Q(imported_pressing_key__in=set(map(get_pressing_key, fields))),
         owner_id=job.owner_id,
-    )
+    ).exclude(deleted=True, imported_pressing_key="")
     owned_counts: Counter[str] = Counter()
     removed_counts: Counter[str] = Counter()
     for record in records.values(
-        "deleted", "release_id", "imported_release_id", *DESCRIPTION_FIELD_NAMES
+        "deleted", "release_id", "imported_pressing_key", *IDENTIFYING_FIELD_NAMES
     ):
-        # A corrected record stands for the release that was imported as well as for its own.
-        keys = {get_pressing_key(record)}
-        if record["imported_release_id"]:
-            keys.add(get_pressing_key({"release_id": record["imported_release_id"]}))
+        # An edited record counts as the pressing that was imported as well as its current one.
+        keys = {get_pressing_key(record), record["imported_pressing_key"]}
         (removed_counts if record["deleted"] else owned_counts).update(keys)
     return owned_counts, removed_counts
 
@@ -80,7 +77,8 @@ def get_item_pressing_key(item: ImportItem) -> str:
 
 
 def get_pressing_key(record_fields: Mapping[str, Any]) -> str:
+    """Return the release id, or else a hash of IDENTIFYING_FIELD_NAMES. Records store this key."""
     if record_fields.get("release_id"):
         return str(record_fields["release_id"])
-    description = "\n".join(record_fields.get(name, "") for name in DESCRIPTION_FIELD_NAMES)
+    description = "\n".join(record_fields.get(name, "") for name in IDENTIFYING_FIELD_NAMES)
     return hashlib.sha256(description.encode()).hexdigest()

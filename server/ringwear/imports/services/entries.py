@@ -14,7 +14,11 @@ from ringwear.common.bulk import insert_rows
 from ringwear.imports.items import ImportItem
 from ringwear.imports.models import ImportEntry, ImportJob, SkipReason
 from ringwear.imports.selectors import get_own_jobs
-from ringwear.imports.services.duplicates import find_skip_reasons, get_item_pressing_key
+from ringwear.imports.services.duplicates import (
+    find_skip_reasons,
+    get_item_pressing_key,
+    get_pressing_key,
+)
 
 # Fields that a file lacks and a known release supplies.
 RELEASE_DEFAULT_FIELD_NAMES = ["genres", "country"]
@@ -79,7 +83,7 @@ def create_records(counter: SyncCounter, field_sets: Sequence[dict[str, Any]]) -
     for fields in field_sets:
         record = Record(
             owner_id=counter.owner_id,
-            imported_release_id=fields.get("release_id"),
+            imported_pressing_key=get_pressing_key(fields),
             **{"source": RecordSource.IMPORT, **add_purchase_currency(fields)},
         )
         if release := releases_by_id.get(record.release_id):

@@ -12,6 +12,7 @@ from ringwear.collection.selectors import get_owned_records
 from ringwear.collection.tests.factories import RecordFactory
 from ringwear.imports.csv_files.cells import escape_formula, unescape_formula
 from ringwear.imports.tests.csv_factories import import_csv
+from ringwear.imports.tests.factories import get_skipped_counts
 from ringwear.valuations.tests.factories import ValuationFactory, build_prices
 
 RECORD_FIELD_NAMES = [
@@ -107,6 +108,41 @@ def test_second_import_of_an_export_adds_nothing(user, client):
     import_csv(create_client(new_user), content)
 
     assert len(list_records(new_user)) == 4
+
+
+@pytest.fixture
+def manual_export(db):
+    """Another user's export of one manual record."""
+    return export_csv(create_client(RecordFactory(release=None, source="manual").owner))
+
+
+def test_restored_manual_record_stays_deleted_in_the_next_import(user, client, manual_export):
+    import_csv(client, manual_export)
+    client.delete(f"/records/{get_owned_records(user.id).get().id}")
+
+    import_csv(client, manual_export)
+
+    assert get_skipped_counts(client) == {"removed_earlier": 1}
+
+
+def test_restored_manual_record_is_already_owned_after_a_catalog_match(user, client, manual_export):
+    import_csv(client, manual_export)
+    record = get_owned_records(user.id).get()
+    client.patch(f"/records/{record.id}", {"release_id": ReleaseFactory().id})
+
+    import_csv(client, manual_export)
+
+    assert get_skipped_counts(client) == {"already_owned": 1}
+
+
+def test_import_restores_a_deleted_record_that_no_import_added(user, client):
+    record = RecordFactory(owner=user, release=None, source="manual")
+    content = export_csv(client)
+    client.delete(f"/records/{record.id}")
+
+    import_csv(client, content)
+
+    assert len(list_records(user)) == 1
 
 
 def test_price_in_another_currency_is_not_imported(user, client):
