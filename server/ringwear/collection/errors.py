@@ -1,4 +1,8 @@
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, NotFound
+
+
+class OwnerDeletedError(NotFound):
+    default_detail = "The account that owns the collection has been deleted."
 
 
 class UnknownReleaseError(APIException):

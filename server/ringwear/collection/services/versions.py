@@ -13,6 +13,8 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from ringwear.accounts.models import User
+from ringwear.collection.errors import OwnerDeletedError
 from ringwear.collection.models import EditableRow, SyncCounter, SyncedRow
 from ringwear.common.bulk import insert_rows
 from ringwear.common.errors import IdConflictError
@@ -26,9 +28,14 @@ BATCH_SIZE = 1000
 
 @contextmanager
 def lock_collection(owner_id: UUID) -> Iterator[SyncCounter]:
-    """Open a transaction in which no other writer can change the rows of owner_id."""
+    """Open a transaction in which no other writer can change the rows of owner_id.
+
+    Raise OwnerDeletedError if the account is gone, as after waiting for its deletion's lock.
+    """
     with transaction.atomic():
-        counter, _ = SyncCounter.objects.select_for_update().get_or_create(owner_id=owner_id)
+        counter, is_new = SyncCounter.objects.select_for_update().get_or_create(owner_id=owner_id)
+        if is_new and not User.objects.filter(id=owner_id).exists():
+            raise OwnerDeletedError
         yield counter
 
 
