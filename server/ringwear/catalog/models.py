@@ -62,6 +62,12 @@ class Release(Pressing):
         ]
 
 
+class CoverChange(models.Model):
+    """A change of a release's cover or master that its owners' phones have not been sent yet."""
+
+    release = models.ForeignKey(Release, models.CASCADE, related_name="+")
+
+
 class CatalogLink(models.Model):
     """A user's authorization to read their Discogs collection."""
 

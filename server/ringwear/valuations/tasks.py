@@ -1,13 +1,13 @@
 from celery import shared_task
 
-from ringwear.valuations.services.catalog_refresh import spend_background_budget
+from ringwear.valuations.services.catalog_refresh import refresh_catalog
 from ringwear.valuations.services.prices import recompute_valuations
 from ringwear.valuations.services.snapshots import create_snapshots
 
 
 @shared_task
 def refresh_catalog_data() -> None:
-    spend_background_budget()
+    refresh_catalog()
 
 
 @shared_task

@@ -16,12 +16,14 @@ from ringwear.catalog.discogs import client
 from ringwear.catalog.discogs.budget import Priority
 from ringwear.catalog.discogs.grades import MEDIA_GRADES_BY_NAME
 from ringwear.catalog.discogs.mapping import parse_release_details
-from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
+from ringwear.catalog.models import PRESSING_FIELD_NAMES, CoverChange, Release
 from ringwear.common.bulk import insert_rows
 from ringwear.common.grades import MediaGrade
 
 CENT = Decimal("0.01")
-SUMMARY_FIELD_NAMES = [*PRESSING_FIELD_NAMES, "master_id", "cover_url", "thumbnail_url"]
+# A record has no copy of these. Phones receive them with each of its versions.
+COVER_FIELD_NAMES = ["master_id", "cover_url", "thumbnail_url"]
+SUMMARY_FIELD_NAMES = [*PRESSING_FIELD_NAMES, *COVER_FIELD_NAMES]
 DETAIL_FIELD_NAMES = ["tracklist", "identifiers", "barcodes"]
 
 
@@ -29,7 +31,7 @@ def upsert_releases(releases: Iterable[Release], *, overwrite: bool) -> dict[int
     """Store the summary fields of releases and return the stored rows by id.
 
     An empty value never replaces a stored one. Without overwrite, which suits less exact sources
-    such as search results, a value only fills an empty field.
+    such as search results, a value only fills an empty field. A new cover queues a CoverChange.
     """
     releases_by_id = {release.id: release for release in releases}
     with transaction.atomic():
@@ -38,11 +40,14 @@ def upsert_releases(releases: Iterable[Release], *, overwrite: bool) -> dict[int
         new_ids = insert_rows(ordered_releases, ignore_conflicts=True)
         existing_rows = Release.objects.filter(id__in=releases_by_id.keys() - new_ids)
         stored_releases = list(existing_rows.select_for_update(no_key=True).order_by("id"))
-        changed_releases = [
-            stored_release
-            for stored_release in stored_releases
-            if merge_summary(stored_release, releases_by_id[stored_release.id], overwrite=overwrite)
-        ]
+        changed_releases, cover_changes = [], []
+        for release in stored_releases:
+            changed_names = merge_summary(release, releases_by_id[release.id], overwrite=overwrite)
+            if changed_names:
+                changed_releases.append(release)
+            if changed_names.intersection(COVER_FIELD_NAMES):
+                cover_changes.append(CoverChange(release=release))
+        CoverChange.objects.bulk_create(cover_changes)
         Release.objects.bulk_create(
             changed_releases,
             update_conflicts=True,
@@ -52,22 +57,22 @@ def upsert_releases(releases: Iterable[Release], *, overwrite: bool) -> dict[int
     return releases_by_id | {release.id: release for release in stored_releases}
 
 
-def merge_summary(stored_release: Release, release: Release, *, overwrite: bool) -> bool:
-    """Copy the summary fields of release to stored_release, and return whether any changed."""
-    has_changed = False
+def merge_summary(stored_release: Release, release: Release, *, overwrite: bool) -> set[str]:
+    """Copy the summary fields of release to stored_release. Return the names that changed."""
+    changed_names = set()
     for name in SUMMARY_FIELD_NAMES:
         value, stored_value = getattr(release, name), getattr(stored_release, name)
         if value and value != stored_value and (overwrite or not stored_value):
             setattr(stored_release, name, value)
-            has_changed = True
-    return has_changed
+            changed_names.add(name)
+    return changed_names
 
 
 def fetch_release_details(release_id: int, *, is_interactive: bool) -> Release:
     """Fetch, store and return every field of a release.
 
     A release that Discogs does not know keeps its fields and is marked as fetched too. The caller
-    passes the result to `publish_release_details`, so that the owners' phones receive it.
+    then calls `publish_releases`, so that the owners' phones receive the details.
     """
     data = client.fetch_release(release_id, priority=get_priority(is_interactive))
     # A release that Discogs has merged into another can answer with the other's id.

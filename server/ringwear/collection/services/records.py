@@ -162,21 +162,6 @@ def remove_record_photo(*, owner_id: UUID, record_id: UUID, media_id: UUID) -> N
         save_rows(counter, [record])
 
 
-def publish_release_details(release: Release) -> None:
-    """Give each copy of release a new version, so that phones receive its cover and barcodes.
-
-    Genres and country, which some imports lack, are filled in unless the owner has edited them.
-    """
-    copies = Record.objects.filter(release=release, deleted=False)
-    for owner_id in set(copies.values_list("owner_id", flat=True)):
-        with lock_collection(owner_id) as counter:
-            records = list(copies.filter(owner_id=owner_id))
-            for record in records:
-                for name in {"genres", "country"} - record.field_edit_times.keys():
-                    setattr(record, name, getattr(record, name) or getattr(release, name))
-            save_rows(counter, records)
-
-
 def get_known_release(release_id: int | None) -> Release | None:
     if release_id is None:
         return None

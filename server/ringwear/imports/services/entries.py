@@ -9,6 +9,7 @@ from django.shortcuts import get_object_or_404
 from ringwear.catalog.models import Release
 from ringwear.collection.models import Record, RecordSource, SyncCounter
 from ringwear.collection.services.records import add_purchase_currency
+from ringwear.collection.services.releases import RELEASE_DEFAULT_FIELD_NAMES, fill_release_defaults
 from ringwear.collection.services.versions import lock_collection, save_rows
 from ringwear.common.bulk import insert_rows
 from ringwear.imports.items import ImportItem
@@ -19,9 +20,6 @@ from ringwear.imports.services.duplicates import (
     get_item_pressing_key,
     get_pressing_key,
 )
-
-# Fields that a file lacks and a known release supplies.
-RELEASE_DEFAULT_FIELD_NAMES = ["genres", "country"]
 
 
 def store_items(job: ImportJob, counter: SyncCounter, items: Sequence[ImportItem]) -> int:
@@ -77,8 +75,7 @@ def add_skipped_items(
 
 def create_records(counter: SyncCounter, field_sets: Sequence[dict[str, Any]]) -> None:
     release_ids = {fields["release_id"] for fields in field_sets if fields.get("release_id")}
-    releases = Release.objects.filter(id__in=release_ids).values("id", *RELEASE_DEFAULT_FIELD_NAMES)
-    releases_by_id = {release["id"]: release for release in releases}
+    releases = Release.objects.only(*RELEASE_DEFAULT_FIELD_NAMES).in_bulk(release_ids)
     records = []
     for fields in field_sets:
         record = Record(
@@ -86,9 +83,7 @@ def create_records(counter: SyncCounter, field_sets: Sequence[dict[str, Any]]) -
             imported_pressing_key=get_pressing_key(fields),
             **{"source": RecordSource.IMPORT, **add_purchase_currency(fields)},
         )
-        if release := releases_by_id.get(record.release_id):
-            for name in RELEASE_DEFAULT_FIELD_NAMES:
-                setattr(record, name, getattr(record, name) or release[name])
+        fill_release_defaults(record, releases.get(record.release_id))
         records.append(record)
     save_rows(counter, records)
 

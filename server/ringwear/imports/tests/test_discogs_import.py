@@ -6,9 +6,12 @@ import pytest
 from django.utils import timezone
 
 from dev.fake_discogs.accounts import Account
-from ringwear.catalog.tests.factories import link_account
+from ringwear.accounts.tests.factories import create_client
+from ringwear.catalog.tests.factories import ReleaseFactory, link_account
 from ringwear.collection.models import Record
+from ringwear.collection.tests.factories import RecordFactory
 from ringwear.imports.tests.factories import get_job, get_skipped_counts, start_import
+from ringwear.valuations.tasks import refresh_catalog_data
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -24,14 +27,14 @@ def import_account(user, client, fake_discogs):
 
 
 @pytest.fixture
-def import_one_item(import_account, fake_discogs):
+def import_one_item(user, import_account, fake_discogs):
     def run_import(account_options=None, **item_fields):
         information = {"id": 5, "title": "ABC", "formats": [], "labels": []}
         item = {"id": 5, "instance_id": 1, "basic_information": information, **item_fields}
         item.setdefault("date_added", "2019-03-02T10:00:00-08:00")
         fake_discogs.add_account(Account("owner", "", [item], **(account_options or {})))
         import_account("owner")
-        return Record.objects.get()
+        return Record.objects.get(owner=user)
 
     return run_import
 
@@ -78,6 +81,17 @@ def test_second_import_adds_nothing(client, import_account):
 
     assert import_account("collector_250")["added_count"] == 0
     assert get_skipped_counts(client) == {"already_owned": 250}
+
+
+def test_new_cover_url_reaches_every_owners_phone(import_one_item):
+    release = ReleaseFactory(cover_url="https://old.example", details_fetched_at=timezone.now())
+    other_record = RecordFactory(release=release)
+
+    import_one_item(basic_information={"id": release.id, "cover_image": "https://new.example"})
+    refresh_catalog_data()
+
+    page = create_client(other_record.owner).get("/sync", {"cursor": other_record.version}).json()
+    assert [record["cover_url"] for record in page["records"]] == ["https://new.example"]
 
 
 def test_grades_and_notes_are_kept(import_one_item):

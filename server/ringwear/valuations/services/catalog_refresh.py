@@ -14,7 +14,7 @@ from django.db import connection
 from ringwear.catalog.discogs.errors import BudgetExhaustedError
 from ringwear.catalog.services.releases import fetch_release_details
 from ringwear.collection.models import Record
-from ringwear.collection.services.records import publish_release_details
+from ringwear.collection.services.releases import publish_cover_changes, publish_releases
 from ringwear.valuations.models import FetchKind, PendingFetch
 from ringwear.valuations.services import fetch_queue
 from ringwear.valuations.services.suggestions import has_fresh_suggestions, refresh_suggestions
@@ -32,13 +32,19 @@ class Job(NamedTuple):
     postpone: Callable[[], None]
 
 
+def refresh_catalog() -> None:
+    """Publish changed covers and send the due Discogs requests, unless a run is in progress."""
+    with try_advisory_lock() as is_locked:
+        if is_locked:
+            publish_cover_changes()
+            fetch_queue.enqueue_pending_fetches()
+            spend_background_budget()
+
+
 def spend_background_budget() -> None:
-    """Run jobs until the budget, the work or MAX_RUN_SECONDS ends. Skip if a run is in progress."""
-    with try_advisory_lock() as is_locked, suppress(BudgetExhaustedError):
-        if not is_locked:
-            return
-        fetch_queue.enqueue_pending_fetches()
-        deadline = time.monotonic() + MAX_RUN_SECONDS
+    """Run jobs until the budget, the work or MAX_RUN_SECONDS ends."""
+    deadline = time.monotonic() + MAX_RUN_SECONDS
+    with suppress(BudgetExhaustedError):
         for job in generate_jobs():
             run_job(job)
             if time.monotonic() > deadline:
@@ -85,10 +91,9 @@ def run_pending_fetch(fetch: PendingFetch) -> None:
     """Send the request, unless its data has arrived or the release has lost its owners since."""
     if Record.objects.filter(release_id=fetch.release_id, deleted=False).exists():
         if fetch.kind == FetchKind.DETAILS:
-            release = fetch.release
-            if release.details_fetched_at is None:
-                release = fetch_release_details(release.id, is_interactive=False)
-            publish_release_details(release)
+            if fetch.release.details_fetched_at is None:
+                fetch_release_details(fetch.release_id, is_interactive=False)
+            publish_releases([fetch.release_id])
         elif not has_fresh_suggestions(fetch.release_id):
             refresh_suggestions(fetch.release_id, is_interactive=False)
     fetch_queue.complete_fetch(fetch)
