@@ -5866,10 +5866,12 @@ components:
       - trade_accepted
       - trade_declined
       - trade_ready_to_ship
+      - trade_address_changed
       - trade_shipped
       - trade_completed
       - trade_cancelled
       - trade_disputed
+      - trade_refunded
       type: string
     NotificationPage:
       type: object
@@ -8655,6 +8657,7 @@ components:
       - disputed
       - settled_as_completed
       - settled_as_cancelled
+      - late_payment_refunded
       type: string
     TradeHistoryEntry:
       type: object

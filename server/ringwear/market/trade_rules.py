@@ -52,6 +52,7 @@ TRADE_TRANSITIONS = {
     TradeEventKind.DISPUTED: TradeTransition(SHIPPED_ONLY, TradeState.DISPUTED),
     TradeEventKind.SETTLED_AS_COMPLETED: TradeTransition(DISPUTED_ONLY, TradeState.COMPLETED),
     TradeEventKind.SETTLED_AS_CANCELLED: TradeTransition(DISPUTED_ONLY, TradeState.CANCELLED),
+    TradeEventKind.LATE_PAYMENT_REFUNDED: TradeTransition((TradeState.CANCELLED,), None),
 }
 
 TRADE_TIMEOUT = timedelta(days=7)

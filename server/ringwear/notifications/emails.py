@@ -38,12 +38,20 @@ EMAIL_TEXTS: dict[str, tuple[str, str]] = {
         "Your trade is ready to ship",
         "Send your records and add the tracking number.",
     ),
+    NotificationKind.TRADE_ADDRESS_CHANGED: (
+        "The address for your trade has changed",
+        "Check the new address before you send your records.",
+    ),
     NotificationKind.TRADE_SHIPPED: ("Your trade is on its way", "Confirm when it arrives."),
     NotificationKind.TRADE_COMPLETED: ("Your trade is complete", "You can now leave a rating."),
     NotificationKind.TRADE_CANCELLED: ("Your trade was cancelled", "Any top-up is refunded."),
     NotificationKind.TRADE_DISPUTED: (
         "A dispute was opened on your trade",
         "A moderator will look at it and decide.",
+    ),
+    NotificationKind.TRADE_REFUNDED: (
+        "Your top-up was refunded",
+        "It arrived after the trade was cancelled, so it goes back to you.",
     ),
 }
 FOOTER = (

@@ -29,10 +29,12 @@ class NotificationKind(models.TextChoices):
     TRADE_ACCEPTED = "trade_accepted"
     TRADE_DECLINED = "trade_declined"
     TRADE_READY_TO_SHIP = "trade_ready_to_ship"
+    TRADE_ADDRESS_CHANGED = "trade_address_changed"
     TRADE_SHIPPED = "trade_shipped"
     TRADE_COMPLETED = "trade_completed"
     TRADE_CANCELLED = "trade_cancelled"
     TRADE_DISPUTED = "trade_disputed"
+    TRADE_REFUNDED = "trade_refunded"
 
 
 # Entries about an order or a trade. They are also e-mailed, and a block does not stop them.

@@ -52,6 +52,7 @@ export const trades = {
     disputed: '{{name}} opened a dispute',
     settled_as_completed: 'Completed by a moderator',
     settled_as_cancelled: 'Cancelled by a moderator',
+    late_payment_refunded: 'The top-up arrived too late',
   },
   you: 'You',
   steps: {

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
@@ -52,10 +53,12 @@ const KIND_ICONS: Record<Schemas['Notification']['kind'], IconComponent> = {
   trade_accepted: ArrowLeftRight,
   trade_declined: CircleX,
   trade_ready_to_ship: Package,
+  trade_address_changed: MapPin,
   trade_shipped: Truck,
   trade_completed: PackageCheck,
   trade_cancelled: CircleX,
   trade_disputed: Scale,
+  trade_refunded: Undo2,
 };
 
 export function InboxRow({ entry }: { entry: Schemas['Notification'] }) {

@@ -61,6 +61,7 @@ class TradeEventKind(models.TextChoices):
     DISPUTED = "disputed"
     SETTLED_AS_COMPLETED = "settled_as_completed"
     SETTLED_AS_CANCELLED = "settled_as_cancelled"
+    LATE_PAYMENT_REFUNDED = "late_payment_refunded"
 
 
 class TradeAction(models.TextChoices):

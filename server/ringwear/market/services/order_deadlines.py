@@ -2,16 +2,16 @@
 
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from ringwear.market.models.orders import Order, OrderEventKind, OrderState
+from ringwear.market.selectors.late_refunds import get_orders_with_unreported_refund
 from ringwear.market.services.batches import process_rows
 from ringwear.market.services.checkout import apply_payment
 from ringwear.market.services.order_closing import complete_order, reverse_order
 from ringwear.market.services.order_states import apply_event, lock_order, notify_party
 from ringwear.notifications.models import NotificationKind
-from ringwear.payments.selectors import get_paid_subject_ids, get_refunded_subject_ids
+from ringwear.payments.selectors import get_paid_subject_ids
 from ringwear.payments.services.payments import check_payment_before_expiry
 
 
@@ -21,7 +21,7 @@ def process_expired_orders() -> None:
     process_rows(unpaid_orders.filter(id__in=get_paid_subject_ids()), apply_payment)
     process_rows(Order.objects.filter(deadline_at__lte=now), expire_order)
     process_rows(Order.objects.filter(reminder_at__lte=now), send_ship_reminder)
-    process_rows(get_unreported_late_refunds(), report_late_refund)
+    process_rows(get_orders_with_unreported_refund(), report_order_refund)
 
 
 def expire_order(order_id: UUID) -> None:
@@ -52,15 +52,8 @@ def send_ship_reminder(order_id: UUID) -> None:
             notify_party(order, order.seller_id, NotificationKind.ORDER_SHIP_REMINDER)
 
 
-def get_unreported_late_refunds() -> QuerySet[Order]:
-    """Return the orders that were cancelled unpaid and whose payment then arrived."""
-    return Order.objects.filter(
-        state=OrderState.CANCELLED, paid_at=None, id__in=get_refunded_subject_ids()
-    ).exclude(events__kind=OrderEventKind.LATE_PAYMENT_REFUNDED)
-
-
-def report_late_refund(order_id: UUID) -> None:
+def report_order_refund(order_id: UUID) -> None:
     with lock_order(order_id) as (order, _):
-        if get_unreported_late_refunds().filter(id=order_id).exists():
+        if get_orders_with_unreported_refund().contains(order):
             apply_event(order, OrderEventKind.LATE_PAYMENT_REFUNDED)
             notify_party(order, order.buyer_id, NotificationKind.ORDER_REFUNDED)

@@ -10,10 +10,12 @@ from ringwear.market.models.trades import (
     TradeEventKind,
     TradeState,
 )
+from ringwear.market.selectors.late_refunds import get_trades_with_unreported_refund
 from ringwear.market.services.batches import process_rows
 from ringwear.market.services.trade_closing import reverse_trade
 from ringwear.market.services.trade_payments import apply_trade_payment
-from ringwear.market.services.trade_states import apply_trade_event, lock_trade
+from ringwear.market.services.trade_states import apply_trade_event, lock_trade, notify_trade_party
+from ringwear.notifications.models import NotificationKind
 from ringwear.payments.selectors import get_paid_subject_ids
 from ringwear.payments.services.payments import check_payment_before_expiry
 
@@ -24,6 +26,7 @@ def process_expired_trades() -> None:
     )
     process_rows(unpaid_trades.filter(id__in=get_paid_subject_ids()), apply_trade_payment)
     process_rows(Trade.objects.filter(deadline_at__lte=timezone.now()), expire_trade)
+    process_rows(get_trades_with_unreported_refund(), report_trade_refund)
 
 
 def expire_trade(trade_id: UUID) -> None:
@@ -41,3 +44,11 @@ def expire_trade(trade_id: UUID) -> None:
             reverse_trade(trade, counters, TradeEventKind.PAYMENT_EXPIRED)
         else:
             reverse_trade(trade, counters, TradeEventKind.SHIPPING_EXPIRED)
+
+
+def report_trade_refund(trade_id: UUID) -> None:
+    with lock_trade(trade_id) as (trade, _):
+        payer_role = trade.terms.top_up_payer
+        if payer_role and get_trades_with_unreported_refund().contains(trade):
+            apply_trade_event(trade, TradeEventKind.LATE_PAYMENT_REFUNDED)
+            notify_trade_party(trade, payer_role, NotificationKind.TRADE_REFUNDED)

@@ -8,11 +8,13 @@ from django.utils import timezone
 from ringwear.market.models.trades import TradeAction, TradeEventKind, TradeRole
 from ringwear.market.selectors.trades import get_visible_trades
 from ringwear.market.services.trade_states import (
-    announce_readiness,
     apply_trade_event,
     lock_trade,
     lock_trade_for_action,
+    notify_other_party,
 )
+from ringwear.market.trade_rules import is_ready_to_ship
+from ringwear.notifications.models import NotificationKind
 from ringwear.payments.models import PaymentSubject
 from ringwear.payments.services.payments import (
     is_paid,
@@ -53,4 +55,5 @@ def apply_trade_payment(trade_id: UUID) -> None:
         if payer and trade.is_awaiting_payment and is_paid(trade.id):
             trade.paid_at = timezone.now()
             apply_trade_event(trade, TradeEventKind.PAID, TradeRole(payer))
-            announce_readiness(trade, TradeRole(payer))
+            if is_ready_to_ship(trade):
+                notify_other_party(trade, NotificationKind.TRADE_READY_TO_SHIP, TradeRole(payer))

@@ -11,6 +11,7 @@ from django.utils import timezone
 from ringwear.collection.services.versions import Counters, lock_collections
 from ringwear.market.errors.trades import TradeStateError
 from ringwear.market.models.trades import (
+    OTHER_ROLES,
     Trade,
     TradeAction,
     TradeEvent,
@@ -27,7 +28,6 @@ from ringwear.market.trade_rules import (
     TRADE_TRANSITIONS,
     get_awaited_roles,
     get_trade_actions,
-    is_ready_to_ship,
 )
 from ringwear.notifications.models import NotificationKind
 from ringwear.notifications.services import notify_user
@@ -111,24 +111,25 @@ def apply_trade_event(
     trade.save()
     TradeEvent.objects.create(trade=trade, kind=kind, actor_role=actor_role, created_at=now)
     if kind in EVENT_NOTIFICATIONS:
-        notify_parties(trade, EVENT_NOTIFICATIONS[kind], actor_role)
+        for role in TradeRole:
+            if role != actor_role:
+                notify_trade_party(trade, role, EVENT_NOTIFICATIONS[kind], actor_role)
 
 
-def notify_parties(trade: Trade, kind: NotificationKind, actor_role: TradeRole | None) -> None:
-    """Notify each party who can see trade, except the one in actor_role."""
-    for role in TradeRole:
-        user_id = trade.get_user_id(role)
-        if user_id and role != actor_role and get_visible_trades(user_id).contains(trade):
-            notify_user(
-                recipient_id=user_id,
-                kind=kind,
-                actor_id=trade.get_user_id(actor_role) if actor_role else None,
-                target_id=trade.id,
-                subject=trade.title,
-            )
+def notify_trade_party(
+    trade: Trade, role: str, kind: NotificationKind, actor_role: TradeRole | None = None
+) -> None:
+    """Notify the party in role, if they can see trade."""
+    user_id = trade.get_user_id(role)
+    if user_id and get_visible_trades(user_id).contains(trade):
+        notify_user(
+            recipient_id=user_id,
+            kind=kind,
+            actor_id=trade.get_user_id(actor_role) if actor_role else None,
+            target_id=trade.id,
+            subject=trade.title,
+        )
 
 
-def announce_readiness(trade: Trade, actor_role: TradeRole | None) -> None:
-    """Tell the parties to ship, if the step just taken was the last one before shipping."""
-    if is_ready_to_ship(trade):
-        notify_parties(trade, NotificationKind.TRADE_READY_TO_SHIP, actor_role)
+def notify_other_party(trade: Trade, kind: NotificationKind, actor_role: TradeRole) -> None:
+    notify_trade_party(trade, OTHER_ROLES[actor_role], kind, actor_role)

@@ -74,10 +74,34 @@ def test_addresses_are_erased_when_the_trade_closes():
     assert not TradeParty.objects.filter(address__isnull=False).exists()
 
 
-def test_last_address_tells_the_other_party_to_ship_once():
+def test_last_address_tells_the_other_party_to_ship():
+    trade = create_ready_trade()
+    assert get_notification_kinds(trade.proposer) == ["trade_accepted", "trade_ready_to_ship"]
+
+
+def test_changed_address_notifies_the_party_who_ships_to_it():
     trade = create_ready_trade()
     put_address(trade.receiver, trade, city="York")
-    assert get_notification_kinds(trade.proposer) == ["trade_accepted", "trade_ready_to_ship"]
+    assert get_notification_kinds(trade.proposer) == [
+        "trade_accepted",
+        "trade_ready_to_ship",
+        "trade_address_changed",
+    ]
+
+
+def test_address_changed_before_it_is_visible_sends_no_notification():
+    trade = create_accepted_trade()
+    for city in ("Leeds", "York"):
+        put_address(trade.receiver, trade, city=city)
+    assert get_notification_kinds(trade.proposer) == ["trade_accepted"]
+
+
+def test_repeated_address_is_not_a_change():
+    trade = create_ready_trade()
+    event_count = trade.events.count()
+    put_address(trade.receiver, trade, city="Leeds")
+    assert trade.events.count() == event_count
+    assert "trade_address_changed" not in get_notification_kinds(trade.proposer)
 
 
 def test_shipping_needs_both_addresses():

@@ -68,6 +68,10 @@ def get_trade(user, trade):
     return create_client(user).get(f"/trades/{trade.id}").json()
 
 
+def get_last_event_kind(trade):
+    return trade.events.last().kind
+
+
 def get_offered_record(trade):
     return Record.objects.get(id=trade.terms.offered_items[0].record_id)
 

@@ -7,6 +7,8 @@ test.each([
   ['post_hidden', '/post/target'],
   ['order_ship_reminder', '/order/target'],
   ['trade_countered', '/trade/target'],
+  ['trade_address_changed', '/trade/target'],
+  ['trade_refunded', '/trade/target'],
   ['content_removed', null],
   ['account_suspended', null],
 ] as const)('%s opens %s', (kind, expectedPath) => {
