@@ -5,6 +5,10 @@ from ringwear.common.serializers import PlainSerializer
 from ringwear.media.files import get_file_url, get_thumbnail_name
 
 
+def build_avatar_url(user: User) -> str | None:
+    return get_file_url(get_thumbnail_name(user.avatar.key)) if user.avatar else None
+
+
 class UserSummarySerializer(PlainSerializer):
     """What any list shows of a user."""
 
@@ -13,7 +17,7 @@ class UserSummarySerializer(PlainSerializer):
     avatar_url = serializers.SerializerMethodField()
 
     def get_avatar_url(self, user: User) -> str | None:
-        return get_file_url(get_thumbnail_name(user.avatar.key)) if user.avatar else None
+        return build_avatar_url(user)
 
 
 class RatedUserSerializer(UserSummarySerializer):

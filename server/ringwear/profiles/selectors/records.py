@@ -1,15 +1,14 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import F, QuerySet
 from django.http import Http404
 
 from ringwear.accounts.models import User
 from ringwear.catalog.models import ALBUM_KEY, Release
-from ringwear.collection.models import Record
+from ringwear.collection.models import RECORD_SEARCH_TEXT, Record
 from ringwear.collection.selectors import get_owned_records
-
-SEARCH_FIELD_NAMES = ["artist", "title", "label", "catno"]
+from ringwear.common.search import filter_by_words
 
 
 def filter_common_records(records: QuerySet[Record], viewer_id: UUID) -> QuerySet[Record]:
@@ -30,9 +29,7 @@ def get_public_records(
     records = get_owned_records(owner.id)
     if in_common:
         records = filter_common_records(records, viewer_id)
-    for word in search.split():
-        matches = [(f"{name}__unaccent__icontains", word) for name in SEARCH_FIELD_NAMES]
-        records = records.filter(Q(*matches, _connector=Q.OR))
+    records = filter_by_words(records, search_text=RECORD_SEARCH_TEXT, text=search)
     return records.annotate(
         cover_url=F("release__cover_url"), thumbnail_url=F("release__thumbnail_url")
     ).values()

@@ -3,9 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from ringwear.accounts.models import HANDLE_PATTERN, Role
+from ringwear.accounts.serializers import build_avatar_url
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.serializers import PlainSerializer
-from ringwear.media.files import get_file_url, get_thumbnail_name
 
 MIN_GENRE_COUNT = 3
 
@@ -34,8 +34,7 @@ class AccountSerializer(PlainSerializer):
     currency = serializers.CharField()
 
     def get_avatar_url(self, account: dict[str, Any]) -> str | None:
-        avatar = account["user"].avatar
-        return get_file_url(get_thumbnail_name(avatar.key)) if avatar else None
+        return build_avatar_url(account["user"])
 
 
 class AccountUpdateSerializer(PlainSerializer):

@@ -56,6 +56,14 @@ def test_own_photo_becomes_the_avatar(client, user):
     assert media.key in client.patch("/account", {"avatar_id": media.id}).json()["avatar_url"]
 
 
+def test_account_and_profile_have_the_same_avatar_url(client, user):
+    account = client.patch("/account", {"avatar_id": MediaFactory(owner=user).id}).json()
+
+    profile = client.get(f"/users/{user.handle}").json()
+
+    assert profile["user"]["avatar_url"] == account["avatar_url"]
+
+
 def test_photo_of_another_user_is_refused_as_avatar(client):
     response = client.patch("/account", {"avatar_id": MediaFactory().id})
 

@@ -113,10 +113,19 @@ def test_search_matches_every_word_in_any_public_field(client, theo):
     assert list_titles(client, search="brandt EMB") == ["Embers"]
 
 
-def test_search_ignores_accents(client, theo):
-    RecordFactory(owner=theo, title="Canção")
+@pytest.mark.parametrize(
+    ("title", "search"), [("Canção", "cancao"), ("Don\u2019t Go", "dont"), ("Side B", "side-b")]
+)
+def test_search_ignores_accents_and_punctuation(client, theo, title, search):
+    RecordFactory(owner=theo, title=title)
 
-    assert list_titles(client, search="cancao") == ["Canção"]
+    assert list_titles(client, search=search) == [title]
+
+
+def test_search_does_not_match_inside_a_word(client, theo):
+    RecordFactory(owner=theo, title="Embers")
+
+    assert list_titles(client, search="bers") == []
 
 
 def test_search_does_not_match_private_fields(client, theo):
