@@ -1,19 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCountryName, getDeviceCountry, searchCountries } from '@/i18n/countries';
 import { AppText } from '@/ui/components/AppText';
 import { ChoiceList } from '@/ui/components/ChoiceList';
-import { FieldError } from '@/ui/components/FieldError';
-import { Icon } from '@/ui/components/Icon';
-import { Column } from '@/ui/components/Layout';
 import { SearchField } from '@/ui/components/SearchField';
+import { SelectField } from '@/ui/components/SelectField';
 import { Sheet } from '@/ui/components/Sheet';
-import { Touchable } from '@/ui/components/Touchable';
-import { createThemedStyles } from '@/ui/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/ui/tokens';
 
 interface CountryFieldProps {
   label: string;
@@ -30,23 +24,16 @@ const MAX_CHOICE_COUNT = 6;
 /** A form field that shows a country and opens a sheet to search for another. */
 export function CountryField({ label, value, onChange, error }: CountryFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const countryText = value ? getCountryName(value) : t('market.country.choose');
   return (
-    <Column gap="xs">
-      <AppText variant="detailStrong">{label}</AppText>
-      <Touchable
-        aria-label={`${label}: ${countryText}`}
+    <>
+      <SelectField
+        label={label}
+        valueText={value && getCountryName(value)}
+        placeholder={t('market.country.choose')}
+        error={error}
         onPress={() => setIsOpen(true)}
-        style={[styles.field, !!error && styles.invalid]}
-      >
-        <AppText color={value ? 'text' : 'textMuted'} style={styles.fieldText}>
-          {countryText}
-        </AppText>
-        <Icon icon={ChevronDown} color="textMuted" />
-      </Touchable>
-      <FieldError message={error} />
+      />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <CountrySearch
           value={value}
@@ -56,7 +43,7 @@ export function CountryField({ label, value, onChange, error }: CountryFieldProp
           }}
         />
       </Sheet>
-    </Column>
+    </>
   );
 }
 
@@ -85,18 +72,3 @@ function CountrySearch({ value, onChange }: Pick<CountryFieldProps, 'value' | 'o
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  field: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-  },
-  invalid: { borderColor: colors.danger },
-  fieldText: { flex: 1 },
-}));

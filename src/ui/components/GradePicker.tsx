@@ -1,20 +1,14 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MEDIA_GRADES, SLEEVE_GRADES } from '@/core/grades';
 import type { MediaGrade, SleeveGrade } from '@/core/types';
-import { AppText } from '@/ui/components/AppText';
 import { type Choice, ChoiceList } from '@/ui/components/ChoiceList';
-import { FieldError } from '@/ui/components/FieldError';
 import { GradeChip } from '@/ui/components/GradeChip';
-import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
+import { SelectField } from '@/ui/components/SelectField';
 import { Sheet, type SheetProps } from '@/ui/components/Sheet';
-import { Touchable } from '@/ui/components/Touchable';
-import { createThemedStyles } from '@/ui/theme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/ui/tokens';
 
 interface GradesByKind {
   media: MediaGrade;
@@ -39,7 +33,6 @@ export function GradeSheet<Kind extends GradeKind>({
   ...sheet
 }: GradePickerProps<Kind> & SheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const createChoice = (
     grade: SleeveGrade | null,
     meaning: string,
@@ -81,44 +74,22 @@ export function GradeField<Kind extends GradeKind>({
   ...picker
 }: GradePickerProps<Kind> & { error?: string }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const label = t(picker.kind === 'media' ? 'common.grade.mediaTitle' : 'common.grade.sleeveTitle');
-  const gradeText = picker.value ?? t('common.grade.ungraded');
   return (
-    <Column gap="xs" isFlexible>
-      <AppText variant="detailStrong">{label}</AppText>
-      <Touchable
-        aria-label={`${label}: ${gradeText}`}
+    <Column isFlexible>
+      <SelectField
+        label={label}
+        valueText={picker.value}
+        placeholder={t('common.grade.ungraded')}
+        error={error}
         onPress={() => setIsOpen(true)}
-        style={styles.field}
-      >
-        <AppText
-          variant={picker.value ? 'bodyStrong' : 'body'}
-          color={picker.value ? 'text' : 'textMuted'}
-          style={styles.fieldText}
-        >
-          {gradeText}
-        </AppText>
-        <Icon icon={ChevronDown} color="textMuted" />
-      </Touchable>
-      <FieldError message={error} />
+      />
       <GradeSheet {...picker} title={label} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </Column>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   chipColumn: { minWidth: 40, alignItems: 'center' },
-  field: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-  },
-  fieldText: { flex: 1 },
-}));
+});
