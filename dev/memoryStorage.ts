@@ -1,7 +1,6 @@
-import type { Schemas } from '@/core/types';
 import type { KeyValueStore } from '@/db/keyValueStore';
 import type { PhotoFiles } from '@/services/device/photoFiles';
-import type { TokenStore } from '@/services/device/tokenStore';
+import type { SecureValueStore } from '@/services/device/secureStore';
 
 export function createFakeKeyValueStore(values = new Map<string, string>()): KeyValueStore {
   return {
@@ -12,11 +11,13 @@ export function createFakeKeyValueStore(values = new Map<string, string>()): Key
   };
 }
 
-export function createFakeTokenStore(tokens: Schemas['TokenPair'] | null = null): TokenStore {
+export function createFakeSecureValueStore<Value>(
+  value: Value | null = null,
+): SecureValueStore<Value> {
   return {
-    read: async () => tokens,
-    write: async (newTokens) => void (tokens = newTokens),
-    clear: async () => void (tokens = null),
+    read: async () => value,
+    write: async (newValue) => void (value = newValue),
+    clear: async () => void (value = null),
   };
 }
 

@@ -6,7 +6,11 @@ import { fakeDialogs } from '@dev/browser/fakeDialogs';
 import { fakeDocumentPicker, fakePhotoPicker } from '@dev/browser/fakePickers';
 import { fakeReminders } from '@dev/browser/fakeReminders';
 import { fakeShareSheet } from '@dev/browser/fakeShareSheet';
-import { createFakePhotoFiles, fakeKeyValueStore, fakeTokenStore } from '@dev/browser/fakeStorage';
+import {
+  createFakePhotoFiles,
+  createFakeSecureValueStore,
+  fakeKeyValueStore,
+} from '@dev/browser/fakeStorage';
 import { preparePage } from '@dev/browser/preparePage';
 
 /** The device services, with a fake for each one that a browser lacks. */
@@ -20,12 +24,13 @@ export async function createBrowserServices(): Promise<Services> {
     browser: fakeBrowser,
     dialogs: fakeDialogs,
     documentPicker: fakeDocumentPicker,
-    imageCache: { prefetch: async () => true },
+    imageCache: { prefetch: async () => true, clear: async () => undefined },
     keyValueStore: fakeKeyValueStore,
     photoFiles: await createFakePhotoFiles(),
     photoPicker: fakePhotoPicker,
     reminders: fakeReminders,
+    revocationStore: createFakeSecureValueStore('ringwear.revocations'),
     shareSheet: fakeShareSheet,
-    tokenStore: fakeTokenStore,
+    tokenStore: createFakeSecureValueStore('ringwear.tokens'),
   };
 }

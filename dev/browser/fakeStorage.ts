@@ -2,15 +2,15 @@ import * as idb from 'idb-keyval';
 
 import type { KeyValueStore } from '@/db/keyValueStore';
 import type { PhotoFiles } from '@/services/device/photoFiles';
-import type { TokenStore } from '@/services/device/tokenStore';
+import type { SecureValueStore } from '@/services/device/secureStore';
 
-const TOKENS_KEY = 'ringwear.tokens';
-
-export const fakeTokenStore: TokenStore = {
-  read: async () => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null'),
-  write: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  clear: async () => localStorage.removeItem(TOKENS_KEY),
-};
+export function createFakeSecureValueStore<Value>(key: string): SecureValueStore<Value> {
+  return {
+    read: async () => JSON.parse(localStorage.getItem(key) ?? 'null'),
+    write: async (value) => localStorage.setItem(key, JSON.stringify(value)),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
 
 /** IndexedDB, because localStorage is too small for a large collection. */
 export const fakeKeyValueStore: KeyValueStore = {

@@ -55,6 +55,7 @@ export class CollectionCache {
   private readonly shardStorage: JsonStorage;
   private readonly shardNames = new Set<string>();
   private readonly unsavedShardNames = new Set<string>();
+  private isManifestOutdated = false;
 
   constructor(private readonly storage: JsonStorage) {
     this.shardStorage = storage.createChild('shards');
@@ -81,8 +82,11 @@ export class CollectionCache {
     if (manifest?.shardNames.every((name) => shards.has(name))) this.position = manifest.position;
   }
 
-  /** Applies `changes` in memory. A table without changes keeps its identity. */
-  merge({ records = [], gear = [], spins = [], valuations = [] }: Changes): void {
+  /** Applies `changes` and `position` in memory. A table without changes keeps its identity. */
+  merge(
+    { records = [], gear = [], spins = [], valuations = [] }: Changes,
+    position: Partial<SyncPosition>,
+  ): void {
     const getLiveEntry = <Row extends Gear | Spin>(row: Row): [string, Row | null] => [
       row.id,
       row.deleted ? null : row,
@@ -97,22 +101,32 @@ export class CollectionCache {
         row,
       ]),
     };
+    const { cursor, isComplete } = this.position;
+    this.position = { ...this.position, ...position };
+    // valuationsUpdatedSince advances on every poll. An older stored value only widens one window.
+    this.isManifestOutdated ||=
+      this.unsavedShardNames.size > 0 ||
+      this.position.cursor !== cursor ||
+      this.position.isComplete !== isComplete;
   }
 
   /** Writes the changed shards and then the position, so the position is never ahead of them. */
   async save(): Promise<void> {
+    if (!this.isManifestOutdated) return;
     const manifest: Manifest = { position: this.position, shardNames: [...this.shardNames] };
     const shards = this.collectUnsavedShards();
     await this.shardStorage.writeAll(shards);
     shards.forEach((_, name) => this.unsavedShardNames.delete(name));
     await this.storage.write('manifest', manifest);
+    this.isManifestOutdated = false;
   }
 
-  /** Frees the storage that the rows occupy. They stay in memory for the next `save`. */
+  /** Frees all of `storage`. The rows stay in memory for the next `save`. */
   async evict(): Promise<void> {
     this.shardNames.forEach((name) => this.unsavedShardNames.add(name));
+    this.isManifestOutdated = true;
     await this.storage.remove('manifest');
-    await this.shardStorage.clear();
+    await this.storage.clear();
   }
 
   async reset(): Promise<void> {

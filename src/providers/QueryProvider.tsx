@@ -23,10 +23,8 @@ export function QueryProvider({ children }: PropsWithChildren) {
     const appStateSubscription = AppState.addEventListener('change', (appState) =>
       focusManager.setFocused(appState === 'active'),
     );
-    const unsubscribe = connection.store.subscribe(({ isOnline }, previousState) => {
-      if (isOnline && !previousState.isOnline) {
-        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-      }
+    const unsubscribe = connection.subscribeToReconnection(() => {
+      void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
     });
     return () => {
       appStateSubscription.remove();

@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { toLocalDate } from '@/core/localDate';
 import { memoizeByIdentity } from '@/core/memoizeByIdentity';
+import { SerialQueue } from '@/core/SerialQueue';
 import { isSpinLimitReached } from '@/core/spinLimit';
 import type { Spin } from '@/core/types';
 import type { Tables } from '@/db/CollectionCache';
@@ -21,11 +22,11 @@ export const listSpins = memoizeByIdentity((spins: Tables['spins']): readonly Sp
 
 export function createSpinRepository(collection: LocalCollection, createId: () => string) {
   const listCurrentSpins = () => listSpins(collection.store.getState().spins);
-  let lastCreate: Promise<unknown> = Promise.resolve();
+  const createQueue = new SerialQueue();
 
   /** Waits for earlier calls, so that the limit counts spins that are still being stored. */
   function createSpin(recordId: string, playedAt: string, localDate: string): Promise<string> {
-    const result = lastCreate.then(async () => {
+    return createQueue.run(async () => {
       if (isSpinLimitReached(listCurrentSpins(), recordId, localDate)) {
         throw new SpinLimitError(`Record ${recordId} has reached the spin limit on ${localDate}.`);
       }
@@ -33,8 +34,6 @@ export function createSpinRepository(collection: LocalCollection, createId: () =
       await collection.enqueue({ type: 'createSpin', spinId, recordId, playedAt, localDate });
       return spinId;
     });
-    lastCreate = result.catch(() => undefined);
-    return result;
   }
 
   return {

@@ -5,7 +5,7 @@ import type { FakeApi } from '@dev/api/FakeApi';
 import {
   createFakeKeyValueStore,
   createFakePhotoFiles,
-  createFakeTokenStore,
+  createFakeSecureValueStore,
 } from '@dev/memoryStorage';
 
 /** Services that talk to `api`. Prompts are Jest mocks which answer yes by default. */
@@ -17,10 +17,13 @@ export function createFakeServices(api: FakeApi, { isSignedIn = true } = {}): Se
     openSocket: () => ({ send: () => undefined, close: () => undefined }),
     createId: randomUUID,
     keyValueStore: createFakeKeyValueStore(new Map(Object.entries(storedValues))),
-    tokenStore: createFakeTokenStore(isSignedIn ? { access: 'access', refresh: 'refresh' } : null),
+    tokenStore: createFakeSecureValueStore(
+      isSignedIn ? { access: 'access', refresh: 'refresh' } : null,
+    ),
+    revocationStore: createFakeSecureValueStore(),
     photoFiles: createFakePhotoFiles(),
-    imageCache: { prefetch: jest.fn(async () => true) },
-    networkMonitor: { subscribe: () => () => undefined },
+    imageCache: { prefetch: jest.fn(async () => true), clear: jest.fn(async () => undefined) },
+    networkMonitor: { subscribe: jest.fn(() => () => undefined) },
     barcodeScanner: { requestPermission: jest.fn(async () => true), Preview: jest.fn(() => null) },
     browser: {
       createReturnUrl: (path) => `ringwear://${path}`,

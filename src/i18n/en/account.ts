@@ -4,8 +4,14 @@ export const account = {
     title: 'Every record you own, and what it’s worth.',
     message: 'Catalog your vinyl, keep your streak, and trade with collectors. Free to join.',
     action: 'Continue with email',
-    expiredTitle: 'You’ve been signed out.',
-    expiredMessage: 'Sign in again. Any unsent changes are still on this phone.',
+    expired: {
+      title: 'You’ve been signed out.',
+      message: 'Sign in again. Any unsent changes are still on this phone.',
+    },
+    accountDeleted: {
+      title: 'Your account has been deleted.',
+      message: 'Its collection is gone from this phone too.',
+    },
   },
   email: {
     title: 'What’s your email?',

@@ -43,6 +43,13 @@ export class Connection {
     }
   };
 
+  /** Calls `listener` whenever `isOnline` turns true. Returns the unsubscribe function. */
+  subscribeToReconnection(listener: () => void): () => void {
+    return this.store.subscribe(({ isOnline }, previousState) => {
+      if (isOnline && !previousState.isOnline) listener();
+    });
+  }
+
   private measureClockOffset(response: Response): void {
     const offsetMs = Date.parse(response.headers.get('Date') ?? '') - Date.now();
     if (Number.isNaN(offsetMs)) return;

@@ -1,24 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Account, Schemas } from '@/core/types';
-import { getUserStorage, JsonStorage } from '@/db/keyValueStore';
-import { listPhotosToUpload } from '@/db/outbox';
+import { JsonStorage } from '@/db/keyValueStore';
 import { type ApiClient, createApiClient, unwrap, unwrapVerified } from '@/services/api/client';
 import { Connection } from '@/services/api/Connection';
 import { hasErrorCode } from '@/services/api/errors';
+import { removeUserData } from '@/services/auth/removeUserData';
+import { SessionRevoker } from '@/services/auth/SessionRevoker';
 import type { Services } from '@/services/device/services';
 
 type Tokens = Schemas['TokenPair'];
-type SessionServices = Pick<
-  Services,
-  'apiUrl' | 'fetch' | 'tokenStore' | 'keyValueStore' | 'photoFiles'
->;
+
+/** `expired` keeps the user's data on the phone. The other two remove it. */
+type EndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
 export interface SessionState {
   isLoaded: boolean;
   account: Account | null;
-  /** True after the server refused a refresh, until the next sign-in. */
-  hasExpired: boolean;
+  /** Why the previous session ended. Null again after the next sign-in. */
+  endReason: EndReason | null;
 }
 
 const ACCOUNT_KEY = 'account';
@@ -28,29 +28,32 @@ export class Session {
   readonly store = createStore<SessionState>(() => ({
     isLoaded: false,
     account: null,
-    hasExpired: false,
+    endReason: null,
   }));
   readonly connection: Connection;
   readonly api: ApiClient;
 
   private readonly anonymousApi: ApiClient;
   private readonly storage: JsonStorage;
+  private readonly revoker: SessionRevoker;
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<void> | null = null;
   private accountUpdateCount = 0;
 
-  constructor(private readonly services: SessionServices) {
+  constructor(private readonly services: Services) {
     this.connection = new Connection(services.fetch);
     this.anonymousApi = createApiClient(services.apiUrl, this.connection.sendRequest);
     this.api = createApiClient(services.apiUrl, (request) => this.sendWithRefresh(request));
     this.storage = new JsonStorage(services.keyValueStore);
+    this.revoker = new SessionRevoker(this.anonymousApi, services.revocationStore);
   }
 
-  /** Opens the stored session. It makes no request while the account is cached. */
+  /** Opens the stored session. It waits for no request while the account is cached. */
   async load(): Promise<void> {
     this.tokens = await this.services.tokenStore.read();
     const account = this.tokens && (await this.readOrFetchAccount());
     this.store.setState({ isLoaded: true, account });
+    this.startRevocation();
   }
 
   async sendCode(email: string): Promise<void> {
@@ -63,21 +66,19 @@ export class Session {
     );
     await this.storage.write(ACCOUNT_KEY, user);
     await this.saveTokens(tokens);
-    this.store.setState({ account: user, hasExpired: false });
+    this.store.setState({ account: user, endReason: null });
   }
 
-  /** Removes the user's stored data, and revokes the session if the server can be reached. */
+  /** Removes the user's data. The server revokes the session as soon as it can be reached. */
   async signOut(): Promise<void> {
-    const { account } = this.store.getState();
-    if (this.tokens) {
-      const body = { refresh: this.tokens.refresh };
-      this.anonymousApi.POST('/auth/sign-out', { body }).catch(() => undefined);
-    }
-    await this.end({ hasExpired: false });
-    const { keyValueStore, photoFiles } = this.services;
-    if (account) await getUserStorage(keyValueStore, account.id).clear();
-    // The remaining outboxes belong to users whose sessions have expired.
-    await photoFiles.removeAllExcept(await listPhotosToUpload(keyValueStore));
+    if (this.tokens) await this.revoker.enqueue(this.tokens.refresh);
+    await this.end('signedOut');
+    void this.revoker.revokePending();
+  }
+
+  /** Removes the user's data after the server has deleted the account and its sessions. */
+  forgetDeletedAccount(): Promise<void> {
+    return this.end('accountDeleted');
   }
 
   async reloadAccount(): Promise<void> {
@@ -114,11 +115,22 @@ export class Session {
     await this.services.tokenStore.write(tokens);
   }
 
-  private async end({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+  private async end(endReason: EndReason): Promise<void> {
+    const { account } = this.store.getState();
     this.tokens = null;
-    this.store.setState({ account: null, hasExpired });
+    this.store.setState({ account: null, endReason });
     await this.services.tokenStore.clear();
     await this.storage.remove(ACCOUNT_KEY);
+    if (account && endReason !== 'expired') await removeUserData(this.services, account.id);
+  }
+
+  private startRevocation(): void {
+    const { revokePending } = this.revoker;
+    this.services.networkMonitor.subscribe((isConnected) => {
+      if (isConnected) void revokePending();
+    });
+    this.connection.subscribeToReconnection(revokePending);
+    void revokePending();
   }
 
   private async sendWithRefresh(request: Request): Promise<Response> {
@@ -142,7 +154,7 @@ export class Session {
     return this.connection.sendRequest(request);
   }
 
-  /** Only the server's refusal ends the session. The user's outbox stays for the next sign-in. */
+  /** Only the server's refusal ends the session. */
   private async refreshTokens(expiredTokens: Tokens): Promise<void> {
     try {
       const body = { refresh: expiredTokens.refresh };
@@ -152,8 +164,9 @@ export class Session {
       );
       if (this.tokens === expiredTokens) await this.saveTokens(tokens);
     } catch (error) {
-      if (hasErrorCode(error, 'refresh_refused') && this.tokens === expiredTokens) {
-        await this.end({ hasExpired: true });
+      if (this.tokens === expiredTokens) {
+        if (hasErrorCode(error, 'refresh_refused')) await this.end('expired');
+        if (hasErrorCode(error, 'account_deleted')) await this.end('accountDeleted');
       }
       throw error;
     }

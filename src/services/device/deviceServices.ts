@@ -10,10 +10,10 @@ import { networkMonitor } from '@/services/device/networkMonitor';
 import { photoFiles } from '@/services/device/photoFiles';
 import { photoPicker } from '@/services/device/photoPicker';
 import { reminders } from '@/services/device/reminders';
+import { createSecureValueStore } from '@/services/device/secureStore';
 import type { Services } from '@/services/device/services';
 import { shareSheet } from '@/services/device/shareSheet';
 import { openSocket } from '@/services/device/socket';
-import { tokenStore } from '@/services/device/tokenStore';
 import { createCrashReporter } from '@/services/telemetry/createCrashReporter';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -35,6 +35,7 @@ export const deviceServices: Services = {
   photoFiles,
   photoPicker,
   reminders,
+  revocationStore: createSecureValueStore('revocations'),
   shareSheet,
-  tokenStore,
+  tokenStore: createSecureValueStore('tokens'),
 };

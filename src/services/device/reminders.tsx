@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import type { ComponentType, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { SerialQueue } from '@/core/SerialQueue';
 import { i18n } from '@/i18n';
 
 export interface Reminder {
@@ -76,7 +77,8 @@ async function replaceNotifications(newReminders: readonly Reminder[]): Promise<
   }
 }
 
-let lastReplacement: Promise<unknown> = Promise.resolve();
+/** Two replacements that overlap would both leave notifications scheduled. */
+const replacementQueue = new SerialQueue();
 
 export const reminders: Reminders = {
   async hasPermission() {
@@ -86,12 +88,7 @@ export const reminders: Reminders = {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
-  replaceAll(newReminders) {
-    // Two replacements that overlap would both leave notifications scheduled.
-    const replacement = lastReplacement.then(() => replaceNotifications(newReminders));
-    lastReplacement = replacement.catch(() => undefined);
-    return replacement;
-  },
+  replaceAll: (newReminders) => replacementQueue.run(() => replaceNotifications(newReminders)),
   subscribeToTaps(onTap) {
     const reportTap = () => {
       Notifications.clearLastNotificationResponse();

@@ -1,3 +1,4 @@
+import type { Schemas } from '@/core/types';
 import type { KeyValueStore } from '@/db/keyValueStore';
 import type { Fetch } from '@/services/api/Connection';
 import type { BarcodeScanner } from '@/services/device/barcodeScanner';
@@ -9,9 +10,9 @@ import type { NetworkMonitor } from '@/services/device/networkMonitor';
 import type { PhotoFiles } from '@/services/device/photoFiles';
 import type { PhotoPicker } from '@/services/device/photoPicker';
 import type { Reminders } from '@/services/device/reminders';
+import type { SecureValueStore } from '@/services/device/secureStore';
 import type { ShareSheet } from '@/services/device/shareSheet';
 import type { OpenSocket } from '@/services/device/socket';
-import type { TokenStore } from '@/services/device/tokenStore';
 import type { CrashReporter } from '@/services/telemetry/createCrashReporter';
 
 /** Everything that the app needs from the phone. The entry point hands it to `App`. */
@@ -31,6 +32,8 @@ export interface Services {
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   reminders: Reminders;
+  /** The refresh tokens of signed-out sessions that the server has yet to revoke. */
+  revocationStore: SecureValueStore<string[]>;
   shareSheet: ShareSheet;
-  tokenStore: TokenStore;
+  tokenStore: SecureValueStore<Schemas['TokenPair']>;
 }

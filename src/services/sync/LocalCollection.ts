@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { SerialQueue } from '@/core/SerialQueue';
 import { applyOutbox } from '@/db/applyOutbox';
 import {
   type Changes,
@@ -10,6 +11,7 @@ import {
 } from '@/db/CollectionCache';
 import type { JsonStorage } from '@/db/keyValueStore';
 import { getOutboxStorage, getPhotoToUpload, type Operation, type OutboxEntry } from '@/db/outbox';
+import { ReleaseDetailsCache } from '@/db/ReleaseDetailsCache';
 import type { PhotoFiles } from '@/services/device/photoFiles';
 import { EditClock } from '@/services/sync/EditClock';
 
@@ -34,10 +36,11 @@ export class LocalCollection {
     hasSynced: false,
   }));
   readonly clock: EditClock;
+  readonly releaseDetails: ReleaseDetailsCache;
 
   private readonly cache: CollectionCache;
   private readonly outboxStorage: JsonStorage;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeQueue = new SerialQueue();
   private lastSequence = 0;
   private isClosed = false;
 
@@ -46,7 +49,9 @@ export class LocalCollection {
     readonly photoFiles: PhotoFiles,
     getPhoneTime: () => number = Date.now,
   ) {
-    this.cache = new CollectionCache(storage.createChild('cache'));
+    const cacheStorage = storage.createChild('cache');
+    this.cache = new CollectionCache(cacheStorage);
+    this.releaseDetails = new ReleaseDetailsCache(cacheStorage);
     this.outboxStorage = getOutboxStorage(storage);
     this.clock = new EditClock(storage, getPhoneTime);
   }
@@ -69,7 +74,7 @@ export class LocalCollection {
   /** Waits for the write in progress and refuses later ones. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.lastWrite;
+    await this.writeQueue.waitUntilIdle();
   }
 
   /** Stores `operation` and then shows it. Throws StorageFullError if it cannot be stored. */
@@ -116,8 +121,7 @@ export class LocalCollection {
   /** Shows and caches rows from the server. */
   saveChanges(changes: Changes, position: Partial<SyncPosition> = {}): Promise<void> {
     return this.runExclusively(async () => {
-      this.cache.merge(changes);
-      this.cache.position = { ...this.cache.position, ...position };
+      this.cache.merge(changes, position);
       const { outbox, hasSynced } = this.store.getState();
       const hasRows = Object.values(changes).some((rows) => rows.length > 0);
       if (hasRows || hasSynced !== this.cache.position.isComplete) this.publish(outbox);
@@ -157,11 +161,9 @@ export class LocalCollection {
   }
 
   private runExclusively(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(() => {
+    return this.writeQueue.run(() => {
       if (this.isClosed) throw new Error('The collection is closed.');
       return write();
     });
-    this.lastWrite = result.catch(() => undefined);
-    return result;
   }
 }

@@ -23,7 +23,7 @@ const NARROW_SCREEN_WIDTH = 360;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
-  const { hasExpired } = useSessionState();
+  const { endReason } = useSessionState();
   const { top, bottom } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const isFocused = useIsFocused();
@@ -40,11 +40,11 @@ export function WelcomeScreen() {
             <AppText role="heading" variant={isNarrow ? 'title' : 'display'}>
               {t('account.welcome.title')}
             </AppText>
-            {hasExpired ? (
+            {endReason === 'expired' || endReason === 'accountDeleted' ? (
               <Banner
                 icon={LogOut}
-                title={t('account.welcome.expiredTitle')}
-                message={t('account.welcome.expiredMessage')}
+                title={t(`account.welcome.${endReason}.title`)}
+                message={t(`account.welcome.${endReason}.message`)}
               />
             ) : (
               <AppText color="textMuted">{t('account.welcome.message')}</AppText>

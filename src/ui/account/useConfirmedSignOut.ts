@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/hooks/useConfirm';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSession } from '@/providers/SessionProvider';
+import { useUserData } from '@/providers/UserProvider';
 import { useUnsentCount } from '@/ui/sync/useUnsentCount';
 import { showErrorToast } from '@/ui/toast';
 
@@ -9,8 +10,14 @@ import { showErrorToast } from '@/ui/toast';
 export function useConfirmedSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const signOut = useSignOut();
+  const session = useSession();
+  const { collection } = useUserData();
   const unsentCount = useUnsentCount();
+
+  async function signOut(): Promise<void> {
+    await collection.close();
+    await session.signOut();
+  }
 
   return async () => {
     const shouldSignOut =

@@ -1,7 +1,9 @@
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Schemas } from '@/core/types';
 import { useApi } from '@/providers/SessionProvider';
+import { useUserData } from '@/providers/UserProvider';
 import { type ApiClient, unwrap } from '@/services/api/client';
 import type { ReleaseSummary } from '@/ui/catalog/releaseFields';
 
@@ -42,6 +44,25 @@ export function useRelease(releaseId: number) {
     queryFn: () => fetchRelease(api, releaseId),
     staleTime: ({ state }) => (state.data?.details_fetched_at ? CATALOG_STALE_TIME_MS : 0),
   });
+}
+
+/** The tracklist and identifiers from the server, or until then as the phone last saw them. */
+export function useReleaseDetails(releaseId: number) {
+  const { releaseDetails: cache } = useUserData().collection;
+  const { data: release, isFetching, refetch } = useRelease(releaseId);
+  const fetchedDetails = release?.details_fetched_at ? release : undefined;
+  const storedQuery = useQuery({
+    queryKey: ['catalog', 'storedReleaseDetails', releaseId],
+    queryFn: () => cache.read(releaseId),
+  });
+  useEffect(() => {
+    if (fetchedDetails) void cache.write(releaseId, fetchedDetails);
+  }, [cache, fetchedDetails, releaseId]);
+  return {
+    details: fetchedDetails ?? storedQuery.data,
+    isLoading: isFetching || storedQuery.isLoading,
+    refetch,
+  };
 }
 
 /** useAddRelease fills this query from a search result, so the form opens without a request. */

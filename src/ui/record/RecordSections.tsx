@@ -8,7 +8,7 @@ import type { CollectionRecord } from '@/core/types';
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { PressingIdentifiers } from '@/ui/catalog/PressingIdentifiers';
-import { useRelease } from '@/ui/catalog/queries';
+import { useReleaseDetails } from '@/ui/catalog/queries';
 import type { ReleaseSummary } from '@/ui/catalog/releaseFields';
 import { Tracklist } from '@/ui/catalog/Tracklist';
 import { AppText } from '@/ui/components/AppText';
@@ -115,21 +115,20 @@ export function PressingSection({ record }: { record: CollectionRecord | Release
   );
 }
 
-/** The parts of Record Detail that the phone does not store. */
 export function ReleaseSections({ releaseId }: { releaseId: number }) {
   const { t } = useTranslation();
-  const { data: release, isFetching, refetch } = useRelease(releaseId);
+  const { details, isLoading, refetch } = useReleaseDetails(releaseId);
 
-  if (release?.details_fetched_at) {
+  if (details) {
     return (
       <>
-        <PressingIdentifiers identifiers={release.identifiers} />
-        <Tracklist tracks={release.tracklist} />
+        <PressingIdentifiers identifiers={details.identifiers} />
+        <Tracklist tracks={details.tracklist} />
         <DiscogsAttribution releaseId={releaseId} />
       </>
     );
   }
-  if (isFetching) {
+  if (isLoading) {
     return (
       <Skeleton>
         <SkeletonBlock width={120} height={22} />

@@ -110,7 +110,7 @@ describe('refresh', () => {
 
     await expect(session.reloadAccount()).rejects.toMatchObject({ code: 'refresh_refused' });
 
-    expect(session.store.getState()).toMatchObject({ account: null, hasExpired: true });
+    expect(session.store.getState()).toMatchObject({ account: null, endReason: 'expired' });
     expect(await services.tokenStore.read()).toBeNull();
   });
 
@@ -171,6 +171,77 @@ describe('refresh', () => {
   });
 });
 
+describe('an account that another phone deleted', () => {
+  async function openDeletedAccount() {
+    const context = await openSessionWithExpiredAccess();
+    await context.storage.write('cache/manifest', {});
+    await context.storage.write('outbox/1', PHOTO_ENTRY);
+    context.api.on('post', '/auth/refresh', () => createErrorResponse(401, 'account_deleted'));
+    await expect(context.session.reloadAccount()).rejects.toThrow();
+    return context;
+  }
+
+  test('ends the session', async () => {
+    const { session } = await openDeletedAccount();
+
+    expect(session.store.getState()).toMatchObject({ account: null, endReason: 'accountDeleted' });
+  });
+
+  test('leaves no stored data', async () => {
+    const { services } = await openDeletedAccount();
+
+    expect(await services.keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  test('leaves no reminder or cached image', async () => {
+    const { services } = await openDeletedAccount();
+
+    expect(services.reminders.replaceAll).toHaveBeenCalledWith([]);
+    expect(services.imageCache.clear).toHaveBeenCalled();
+  });
+});
+
+describe('a sign-out without a connection', () => {
+  const waitForRequests = () => new Promise((resolve) => setTimeout(resolve));
+
+  async function signOutOffline() {
+    const context = await openSession();
+    context.api.isReachable = false;
+    await context.session.signOut();
+    await waitForRequests();
+    context.api.isReachable = true;
+    const revokedBody = new Promise((resolve) =>
+      context.api.on('post', '/auth/sign-out', ({ body }) => resolve(body)),
+    );
+    return { ...context, revokedBody };
+  }
+
+  test('is sent when the network returns', async () => {
+    const { services, revokedBody } = await signOutOffline();
+    const [[reportNetwork]] = jest.mocked(services.networkMonitor.subscribe).mock.calls;
+
+    reportNetwork(true);
+
+    expect(await revokedBody).toEqual({ refresh: 'refresh' });
+  });
+
+  test('is sent once another request has reached the server', async () => {
+    const { session, revokedBody } = await signOutOffline();
+
+    await session.sendCode('theo@example.com');
+
+    expect(await revokedBody).toEqual({ refresh: 'refresh' });
+  });
+
+  test('is sent after a restart', async () => {
+    const { services, revokedBody } = await signOutOffline();
+
+    await new Session(services).load();
+
+    expect(await revokedBody).toEqual({ refresh: 'refresh' });
+  });
+});
+
 test('a slow reload does not undo a later update', async () => {
   const { api, session } = await openSession();
   const staleAccount = createDelayedHandler(api.account);
@@ -203,7 +274,7 @@ describe('signOut', () => {
 
     await session.signOut();
 
-    expect(session.store.getState()).toMatchObject({ account: null, hasExpired: false });
+    expect(session.store.getState()).toMatchObject({ account: null, endReason: 'signedOut' });
     expect(await services.tokenStore.read()).toBeNull();
     expect(await services.keyValueStore.getAllKeys()).toEqual([]);
   });

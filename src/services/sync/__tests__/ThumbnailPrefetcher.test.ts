@@ -28,3 +28,25 @@ test('a failing thumbnail is tried three times', async () => {
 test('nothing is fetched while offline', async () => {
   expect(await getRequestedUrls({ canContinue: false })).toEqual([]);
 });
+
+test('an unchanged table is scanned once', async () => {
+  const listRecords = jest.spyOn(tables.records, 'values');
+
+  await getRequestedUrls({});
+
+  expect(listRecords).toHaveBeenCalledTimes(1);
+});
+
+test('a changed table adds only its new thumbnails', async () => {
+  const prefetch = jest.fn(async () => true);
+  const prefetcher = new ThumbnailPrefetcher({ prefetch }, () => true);
+  await prefetcher.prefetch(tables);
+  const newRecord = buildRecord({ thumbnail_url: 'new.jpg' });
+
+  await prefetcher.prefetch({
+    ...tables,
+    records: new Map(tables.records).set(newRecord.id, newRecord),
+  });
+
+  expect(prefetch.mock.calls.flat()).toEqual(['cover.jpg', 'photo.jpg', 'new.jpg']);
+});

@@ -68,6 +68,27 @@ test('a poll without changes leaves the state as it is', async () => {
   expect(device.getState()).toBe(stateBefore);
 });
 
+test('a poll without changes writes nothing', async () => {
+  const setValues = jest.spyOn(store, 'setValues');
+
+  await device.sync();
+
+  expect(setValues).not.toHaveBeenCalled();
+});
+
+test('a manifest that failed to store is written by the next poll', async () => {
+  const { setValues } = store;
+  jest
+    .spyOn(store, 'setValues')
+    .mockImplementationOnce(setValues)
+    .mockRejectedValueOnce(new Error('Disk full'));
+  api.records.update(record.id, () => ({ notes: 'Cleaned' }));
+
+  await device.sync();
+
+  expect((await device.restart()).collection.position.cursor).toBe(51);
+});
+
 test('a missing shard forces a full sync that keeps the outbox', async () => {
   await device.records.update(record, { notes: 'Cleaned' });
   await store.removeValues((await getShardKeys()).slice(0, 1));
@@ -99,6 +120,16 @@ test('on a full disk the cache gives way to an edit', async () => {
 
   expect(await getShardKeys()).toEqual([]);
   expect((await device.restart()).getState().outbox).toHaveLength(1);
+});
+
+test('on a full disk release details give way to an edit', async () => {
+  const { releaseDetails } = device.collection;
+  await releaseDetails.write(7, { tracklist: [], identifiers: [] });
+  jest.spyOn(store, 'setValues').mockRejectedValueOnce(new Error('Disk full'));
+
+  await device.records.update(record, { notes: 'Cleaned' });
+
+  expect(await releaseDetails.read(7)).toBeNull();
 });
 
 test('an evicted cache is stored again once there is room', async () => {

@@ -22,22 +22,36 @@ function buildPhotos(count) {
   }));
 }
 
+async function openRecordWithTracklist() {
+  const record = buildRecord({ release_id: 1 });
+  const api = new FakeApi({ records: [record] });
+  api.on('get', '/releases/{release_id}', () =>
+    buildRelease({
+      tracklist: [{ position: 'A1', title: 'Low Light', duration: '4:10', is_heading: false }],
+      identifiers: [{ type: 'Matrix / Runout', value: 'MR-4021-A1', description: '' }],
+    }),
+  );
+  const { services } = await renderApp(`/record/${record.id}`, api);
+  await advanceTime();
+  return { api, services, record };
+}
+
 describe('Record Detail', () => {
   test("shows the release's tracklist and identifiers", async () => {
-    const record = buildRecord({ release_id: 1 });
-    const api = new FakeApi({ records: [record] });
-    api.on('get', '/releases/{release_id}', () =>
-      buildRelease({
-        tracklist: [{ position: 'A1', title: 'Low Light', duration: '4:10', is_heading: false }],
-        identifiers: [{ type: 'Matrix / Runout', value: 'MR-4021-A1', description: '' }],
-      }),
-    );
-
-    await renderApp(`/record/${record.id}`, api);
-    await advanceTime();
+    await openRecordWithTracklist();
 
     expect(screen.getByText('Low Light')).toBeOnTheScreen();
     expect(screen.getByText('MR-4021-A1')).toBeOnTheScreen();
+  });
+
+  test('keeps the tracklist after a restart without the server', async () => {
+    const { api, services, record } = await openRecordWithTracklist();
+    screen.unmount();
+    api.isReachable = false;
+
+    await renderApp(`/record/${record.id}`, api, services);
+
+    expect(screen.getByText('Low Light')).toBeOnTheScreen();
   });
 
   test('says so when the tracklist cannot be loaded', async () => {

@@ -36,6 +36,14 @@ test('deleting the account clears the phone and ends on Sign-in', async () => {
   expect(await services.tokenStore.read()).toBeNull();
 });
 
+test('Sign-in confirms the deletion', async () => {
+  await openScreen();
+
+  await pressButton('Delete my account');
+
+  expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
+});
+
 test('declining the confirmation deletes nothing', async () => {
   const { api, services } = await openScreen();
   jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
