@@ -1,3 +1,4 @@
+import { roundParts } from '@/core/money';
 import { getRecordValue, getValueAtGrade } from '@/core/recordValue';
 import type { CollectionRecord, Valuation, ValuationsByReleaseId } from '@/core/types';
 
@@ -101,6 +102,11 @@ export function calculateCollectionValue(
     ungradedRange: ungradedRange.high > 0 ? ungradedRange : null,
     unpricedCount,
   };
+}
+
+/** Returns the two amounts for display, where they must add up to the rounded total. */
+export function roundSubtotals({ community, estimated }: CollectionValue) {
+  return roundParts({ community: community.amount, estimated: estimated.amount });
 }
 
 /** Returns the ungraded records, the most valuable first and those without a price last. */

@@ -35,6 +35,7 @@ export const catalog = {
   },
   match: {
     hint: 'Pick the pressing you have. Your grades, notes, photos and spins stay.',
+    lockedTitle: 'Its pressing can’t change now',
     current: 'Current match',
     confirmTitle: 'Use this pressing?',
     confirmMessage: '{{pressing}}\n\nIts details replace the ones on your record.',

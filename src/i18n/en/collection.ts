@@ -82,6 +82,13 @@ export const collection = {
       '{{count, number}} selected records already have a different grade. They will become {{grade}}.',
     replace: 'Replace',
   },
+  locked: {
+    grade_one: '{{count, number}} record is held for an order or a trade, so it keeps its grade.',
+    grade_other:
+      '{{count, number}} records are held for orders or trades, so they keep their grades.',
+    delete_one: '{{count, number}} record is listed or on hold, so it can’t be deleted.',
+    delete_other: '{{count, number}} records are listed or on hold, so they can’t be deleted.',
+  },
   shelf: {
     title: 'Shelf location',
     label: 'Where do they live?',

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,9 @@ import {
   type ReleaseSummary,
 } from '@/ui/catalog/releaseFields';
 import { AppText } from '@/ui/components/AppText';
+import { Button } from '@/ui/components/Button';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { ScrollScreen } from '@/ui/components/Screen';
 import { playHaptic } from '@/ui/haptics';
 import { goBack } from '@/ui/navigation/goBack';
 import { formatPressing } from '@/ui/record/formatPressing';
@@ -52,6 +55,20 @@ function MatchSearch({ record }: { record: CollectionRecord }) {
   }
 
   const title = t(record.release_id === null ? 'record.menu.match' : 'record.menu.correct');
+  if (record.market_state !== 'none') {
+    return (
+      <ScrollScreen>
+        <Stack.Screen options={{ title }} />
+        <EmptyState
+          icon={Lock}
+          title={t('catalog.match.lockedTitle')}
+          message={t(`record.menu.${record.market_state}`)}
+        >
+          <Button label={t('common.back')} variant="secondary" onPress={goBack} />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
   return (
     <>
       <Stack.Screen options={{ title }} />

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { canRegrade } from '@/core/marketLocks';
 import type { SpinStatistics } from '@/core/spinStatistics';
 import type { CollectionRecord } from '@/core/types';
 import { useRepositories } from '@/hooks/useCollection';
@@ -46,13 +47,13 @@ function GradeCell({ record, kind }: { record: CollectionRecord; kind: 'media' |
   const fieldName = `${kind}_grade` as const;
   const grade = record[fieldName];
   const title = t(`common.grade.${kind}Title`);
-  const isReserved = record.market_state === 'reserved';
+  const isLocked = !canRegrade(record);
   return (
     <>
       <Touchable
         aria-label={`${title}: ${grade ?? t('common.grade.ungraded')}`}
         onPress={() =>
-          isReserved ? showToast({ message: t('record.form.reservedHint') }) : setIsOpen(true)
+          isLocked ? showToast({ message: t('record.form.reservedHint') }) : setIsOpen(true)
         }
         style={styles.cell}
       >
@@ -61,7 +62,7 @@ function GradeCell({ record, kind }: { record: CollectionRecord; kind: 'media' |
         </AppText>
         <Row style={styles.grade}>
           <AppText variant="heading">{grade ?? '—'}</AppText>
-          <Icon icon={isReserved ? Lock : ChevronDown} size={16} color="accentText" />
+          <Icon icon={isLocked ? Lock : ChevronDown} size={16} color="accentText" />
         </Row>
       </Touchable>
       <GradeSheet

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { roundParts } from '@/core/money';
 import { sumByDecade, sumByGenre, sumPurchases, type ValuedRecord } from '@/core/valueBreakdown';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { AppText } from '@/ui/components/AppText';
@@ -88,6 +89,7 @@ export function PurchaseSection({ valuedRecords }: BreakdownProps) {
   const { t } = useTranslation();
   const { formatRounded } = useMoneyFormat();
   const { paid, worth, recordCount } = useMemo(() => sumPurchases(valuedRecords), [valuedRecords]);
+  const { gain } = roundParts({ paid, gain: worth - paid });
   return (
     <Section title={t('value.purchases.title')}>
       <Card>
@@ -100,8 +102,8 @@ export function PurchaseSection({ valuedRecords }: BreakdownProps) {
               <AppText variant="detailStrong">{formatRounded(worth)}</AppText>
             </AmountRow>
             <Separator />
-            <AmountRow label={t(worth < paid ? 'value.purchases.loss' : 'value.purchases.gain')}>
-              <ChangeText amount={worth - paid} base={paid} variant="heading" />
+            <AmountRow label={t(gain < 0 ? 'value.purchases.loss' : 'value.purchases.gain')}>
+              <ChangeText amount={gain} base={paid} variant="heading" />
             </AmountRow>
           </Column>
         )}

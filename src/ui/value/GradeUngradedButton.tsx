@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { canRegrade } from '@/core/marketLocks';
 import type { MediaGrade } from '@/core/types';
 import { useOwnedRecords, useRepositories } from '@/hooks/useCollection';
 import { useUserData } from '@/providers/UserProvider';
@@ -17,7 +18,10 @@ export function GradeUngradedButton({ isCompact }: { isCompact?: boolean }) {
   const records = useOwnedRecords();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const recordIds = useMemo(
-    () => records.filter((record) => record.media_grade === null).map(({ id }) => id),
+    () =>
+      records
+        .filter((record) => record.media_grade === null && canRegrade(record))
+        .map(({ id }) => id),
     [records],
   );
   const count = recordIds.length;

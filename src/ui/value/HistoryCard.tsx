@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { roundParts } from '@/core/money';
 import {
   CHANGE_CAUSES,
   getUtcDate,
@@ -94,7 +95,7 @@ function PeriodCard({
     () => selectPeriod(snapshots, period, { date: today, amount: total }),
     [period, snapshots, today, total],
   );
-  const change = useMemo(() => splitChange(points), [points]);
+  const { total: totalChange, ...amountsByCause } = useMemo(() => splitChange(points), [points]);
 
   return (
     <Card>
@@ -103,7 +104,7 @@ function PeriodCard({
           label={selectedPoint ? formatDay(selectedPoint.date) : t(`value.periods.names.${period}`)}
         >
           <AppText variant="bodyStrong">
-            {selectedPoint ? formatRounded(selectedPoint.amount) : formatChange(change.total)}
+            {selectedPoint ? formatRounded(selectedPoint.amount) : formatChange(totalChange)}
           </AppText>
         </AmountRow>
         <ValueChart
@@ -120,7 +121,7 @@ function PeriodCard({
         value={period}
         onChange={onChangePeriod}
       />
-      <ChangeSplit change={change} />
+      <ChangeSplit amountsByCause={amountsByCause} />
       {isOutdated && (
         <AppText variant="caption" color="textMuted">
           {t('value.chart.outdated')}
@@ -131,9 +132,10 @@ function PeriodCard({
 }
 
 /** Only price movement is coloured as a gain or a loss. */
-function ChangeSplit({ change }: { change: PeriodChange }) {
+function ChangeSplit({ amountsByCause }: { amountsByCause: Omit<PeriodChange, 'total'> }) {
   const { t } = useTranslation();
   const { formatChange } = useMoneyFormat();
+  const change = roundParts(amountsByCause);
   const causes = [...CHANGE_CAUSES, 'unsynced'] as const;
   return (
     <Column gap="sm">

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { UNVALUED_CAUSES } from '@/core/collectionValue';
+import { roundSubtotals, UNVALUED_CAUSES } from '@/core/collectionValue';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { formatNumber } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -20,10 +20,12 @@ export function SourceSection() {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatRounded } = useMoneyFormat();
-  const { community, estimated, recordCount, valuedCount } = useCollectionValue();
+  const value = useCollectionValue();
+  const { community, estimated, recordCount, valuedCount } = value;
+  const subtotals = roundSubtotals(value);
   const sources = [
-    { name: 'community', color: colors.accent, ...community },
-    { name: 'estimated', color: colors.borderStrong, ...estimated },
+    { name: 'community', color: colors.accent, ...community, amount: subtotals.community },
+    { name: 'estimated', color: colors.borderStrong, ...estimated, amount: subtotals.estimated },
     {
       name: 'unvalued',
       color: colors.border,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getUngradedRange, getUnvaluedCause } from '@/core/collectionValue';
+import { canRegrade } from '@/core/marketLocks';
 import type { CollectionRecord, Valuation } from '@/core/types';
 import { useRepositories } from '@/hooks/useCollection';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
@@ -56,7 +57,7 @@ export function UnvaluedNotice({ record, valuation }: UnvaluedNoticeProps) {
           </AppText>
         </Column>
       </Row>
-      {cause === 'needsGrade' && <GradeRecordButton record={record} />}
+      {cause === 'needsGrade' && canRegrade(record) && <GradeRecordButton record={record} />}
       {(cause === 'needsMatch' || cause === 'noPrice') && (
         <Button
           label={t(cause === 'needsMatch' ? 'value.record.match' : 'value.record.correct')}

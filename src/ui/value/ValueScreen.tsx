@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { roundSubtotals } from '@/core/collectionValue';
 import { listValuedRecords } from '@/core/valueBreakdown';
 import type { ValuePeriod } from '@/core/valueHistory';
 import { useOwnedRecords, useValuations } from '@/hooks/useCollection';
@@ -95,7 +96,9 @@ function ValueContent() {
 function Summary() {
   const { t } = useTranslation();
   const { formatRounded } = useMoneyFormat();
-  const { community, estimated, recordCount, valuedCount } = useCollectionValue();
+  const value = useCollectionValue();
+  const { community, estimated, recordCount, valuedCount } = value;
+  const subtotals = roundSubtotals(value);
   return (
     <Column accessible>
       <TotalText />
@@ -103,9 +106,9 @@ function Summary() {
         <AppText variant="detail" color="textMuted">
           {joinDetails([
             community.recordCount > 0 &&
-              t('value.summary.community', { amount: formatRounded(community.amount) }),
+              t('value.summary.community', { amount: formatRounded(subtotals.community) }),
             estimated.recordCount > 0 &&
-              t('value.summary.estimated', { amount: formatRounded(estimated.amount) }),
+              t('value.summary.estimated', { amount: formatRounded(subtotals.estimated) }),
           ])}
         </AppText>
       )}

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { listGradingQueue } from '@/core/collectionValue';
+import { canRegrade } from '@/core/marketLocks';
 import { getRecordValue } from '@/core/recordValue';
 import type { CollectionRecord, MediaGrade } from '@/core/types';
 import {
@@ -32,7 +33,9 @@ export function useGradingQueue() {
 
   const remainingRecords = useMemo(() => {
     const decidedIds = new Set(decisions.map(({ record }) => record.id));
-    return listGradingQueue(ownedRecords, valuations).filter(({ id }) => !decidedIds.has(id));
+    return listGradingQueue(ownedRecords.filter(canRegrade), valuations).filter(
+      ({ id }) => !decidedIds.has(id),
+    );
   }, [decisions, ownedRecords, valuations]);
   // A price that arrives reorders the queue, but must not replace the record being graded.
   const record = remainingRecords.find(({ id }) => id === displayedId) ?? remainingRecords[0];

@@ -104,6 +104,14 @@ test("matching sets the release and keeps the copy's own fields", async () => {
   expect(api.records.get(record.id)).toMatchObject({ ...copyFields, release_id: 2, year: 2019 });
 });
 
+test('a listed record cannot be matched', async () => {
+  const record = buildRecord({ market_state: 'listed' });
+
+  await renderApp(`/record/${record.id}/match`, createApi([record]));
+
+  expect(screen.getByText('Withdraw its listing first.')).toBeOnTheScreen();
+});
+
 test('a query in the link is searched at once', async () => {
   await renderApp('/add?query=marlowe', createApi());
   await advanceTime();

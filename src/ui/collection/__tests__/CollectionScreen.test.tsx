@@ -252,6 +252,41 @@ describe('selection', () => {
     expect(getVisibleTitles()).toEqual(['Homogenic']);
   });
 
+  describe('with a record on the market', () => {
+    async function selectWithRevolver(marketState) {
+      const api = createApi();
+      api.records.update('revolver', () => ({ market_state: marketState }));
+      await renderApp('/', api);
+      await selectRockRecords();
+      return api;
+    }
+
+    test('grading does not count a reserved record', async () => {
+      await selectWithRevolver('reserved');
+
+      await press('Media grade');
+      await press(/Near Mint/, 'radio');
+
+      expect(screen.getByText(/^1 record graded NM. 1 record is held/)).toBeOnTheScreen();
+    });
+
+    test('deleting does not count a listed record', async () => {
+      await selectWithRevolver('listed');
+
+      await press('Delete');
+
+      expect(screen.getByText(/^Record deleted. 1 record is listed/)).toBeOnTheScreen();
+    });
+
+    test('deleting leaves a listed record', async () => {
+      const api = await selectWithRevolver('listed');
+
+      await press('Delete');
+
+      expect(api.records.get('revolver')?.deleted).toBe(false);
+    });
+  });
+
   test('a selection survives a search that hides it', async () => {
     await renderApp('/', createApi());
     await press('Select');

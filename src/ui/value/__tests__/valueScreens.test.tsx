@@ -77,6 +77,21 @@ describe('the Value screen', () => {
     expect(screen.getByRole('img', { name: /from \$20 on .* to \$70 today/ })).toBeOnTheScreen();
   });
 
+  test('rounds the subtotals of 10.50 and 20.50 to the total of 31', async () => {
+    const valuations = [
+      buildValuation({
+        release_id: 1,
+        prices: Array(8).fill('10.50'),
+        sale_counts: Array(8).fill(3),
+      }),
+      buildValuation({ release_id: 2, prices: Array(8).fill('20.50') }),
+    ];
+
+    await renderApp('/value', createApi([GRADED, { ...RARE, media_grade: 'NM' }], { valuations }));
+
+    expect(screen.getByText('$11 from community sales · $20 est.')).toBeOnTheScreen();
+  });
+
   test('draws no chart on the first day', async () => {
     const api = createApi([GRADED]);
     api.on('get', '/collection/value/history', () => ({
@@ -134,6 +149,12 @@ describe('grading all records', () => {
     });
   });
 
+  test('leaves out a record that is held for a trade', async () => {
+    await renderApp('/value', createApi([COMMON, { ...RARE, market_state: 'reserved' }]));
+
+    expect(screen.getByRole('button', { name: /1 ungraded record/ })).toBeOnTheScreen();
+  });
+
   test('can be undone', async () => {
     const api = await gradeAll();
 
@@ -174,6 +195,12 @@ describe('the grading queue', () => {
 
     expect(getGrade(api, RARE)).toBeNull();
     expect(screen.getByText(/You skipped 1/)).toBeOnTheScreen();
+  });
+
+  test('leaves out a record that is held for a trade', async () => {
+    await renderApp('/value/grading', createApi([COMMON, { ...RARE, market_state: 'reserved' }]));
+
+    expect(screen.getByRole('heading', { name: 'Common' })).toBeOnTheScreen();
   });
 
   test('an arriving price does not replace the record on screen', async () => {
