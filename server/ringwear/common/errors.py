@@ -2,10 +2,18 @@
 
 from typing import Any
 
+from django.contrib.auth import get_user_model
+from django.core.exceptions import ObjectDoesNotExist
+from django.db import IntegrityError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
+from rest_framework.permissions import SAFE_METHODS
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
+
+# How a write fails when a row that it needs is deleted under it.
+MISSING_ROW_ERRORS = (exceptions.NotFound, ObjectDoesNotExist, IntegrityError)
 
 
 class IdConflictError(exceptions.APIException):
@@ -17,6 +25,8 @@ class IdConflictError(exceptions.APIException):
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(error, Http404):
         error = exceptions.NotFound()
+    if isinstance(error, MISSING_ROW_ERRORS) and is_write_of_deleted_user(context["request"]):
+        error = exceptions.AuthenticationFailed("The account was deleted during the request.")
     response = exception_handler(error, context)
     if response is None or not isinstance(error, exceptions.APIException):
         return None
@@ -26,6 +36,12 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
     else:
         response.data = build_error_body(error.default_code, str(response.data["detail"]))
     return response
+
+
+def is_write_of_deleted_user(request: Request) -> bool:
+    if request.method in SAFE_METHODS or not request.user.is_authenticated:
+        return False
+    return not get_user_model().objects.filter(pk=request.user.pk).exists()
 
 
 def flatten_messages(detail: Any) -> list[str]:
