@@ -2,6 +2,10 @@ openapi: 3.0.3
 info:
   title: Ringwear API
   version: 1.0.0
+  description: Sign in with `POST /auth/start` and `POST /auth/verify`, then send
+    the access token as a bearer token. Lists are `{results, next_cursor}` and errors
+    are `{code, detail, fields}`. A create carries its own `id`, so it can be repeated
+    safely.
 paths:
   /account:
     get:

@@ -106,7 +106,8 @@ if MEDIA_BUCKET:
                 "bucket_name": MEDIA_BUCKET,
                 "endpoint_url": env.str("MEDIA_ENDPOINT_URL", default=None),
             },
-        }
+        },
+        "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
     }
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIRECTORY / "var" / "media"))
 
@@ -149,6 +150,11 @@ SIMPLE_JWT = {
 SPECTACULAR_SETTINGS = {
     "TITLE": "Ringwear API",
     "VERSION": "1.0.0",
+    "DESCRIPTION": (
+        "Sign in with `POST /auth/start` and `POST /auth/verify`, then send the access token as a"
+        " bearer token. Lists are `{results, next_cursor}` and errors are `{code, detail, fields}`."
+        " A create carries its own `id`, so it can be repeated safely."
+    ),
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,

@@ -50,6 +50,12 @@ def test_deployment_check_passes(release_directory, environment):
     assert result.returncode == 0, result.stderr
 
 
+def test_deployment_check_passes_with_a_media_bucket(release_directory, environment):
+    result = run_deployment_check(release_directory, environment | {"MEDIA_BUCKET": "photos"})
+
+    assert result.returncode == 0, result.stderr
+
+
 def test_missing_secret_stops_the_server_and_is_named(release_directory, environment):
     del environment["TOKEN_ENCRYPTION_KEY"]
 
