@@ -11,13 +11,15 @@ REDOC_SCRIPT = "drf_spectacular_sidecar/redoc/bundles/redoc.standalone.js"
 PAGE = """<!doctype html>
 <meta name="viewport" content="width=device-width">
 <title>Ringwear API</title>
+<style>body { margin: 0 }</style>
 <redoc spec-url="/docs/openapi.yaml"></redoc>
 <script src="/docs/redoc.js"></script>
 """
 
 
 def serve_page(request: HttpRequest) -> HttpResponse:
-    return HttpResponse(PAGE)
+    # Redoc would load its logo from its maker's CDN.
+    return HttpResponse(PAGE, headers={"Content-Security-Policy": "img-src 'self' data:"})
 
 
 def serve_schema(request: HttpRequest) -> HttpResponse:
