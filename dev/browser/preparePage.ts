@@ -11,6 +11,8 @@ export function preparePage(): void {
     /* A covered screen keeps its layout, as on a phone. Without one, FlashList mounts every row. */
     [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
     textarea { field-sizing: content; }
+    /* A phone applies thumbColor to a switch that is on, too. */
+    div:has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
     * { scrollbar-width: none; }
   `;
   document.head.append(style);
