@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   save: 'Save',
   tryAgain: 'Try again',
+  seeAll: 'See all',
   undo: 'Undo',
   clearSearch: 'Clear search',
   openSettings: 'Open Settings',
@@ -22,7 +23,7 @@ export const common = {
     profile: 'Profile',
     moderator: 'Moderator',
   },
-  timeAgo: { now: 'now', minutes: '{{minutes}} min', hours: '{{hours}} h', days: '{{days}} d' },
+  timeAgo: { now: 'just now', minutes: '{{minutes}} min', hours: '{{hours}} h', days: '{{days}} d' },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
