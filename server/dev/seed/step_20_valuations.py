@@ -7,7 +7,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from itertools import pairwise
 from math import ceil
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from django.conf import settings
 from django.db.models import F
@@ -17,12 +17,13 @@ from dev.fake_discogs.catalog.releases import generate_release
 from dev.fake_discogs.payloads import build_price_suggestions
 from ringwear.accounts.models import User
 from ringwear.collection.selectors import get_owned_records
-from ringwear.valuations.changes import RecordState, calculate_snapshot_amounts
+from ringwear.valuations.changes import RecordChange, RecordState, calculate_snapshot_amounts
 from ringwear.valuations.models import (
     GRADES,
     FetchKind,
     PendingFetch,
     PriceChange,
+    RecordBaseline,
     Sale,
     SnapshotBaseline,
     Valuation,
@@ -108,6 +109,7 @@ def build_valuation(release_id: int) -> Valuation:
         prices=prices or NO_PRICES,
         sale_counts=NO_SALE_COUNTS,
         updated_at=now,
+        prices_changed_at=now,
         suggested_prices=prices or NO_PRICES,
         suggestions_fetched_at=now,
         refresh_due_at=now + SUGGESTION_LIFETIME,
@@ -175,9 +177,10 @@ def create_snapshots(user: User, histories: dict[int, PriceHistory]) -> None:
     records = list(get_records_with_value(user.id).order_by("created_at"))
     first_date, today = records[0].created_at.date(), timezone.localdate()
     snapshots = []
-    previous_states: dict[str, RecordState] = {}
+    total_value = Decimal(0)
+    states: dict[UUID, RecordState] = {}
     for day in map(date.fromordinal, range(first_date.toordinal(), today.toordinal())):
-        states = {}
+        changes = []
         for index, record in enumerate(records):
             added_on = record.created_at.date()
             if added_on > day:
@@ -187,13 +190,24 @@ def create_snapshots(user: User, histories: dict[int, PriceHistory]) -> None:
             grade = None if is_ungraded else record.media_grade
             history = histories.get(record.release_id)
             value = history.get_value(day, grade) if history and grade else None
-            states[str(record.id)] = RecordState(record.release_id, grade, value)
-        amounts = calculate_snapshot_amounts(previous_states, states)
+            state = RecordState(record.release_id, grade, value)
+            changes.append(RecordChange(record.id, states.get(record.id), state))
+            states[record.id] = state
+        amounts = calculate_snapshot_amounts(total_value, changes)
         snapshots.append(
             ValueSnapshot(owner=user, date=day, currency=settings.CURRENCY_CODE, **amounts)
         )
-        previous_states = states
+        total_value = amounts["total_value"]
     ValueSnapshot.objects.bulk_create(snapshots)
+    RecordBaseline.objects.bulk_create(
+        RecordBaseline(record_id=record_id, **state._asdict())
+        for record_id, state in states.items()
+    )
+    # Version 0 makes today's history compare every record, including those added today.
     SnapshotBaseline.objects.create(
-        owner=user, currency=settings.CURRENCY_CODE, records=previous_states
+        owner=user,
+        currency=settings.CURRENCY_CODE,
+        total_value=total_value,
+        version=0,
+        read_at=timezone.now(),
     )

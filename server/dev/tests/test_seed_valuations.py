@@ -1,7 +1,7 @@
 from dev.seed import step_10_collection, step_20_valuations
 from dev.tests.seeding import run_seed_steps
 from ringwear.valuations.models import Valuation
-from ringwear.valuations.selectors.collection_value import get_value_history
+from ringwear.valuations.selectors.history import get_value_history
 from ringwear.valuations.services.suggestions import refresh_suggestions
 
 

@@ -100,6 +100,11 @@ class Record(EditableRow, Pressing):
                 condition=Q(deleted=False),
             ),
             models.Index(
+                name="record_assignments",
+                fields=["owner", "release_assigned_at"],
+                condition=Q(deleted=False),
+            ),
+            models.Index(
                 name="record_artists_by_owner",
                 fields=["owner", "artist"],
                 condition=Q(deleted=False),

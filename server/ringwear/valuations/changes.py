@@ -1,8 +1,9 @@
 """Attributes the difference between two states of a collection to its causes."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable
 from decimal import Decimal
 from typing import NamedTuple
+from uuid import UUID
 
 CHANGE_FIELD_NAMES = [
     "price_change",
@@ -20,6 +21,14 @@ class RecordState(NamedTuple):
     value: int | None
 
 
+class RecordChange(NamedTuple):
+    """A state is None while the record is not in the collection."""
+
+    record_id: UUID
+    previous: RecordState | None
+    current: RecordState | None
+
+
 def classify_change(previous: RecordState | None, current: RecordState | None) -> str:
     """Return the element of CHANGE_FIELD_NAMES that explains the difference of one record."""
     if previous is None:
@@ -34,16 +43,14 @@ def classify_change(previous: RecordState | None, current: RecordState | None) -
 
 
 def calculate_snapshot_amounts(
-    previous_states: Mapping[str, RecordState], current_states: Mapping[str, RecordState]
+    previous_total: Decimal, changes: Iterable[RecordChange]
 ) -> dict[str, Decimal]:
-    """Return total_value and each of CHANGE_FIELD_NAMES. Both mappings are keyed by record id."""
-    amounts = dict.fromkeys(CHANGE_FIELD_NAMES, 0)
-    for record_id in previous_states.keys() | current_states.keys():
-        previous, current = previous_states.get(record_id), current_states.get(record_id)
-        if previous != current:
-            amounts[classify_change(previous, current)] += get_value(current) - get_value(previous)
-    amounts["total_value"] = sum(map(get_value, current_states.values()))
-    return {name: Decimal(amount).scaleb(-2) for name, amount in amounts.items()}
+    """Return each of CHANGE_FIELD_NAMES, and the total_value to which they bring previous_total."""
+    minor_units = dict.fromkeys(CHANGE_FIELD_NAMES, 0)
+    for _, previous, current in changes:
+        minor_units[classify_change(previous, current)] += get_value(current) - get_value(previous)
+    amounts = {name: Decimal(amount).scaleb(-2) for name, amount in minor_units.items()}
+    return {"total_value": previous_total + sum(amounts.values()), **amounts}
 
 
 def get_value(state: RecordState | None) -> int:

@@ -6,6 +6,7 @@ from django.db import models
 
 from ringwear.accounts.models import User
 from ringwear.catalog.models import Release
+from ringwear.collection.models import Record
 from ringwear.common.grades import MediaGrade
 
 # Every per-grade array has one element for each of these, in this order.
@@ -46,6 +47,8 @@ class Valuation(models.Model):
     # Above 0 only where the price is a community median.
     sale_counts = ArrayField(models.PositiveIntegerField(), size=len(GRADES))
     updated_at = models.DateTimeField(db_index=True)
+    # Unlike updated_at, not advanced by a fetch that confirms the prices.
+    prices_changed_at = models.DateTimeField(db_index=True)
     suggested_prices = build_price_array_field()
     suggestions_fetched_at = models.DateTimeField(null=True)
     # When the background task next considers fetching the suggestions again.
@@ -87,12 +90,24 @@ class ValueSnapshot(models.Model):
 
 
 class SnapshotBaseline(models.Model):
-    """The records behind a user's latest snapshot, with which the next one is compared."""
+    """The point at which a user's latest snapshot read the collection."""
 
     owner = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
     currency = models.CharField(max_length=3)
-    # Record id to [release id, media grade, value in minor units].
-    records = models.JSONField()
+    total_value = build_amount_field()
+    # The owner's sync version.
+    version = models.BigIntegerField()
+    read_at = models.DateTimeField()
+
+
+class RecordBaseline(models.Model):
+    """A record's state in its owner's latest snapshot, with which the next one is compared."""
+
+    record = models.OneToOneField(Record, models.CASCADE, primary_key=True, related_name="baseline")
+    release_id = models.IntegerField(null=True)
+    media_grade = models.CharField(max_length=10, choices=MediaGrade, null=True)  # noqa: DJ001
+    # In minor units.
+    value = models.BigIntegerField(null=True)
 
 
 class FetchKind(models.TextChoices):

@@ -77,6 +77,10 @@ class ValueSnapshotSerializer(PlainSerializer):
     regraded_change = SignedMoneyField(help_text="Of records whose grade or release changed.")
     coverage_change = SignedMoneyField(help_text="Of records that gained or lost a price.")
 
+    def to_representation(self, snapshot: dict[str, Any]) -> dict[str, str]:
+        # The amounts already have two decimals, and MoneyField would round 2,000 for each year.
+        return {name: str(snapshot[name]) for name in self.fields}
+
 
 class ValueHistorySerializer(PlainSerializer):
     snapshots = ValueSnapshotSerializer(many=True, help_text="Oldest first. The last is today.")

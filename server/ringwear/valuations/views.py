@@ -5,11 +5,9 @@ from rest_framework.views import APIView
 
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer, get_page
-from ringwear.valuations.selectors.collection_value import (
-    get_collection_value,
-    get_movers,
-    get_value_history,
-)
+from ringwear.valuations.selectors.collection_value import get_collection_value
+from ringwear.valuations.selectors.history import get_value_history
+from ringwear.valuations.selectors.movers import get_movers
 from ringwear.valuations.selectors.valuations import get_price_changes, get_valuation_page
 from ringwear.valuations.serializers import (
     CollectionValueSerializer,

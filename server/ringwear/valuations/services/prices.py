@@ -55,6 +55,7 @@ def update_valuation(release_id: int, *, suggested_prices: Prices | None = None)
         prices=NO_PRICES,
         sale_counts=NO_SALE_COUNTS,
         suggested_prices=NO_PRICES,
+        prices_changed_at=now,
     )
     if suggested_prices is not None:
         valuation.suggested_prices = suggested_prices
@@ -65,8 +66,10 @@ def update_valuation(release_id: int, *, suggested_prices: Prices | None = None)
     is_unchanged = (prices, sale_counts) == (valuation.prices, valuation.sale_counts)
     if is_unchanged and suggested_prices is None:
         return
-    if valuation.prices not in (prices, NO_PRICES):
-        record_price_change(valuation, prices)
+    if prices != valuation.prices:
+        valuation.prices_changed_at = now
+        if valuation.prices != NO_PRICES:
+            record_price_change(valuation, prices)
     valuation.prices, valuation.sale_counts, valuation.updated_at = prices, sale_counts, now
     valuation.save()
 

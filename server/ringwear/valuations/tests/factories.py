@@ -23,5 +23,6 @@ class ValuationFactory(factory.django.DjangoModelFactory):
     prices = build_prices({"NM": "30.00", "VG+": "24.00"})
     sale_counts = [0] * len(GRADES)
     updated_at = factory.LazyFunction(timezone.now)
+    prices_changed_at = factory.SelfAttribute("updated_at")
     suggested_prices = factory.SelfAttribute("prices")
     suggestions_fetched_at = factory.SelfAttribute("updated_at")

@@ -84,3 +84,30 @@ def test_identical_copies_are_listed_once(client, user):
     RecordFactory(owner=user, release=record.release, media_grade="NM")
 
     assert list_movers(client, "risers") == [("10.00", "15.00")]
+
+
+def test_identical_copies_move_from_when_the_first_was_added(client, user):
+    record = create_priced_record(user, (9, "10"), (5, "15"), held_days=1)
+    assigned_at = timezone.now() - timedelta(days=7)
+    RecordFactory(
+        owner=user, release=record.release, media_grade="NM", release_assigned_at=assigned_at
+    )
+
+    assert list_movers(client, "risers") == [("10.00", "15.00")]
+
+
+def test_only_the_five_largest_risers_are_listed(client, user):
+    for price in range(11, 17):
+        create_priced_record(user, (9, "10"), (1, price))
+
+    values = [value for _, value in list_movers(client, "risers")]
+
+    assert values == ["16.00", "15.00", "14.00", "13.00", "12.00"]
+
+
+def test_record_regraded_to_a_grade_without_a_price_is_no_mover(client, user):
+    record = create_priced_record(user, (9, "10"), (1, "15"))
+
+    client.patch(f"/records/{record.id}", {"media_grade": "VG"})
+
+    assert list_movers(client, "risers") == []
