@@ -45,10 +45,10 @@ export function Disc({ size, variant = '', labelColor, turnCount = 0, isSpinning
         <Circle
           cx={50}
           cy={50}
-          r={49.7}
+          r={49.5}
           fill={getDiscColor(variant)}
-          stroke="#8884"
-          strokeWidth={0.6}
+          stroke="#8888"
+          strokeWidth={1}
         />
         {GROOVE_RADII.map((radius) => (
           <Circle
