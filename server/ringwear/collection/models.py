@@ -7,9 +7,8 @@ from django.utils import timezone
 
 from ringwear.accounts.models import User
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, Pressing, Release
-from ringwear.collection.search import build_search_vector
 from ringwear.common.grades import MediaGrade, SleeveGrade
-from ringwear.common.search import SearchText
+from ringwear.common.search import SearchText, build_search_index
 from ringwear.media.models import Media
 
 
@@ -58,7 +57,8 @@ IS_LISTED = Q(market_state=MarketState.LISTED)
 GRADE_FIELD_NAMES = ["media_grade", "sleeve_grade"]
 # What another user learns of a record in the market.
 DESCRIPTION_FIELD_NAMES = ["release_id", *PRESSING_FIELD_NAMES, *GRADE_FIELD_NAMES]
-RECORD_SEARCH_TEXT = SearchText("artist", "title", "label", "catno", "variant")
+SEARCHED_FIELD_NAMES = ["artist", "title", "label", "catno", "variant"]
+RECORD_SEARCH_TEXT = SearchText(*SEARCHED_FIELD_NAMES)
 
 
 class Record(EditableRow, Pressing):
@@ -114,7 +114,8 @@ class Record(EditableRow, Pressing):
                 fields=["artist", "owner"],
                 condition=Q(deleted=False),
             ),
-            GinIndex(build_search_vector(), name="record_listed_search", condition=IS_LISTED),
+            # The statistics object record_search_text, of migration 0007, has the same expression.
+            build_search_index("record_listed_search", RECORD_SEARCH_TEXT, IS_LISTED),
             GinIndex(name="record_listed_genres", fields=["genres"], condition=IS_LISTED),
             models.Index(
                 name="record_listed",

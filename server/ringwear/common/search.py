@@ -24,8 +24,8 @@ class SearchText(Func):
     output_field = TextField()
 
 
-def build_search_index(name: str, search_text: SearchText) -> GinIndex:
-    return GinIndex(OpClass(search_text, name="gin_trgm_ops"), name=name)
+def build_search_index(name: str, search_text: SearchText, condition: Q | None = None) -> GinIndex:
+    return GinIndex(OpClass(search_text, name="gin_trgm_ops"), name=name, condition=condition)
 
 
 def split_search_words(text: str) -> list[str]:

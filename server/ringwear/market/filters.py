@@ -1,13 +1,15 @@
 import django_filters as filters
 from django.db.models import QuerySet
 
-from ringwear.collection.models import IS_LISTED, Record
-from ringwear.collection.search import build_search_query, build_search_vector
+from ringwear.collection.models import SEARCHED_FIELD_NAMES
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.grades import MediaGrade
+from ringwear.common.search import SearchText, filter_by_words
 from ringwear.market.models.listings import Listing, ListingKind, ListingState
 
 Listings = QuerySet[Listing]
+
+LISTING_SEARCH_TEXT = SearchText(*(f"record__{name}" for name in SEARCHED_FIELD_NAMES))
 
 
 class MarketFilter(filters.FilterSet):
@@ -33,12 +35,7 @@ class MarketFilter(filters.FilterSet):
     release_id = filters.NumberFilter("record__release_id", min_value=1, max_value=2**31 - 1)
 
     def filter_by_text(self, listings: Listings, name: str, text: str) -> Listings:
-        records = Record.objects.alias(words=build_search_vector()).filter(
-            IS_LISTED, words=build_search_query(text)
-        )
-        # DISTINCT makes PostgreSQL run the subquery first, on the search index. Otherwise it may
-        # walk the listings in sort order and parse the text of every record.
-        return listings.filter(record_id__in=records.values("id").distinct())
+        return filter_by_words(listings, search_text=LISTING_SEARCH_TEXT, text=text)
 
     def filter_by_genres(self, listings: Listings, name: str, genres: list[str]) -> Listings:
         return listings.filter(record__genres__overlap=genres)

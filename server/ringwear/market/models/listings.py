@@ -75,6 +75,8 @@ class Listing(models.Model):
             models.Index(
                 name="listing_by_date",
                 fields=["created_at", "id"],
+                # The Market's filters then skip listings without reading the table.
+                include=["record", "seller", "kind", "price"],
                 condition=Q(state=ListingState.ACTIVE),
             ),
             models.Index(
