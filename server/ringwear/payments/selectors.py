@@ -26,10 +26,10 @@ def get_payment_reference(subject_id: UUID) -> str:
 
 
 def get_payment_status(subject_id: UUID) -> PaymentProgress:
-    payment = get_live_payments(subject_id).select_related("refund").first()
+    attempts = Payment.objects.filter(subject_id=subject_id).select_related("refund")
+    payment = next((row for row in attempts if row.state != PaymentState.FAILED), None)
     if payment is None:
-        has_attempts = Payment.objects.filter(subject_id=subject_id).exists()
-        return PaymentProgress.DECLINED if has_attempts else PaymentProgress.UNPAID
+        return PaymentProgress.DECLINED if attempts else PaymentProgress.UNPAID
     if payment.state == PaymentState.PENDING:
         return PaymentProgress.UNPAID
     if not hasattr(payment, "refund"):

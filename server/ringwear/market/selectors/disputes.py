@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from django.db.models import BooleanField, Case, Q, QuerySet, When
+from django.db.models import BooleanField, Case, Prefetch, Q, QuerySet, When
 
 from ringwear.market.models.disputes import Dispute
-from ringwear.market.selectors.trades import TRADE_OVERVIEW_PREFETCHES
+from ringwear.market.models.trades import Trade
+from ringwear.market.selectors.trades import load_overviews
 
 
 def build_party_filter(user_id: UUID) -> Q:
@@ -25,5 +26,5 @@ def get_open_disputes(moderator_id: UUID) -> QuerySet[Dispute]:
             "opener__avatar", "order__release", "order__buyer__avatar", "order__seller__avatar"
         )
         .prefetch_related("dispute_photos__media", "order__order_photos__media")
-        .prefetch_related(*(f"trade__{path}" for path in TRADE_OVERVIEW_PREFETCHES))
+        .prefetch_related(Prefetch("trade", load_overviews(Trade.objects.all())))
     )

@@ -1,10 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Prefetch, Q, QuerySet, Subquery, TextChoices
+from django.db.models import F, Prefetch, Q, QuerySet, TextChoices
 
 from ringwear.accounts.selectors import get_hidden_user_ids
-from ringwear.collection.models import MarketState
+from ringwear.catalog.models import PRESSING_FIELD_NAMES
+from ringwear.collection.models import GRADE_FIELD_NAMES, MarketState
 from ringwear.common.pagination import get_page
 from ringwear.market.models.listings import (
     ASCENDING_PRICE_KEY,
@@ -13,9 +14,13 @@ from ringwear.market.models.listings import (
     ListingPhoto,
     ListingState,
 )
-from ringwear.market.models.trades import BINDING_TRADE_STATES, NEGOTIATING_TRADE_STATES, Trade
+from ringwear.market.selectors.field_paths import (
+    list_field_names,
+    list_rated_user_paths,
+    list_valuation_paths,
+)
 from ringwear.market.selectors.orders import get_open_orders
-from ringwear.market.selectors.trades import get_own_trades
+from ringwear.market.selectors.trades import get_binding_trades, get_open_proposals
 
 
 class ListingSort(TextChoices):
@@ -29,6 +34,17 @@ SORT_KEYS = {
     ListingSort.LOWEST_PRICE: ASCENDING_PRICE_KEY,
     ListingSort.HIGHEST_PRICE: DESCENDING_PRICE_KEY,
 }
+SUMMARY_FIELD_PATHS = [
+    *list_field_names(Listing),
+    *list_rated_user_paths("seller"),
+    *(f"record__{name}" for name in ("artist", "title", *GRADE_FIELD_NAMES)),
+    "record__release__cover_url",
+    "record__release__thumbnail_url",
+]
+DETAIL_FIELD_PATHS = [
+    *(f"record__{name}" for name in PRESSING_FIELD_NAMES),
+    *list_valuation_paths("record__release__valuation"),
+]
 
 
 def get_visible_listings(viewer_id: UUID) -> QuerySet[Listing]:
@@ -66,35 +82,34 @@ def get_market_page(
 
 def get_listing_details(viewer_id: UUID) -> QuerySet[Listing]:
     """Return the listings that viewer_id may open. Only its seller may open a withdrawn one."""
-    is_own = Q(seller_id=viewer_id)
-    listings = get_visible_listings(viewer_id).filter(is_own | ~Q(state=ListingState.WITHDRAWN))
-    orders = get_open_orders(viewer_id).filter(listing=OuterRef("id"))
+    is_openable = Q(seller_id=viewer_id) | ~Q(state=ListingState.WITHDRAWN)
     return (
-        load_listing_relations(listings)
-        .select_related("record__release__valuation")
-        .annotate(
-            is_own=is_own,
-            order_id=Subquery(orders.values("id")[:1]),
-            trade_id=Subquery(get_listing_trades(viewer_id).values("id")[:1]),
-        )
+        get_visible_listings(viewer_id)
+        .filter(is_openable)
+        .select_related("record__release__valuation", "seller__avatar")
+        .only(*SUMMARY_FIELD_PATHS, *DETAIL_FIELD_PATHS)
+        .prefetch_related(Prefetch("listing_photos", ListingPhoto.objects.select_related("media")))
     )
 
 
-def get_listing_trades(viewer_id: UUID) -> QuerySet[Trade]:
-    """Return the outer listing's trades that viewer_id proposed or is bound by, newest first."""
-    is_own_proposal = Q(proposer_id=viewer_id, state__in=NEGOTIATING_TRADE_STATES)
-    trades = get_own_trades(viewer_id).filter(is_own_proposal | Q(state__in=BINDING_TRADE_STATES))
-    return trades.filter(listing=OuterRef("id")).order_by("-created_at")
+def find_listing_order_id(listing: Listing, viewer_id: UUID) -> UUID | None:
+    """Return the order that has reserved listing, if viewer_id is a party to it."""
+    if listing.state != ListingState.RESERVED:
+        return None
+    return get_open_orders(viewer_id).filter(listing=listing).values_list("id", flat=True).first()
+
+
+def find_listing_trade_id(listing: Listing, viewer_id: UUID) -> UUID | None:
+    """Return the trade of viewer_id that has reserved listing, or else their proposal for it."""
+    if listing.state == ListingState.RESERVED:
+        trades = get_binding_trades(viewer_id).filter(
+            current_terms__items__record_id=listing.record_id
+        )
+        if trade_id := trades.values_list("id", flat=True).first():
+            return trade_id
+    return get_open_proposals(viewer_id, listing.id).values_list("id", flat=True).first()
 
 
 def load_summaries(listings: QuerySet[Listing]) -> QuerySet[Listing]:
-    """Fetch with listings the rows that ListingSummarySerializer reads."""
-    return listings.select_related("record__release", "seller__avatar").defer(
-        "record__release__tracklist", "record__release__identifiers"
-    )
-
-
-def load_listing_relations(listings: QuerySet[Listing]) -> QuerySet[Listing]:
-    """Like load_summaries, and also fetch the photos."""
-    photos = Prefetch("listing_photos", ListingPhoto.objects.select_related("media"))
-    return load_summaries(listings).prefetch_related(photos)
+    """Fetch with listings the columns that ListingSummarySerializer reads."""
+    return listings.select_related("record__release", "seller__avatar").only(*SUMMARY_FIELD_PATHS)

@@ -9,6 +9,7 @@ from ringwear.market.models.orders import (
     OrderAddress,
     OrderState,
 )
+from ringwear.market.selectors.field_paths import list_field_names, list_rated_user_paths
 from ringwear.market.selectors.groups import annotate_groups
 
 
@@ -33,21 +34,17 @@ def get_grouped_orders(user_id: UUID) -> QuerySet[Order]:
         needs_action=build_needs_action_filter(user_id),
         is_open=Q(state__in=OPEN_ORDER_STATES),
     )
-    return orders.select_related("release", "buyer__avatar", "seller__avatar").defer(
-        "release__tracklist", "release__identifiers"
+    return orders.select_related("release", "buyer__avatar", "seller__avatar").only(
+        *list_field_names(Order),
+        *list_rated_user_paths("buyer"),
+        *list_rated_user_paths("seller"),
+        "release__thumbnail_url",
     )
 
 
 def get_order_details(user_id: UUID) -> QuerySet[Order]:
-    return (
-        get_grouped_orders(user_id)
-        .select_related("address", "dispute__opener__avatar")
-        .prefetch_related(
-            "events",
-            "order_photos__media",
-            "ratings__rater__avatar",
-            "dispute__dispute_photos__media",
-        )
+    return get_grouped_orders(user_id).prefetch_related(
+        "order_photos__media", "ratings__rater__avatar", "dispute__dispute_photos__media"
     )
 
 

@@ -11,10 +11,15 @@ from ringwear.common.serializers import MoneyField, PlainSerializer
 from ringwear.market.models.listings import (
     MAX_PRICE,
     MIN_PRICE,
+    Listing,
     ListingKind,
     ListingState,
 )
-from ringwear.market.selectors.listings import ListingSort
+from ringwear.market.selectors.listings import (
+    ListingSort,
+    find_listing_order_id,
+    find_listing_trade_id,
+)
 from ringwear.media.serializers import MediaSerializer
 from ringwear.valuations.serializers import ReleaseValuationSerializer
 
@@ -67,12 +72,12 @@ class ListingPageSerializer(PageSerializer):
 
 class ListingSerializer(ListingSummarySerializer):
     revision = serializers.CharField(help_text="Changes whenever a term of the listing does.")
-    is_own = serializers.BooleanField()
-    order_id = serializers.UUIDField(
-        allow_null=True, help_text="The listing's open order, if the caller is a party to it."
+    is_own = serializers.SerializerMethodField()
+    order_id = serializers.SerializerMethodField(
+        help_text="The listing's open order, if the caller is a party to it."
     )
-    trade_id = serializers.UUIDField(
-        allow_null=True, help_text="The caller's open proposal or accepted trade for the listing."
+    trade_id = serializers.SerializerMethodField(
+        help_text="The caller's open proposal or accepted trade for the listing."
     )
     condition_notes = serializers.CharField()
     photos = MediaSerializer(many=True)
@@ -86,6 +91,15 @@ class ListingSerializer(ListingSummarySerializer):
         child=serializers.ChoiceField(GENRE_CHOICES), source="record.genres"
     )
     valuation = ReleaseValuationSerializer(source="record.release.valuation", allow_null=True)
+
+    def get_is_own(self, listing: Listing) -> bool:
+        return bool(listing.seller_id == self.context["user_id"])
+
+    def get_order_id(self, listing: Listing) -> UUID | None:
+        return find_listing_order_id(listing, self.context["user_id"])
+
+    def get_trade_id(self, listing: Listing) -> UUID | None:
+        return find_listing_trade_id(listing, self.context["user_id"])
 
 
 class ListingTermsSerializer(PlainSerializer):

@@ -69,7 +69,7 @@ def create_order(
         if order := find_repeated_order(order_id, buyer_id):
             return order
         claim_subject_id(order_id)
-        listing = get_object_or_404(listings.select_for_update())
+        listing = get_object_or_404(listings.select_related("record"))
         order = build_order(order_id, buyer_id, listing)
         if order.total != expected_total or expected_revision not in (None, listing.revision):
             raise OrderTermsChangedError
@@ -77,7 +77,6 @@ def create_order(
         if unpaid_orders.count() >= MAX_UNPAID_ORDER_COUNT:
             raise TooManyUnpaidOrdersError
         reserve_records(counters, [listing.record_id])
-        order.save(force_insert=True)
         apply_event(order, OrderEventKind.CREATED)
         OrderAddress.objects.create(order=order, owner_id=buyer_id, ship_to=ship_to)
         OrderPhoto.objects.bulk_create(

@@ -28,6 +28,7 @@ from ringwear.market.models.trades import (
 )
 from ringwear.market.selectors.listings import get_visible_listings
 from ringwear.market.selectors.trade_records import get_tradable_listings
+from ringwear.market.selectors.trades import get_open_proposals
 from ringwear.market.services.reservations import reserve_records
 from ringwear.market.services.subject_ids import claim_subject_id
 from ringwear.market.services.trade_states import (
@@ -54,8 +55,7 @@ def propose_trade(*, proposer_id: UUID, listing_id: UUID, draft: TermsDraft) -> 
         claim_subject_id(draft.id)
         if not get_tradable_listings(listing.seller_id).contains(listing):
             raise ListingNotForTradeError
-        proposals = Trade.objects.filter(listing=listing, state__in=NEGOTIATING_TRADE_STATES)
-        if proposals.filter(proposer_id=proposer_id).exists():
+        if get_open_proposals(proposer_id, listing_id).exists():
             raise TradeAlreadyProposedError
         trade = Trade.objects.create(
             id=draft.id, proposer_id=proposer_id, receiver_id=listing.seller_id, listing=listing

@@ -1,6 +1,7 @@
 import pytest
 
 from ringwear.accounts.tests.factories import UserFactory, create_client
+from ringwear.market.tests.factories import ListingFactory
 from ringwear.market.tests.order_steps import create_unpaid_order, post_action
 from ringwear.market.tests.trade_steps import create_accepted_trade, create_proposal
 
@@ -43,3 +44,10 @@ def test_listing_names_an_accepted_trade_to_both_parties():
     ids = get_linked_ids([trade.proposer, trade.receiver], trade.listing_id, "trade_id")
 
     assert ids == [str(trade.id), str(trade.id)]
+
+
+def test_listing_of_an_offered_record_names_the_trade_that_reserved_it():
+    listing = ListingFactory()
+    trade = create_accepted_trade(proposer=listing.seller, records=[listing.record])
+
+    assert get_linked_ids([trade.proposer], listing.id, "trade_id") == [str(trade.id)]

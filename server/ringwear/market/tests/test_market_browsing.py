@@ -7,6 +7,7 @@ from ringwear.accounts.models import Block
 from ringwear.catalog.tests.factories import ReleaseFactory
 from ringwear.common.tests.queries import count_queries
 from ringwear.market.tests.factories import ListingFactory
+from ringwear.media.tests.factories import MediaFactory
 
 
 def list_values(client, name, path="/listings", **query):
@@ -148,6 +149,8 @@ def test_own_listings_filter_by_record(client, user):
 
 @pytest.mark.parametrize("path", ["/listings", "/listings/mine"])
 def test_query_count_does_not_grow_with_the_page(client, user, path):
+    user.avatar = MediaFactory(owner=user)
+    user.save()
     ListingFactory(seller=user, record__release=ReleaseFactory())
     query_count = count_queries(client, path)
 

@@ -25,6 +25,7 @@ from ringwear.market.tests.trade_steps import (
     post_trade_action,
     put_address,
 )
+from ringwear.valuations.tests.factories import ValuationFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -175,8 +176,11 @@ def test_list_puts_what_needs_action_first(user, client):
 
 @pytest.mark.parametrize("path", ["/trades", "/trades/candidates?owner_id={}"])
 def test_list_query_count_does_not_grow(user, client, path):
-    create_proposal(user)
+    def create_valued_proposal():
+        create_proposal(user, records=[create_record(user, release=ValuationFactory().release)])
+
+    create_valued_proposal()
     expected = count_queries(client, path.format(user.id))
     for _ in range(19):
-        create_proposal(user)
+        create_valued_proposal()
     assert count_queries(client, path.format(user.id)) == expected

@@ -25,8 +25,9 @@ from ringwear.market.services import listings as services
 
 
 def build_listing_response(request: Request, listing_id: UUID, status: int = 200) -> Response:
-    listing = get_object_or_404(selectors.get_listing_details(get_user_id(request)), id=listing_id)
-    return Response(ListingSerializer(listing).data, status=status)
+    user_id = get_user_id(request)
+    listing = get_object_or_404(selectors.get_listing_details(user_id), id=listing_id)
+    return Response(ListingSerializer(listing, context={"user_id": user_id}).data, status=status)
 
 
 class FilteredListingView(GenericAPIView[Listing]):
