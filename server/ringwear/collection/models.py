@@ -114,7 +114,7 @@ class Record(EditableRow, Pressing):
                 fields=["artist", "owner"],
                 condition=Q(deleted=False),
             ),
-            # The statistics object record_search_text, of migration 0007, has the same expression.
+            # The statistics object record_search_text, of migration 0008, has the same expression.
             build_search_index("record_listed_search", RECORD_SEARCH_TEXT, IS_LISTED),
             GinIndex(name="record_listed_genres", fields=["genres"], condition=IS_LISTED),
             models.Index(

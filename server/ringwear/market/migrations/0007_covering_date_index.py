@@ -6,7 +6,7 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("collection", "0007_listed_record_search"),
+        ("collection", "0008_listed_record_search"),
         ("market", "0006_trade_refund_and_address"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]

@@ -20,7 +20,7 @@ class Migration(migrations.Migration):
     dependencies = [
         ("accounts", "0004_search_indexes"),
         ("catalog", "0005_cover_change"),
-        ("collection", "0006_imported_pressing_key"),
+        ("collection", "0007_record_assignment_index"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
