@@ -39,7 +39,7 @@ export const market = {
     message: 'No listing matches right now. Try fewer words or filters.',
     action: 'Show all listings',
   },
-  shelf: {
+  carousel: {
     seller: 'In the market',
     release: 'Copies in the market',
     more: 'More from {{handle}}',

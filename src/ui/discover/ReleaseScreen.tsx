@@ -16,7 +16,7 @@ import { Section } from '@/ui/components/Section';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { ReleaseValueCard } from '@/ui/discover/ReleaseValueCard';
 import { useLoadedReleaseSummary } from '@/ui/discover/useOpenRelease';
-import { ListingShelf } from '@/ui/market/ListingShelf';
+import { ListingCarousel } from '@/ui/market/ListingCarousel';
 import { NotFoundScreen } from '@/ui/navigation/MessageScreens';
 import { formatPressing } from '@/ui/record/formatPressing';
 import { HeroLayout } from '@/ui/record/HeroLayout';
@@ -78,7 +78,7 @@ function ReleaseDetail({ release }: { release: ReleaseSummary }) {
           <OwnedRecordList records={otherPressings} getSubtitle={formatPressing} />
         </Section>
       )}
-      <ListingShelf releaseId={release.release_id} />
+      <ListingCarousel releaseId={release.release_id} />
       <PressingSection record={release} />
       <ReleaseSections releaseId={release.release_id} />
     </HeroLayout>

@@ -25,7 +25,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
   const { t } = useTranslation();
   const { formatExact, formatRounded } = useMoneyFormat();
   const [openFacet, setOpenFacet] = useState<Facet | null>(null);
-  const chosenTexts = describeFilter(filter, (amount) =>
+  const selectedTexts = describeFilter(filter, (amount) =>
     (amount % 100 ? formatExact : formatRounded)(amount),
   );
   const closeSheet = () => setOpenFacet(null);
@@ -50,16 +50,16 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
         contentContainerStyle={styles.chips}
       >
         {FACETS.map((facet) => {
-          const chosenText = chosenTexts[facet];
+          const selectedText = selectedTexts[facet];
           return (
             <Chip
               key={facet}
-              role={chosenText ? 'checkbox' : 'button'}
-              label={chosenText ?? t(`market.filters.${facet}`)}
-              isSelected={!!chosenText}
-              trailingIcon={chosenText ? X : ChevronDown}
+              role={selectedText ? 'checkbox' : 'button'}
+              label={selectedText ?? t(`market.filters.${facet}`)}
+              isSelected={!!selectedText}
+              trailingIcon={selectedText ? X : ChevronDown}
               onPress={() =>
-                chosenText ? onChange({ ...filter, [facet]: undefined }) : setOpenFacet(facet)
+                selectedText ? onChange({ ...filter, [facet]: undefined }) : setOpenFacet(facet)
               }
             />
           );

@@ -19,10 +19,10 @@ import { Section } from '@/ui/components/Section';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { BuyerActions } from '@/ui/market/BuyerActions';
 import { GradeRow } from '@/ui/market/GradeRow';
+import { ListingCarousel } from '@/ui/market/ListingCarousel';
 import { ListingGallery } from '@/ui/market/ListingGallery';
 import { ListingGuard } from '@/ui/market/ListingGuard';
 import { ListingHeading } from '@/ui/market/ListingHeading';
-import { ListingShelf } from '@/ui/market/ListingShelf';
 import { PayoutSummary } from '@/ui/market/PayoutSummary';
 import { type Listing, useListing } from '@/ui/market/queries';
 import { ReportAction } from '@/ui/market/ReportAction';
@@ -99,8 +99,8 @@ function ListingDetail({ listing }: { listing: Listing }) {
       )}
       <PressingLink listing={listing} />
       {!isOwn && (
-        <ListingShelf
-          title={t('market.shelf.more', { handle: seller.handle })}
+        <ListingCarousel
+          title={t('market.carousel.more', { handle: seller.handle })}
           sellerHandle={seller.handle}
           excludedListingId={listing.id}
         />

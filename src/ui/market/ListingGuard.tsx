@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/services/api/errors';
-import { OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { ErrorState } from '@/ui/components/ErrorState';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { type Listing, useListing } from '@/ui/market/queries';
@@ -21,8 +20,8 @@ interface ListingGuardProps {
 /** Renders `children` with the listing, or a screen that says why there is none. */
 export function ListingGuard({ listingId, children }: ListingGuardProps) {
   const { t } = useTranslation();
-  const { data: listing, error, isFetching, refetch } = useListing(listingId);
-  if (hasErrorCode(error, 'not_found')) {
+  const query = useListing(listingId);
+  if (hasErrorCode(query.error, 'not_found')) {
     return (
       <ScrollScreen>
         <EmptyState
@@ -35,12 +34,10 @@ export function ListingGuard({ listingId, children }: ListingGuardProps) {
       </ScrollScreen>
     );
   }
-  if (listing) return children(listing);
   return (
-    <ScrollScreen>
-      <OfflineBanner />
-      {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <ListingSkeleton />}
-    </ScrollScreen>
+    <QueryScreen query={query} skeleton={<ListingSkeleton />}>
+      {children}
+    </QueryScreen>
   );
 }
 

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { toMinorUnits } from '@/core/money';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { getCountryName } from '@/i18n/countries';
-import { formatDate } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
-import { GradeChip } from '@/ui/components/GradeChip';
 import { Column, Row } from '@/ui/components/Layout';
+import { formatShortDate } from '@/ui/deals/dealText';
 import { AskingPrice } from '@/ui/market/AskingPrice';
+import { GradeChips } from '@/ui/market/GradeChips';
 import type { Listing } from '@/ui/market/queries';
 import { formatPressing } from '@/ui/record/formatPressing';
 import { SPACING } from '@/ui/tokens';
@@ -40,16 +40,9 @@ export function ListingHeading({ listing }: { listing: Listing }) {
           </AppText>
         )}
         <Row gap="xs" isWrapping style={styles.grades}>
-          {(['media', 'sleeve'] as const).map((kind) => (
-            <GradeChip
-              key={kind}
-              label={`${t(`common.grade.${kind}`)} ${listing[`${kind}_grade`] ?? '—'}`}
-            />
-          ))}
+          <GradeChips grades={listing} />
           <AppText variant="caption" color="textMuted" style={styles.date}>
-            {t('market.detail.listedOn', {
-              date: formatDate(new Date(listing.created_at), { day: 'numeric', month: 'short' }),
-            })}
+            {t('market.detail.listedOn', { date: formatShortDate(listing.created_at) })}
           </AppText>
         </Row>
       </Column>

@@ -87,9 +87,9 @@ function SortButton({ sort, onChange }: { sort: Sort; onChange: (sort: Sort) => 
         <ChoiceList
           choices={SORTS.map((value) => ({ value, title: t(`market.sort.${value}`) }))}
           value={sort}
-          onChange={(chosenSort) => {
+          onChange={(selectedSort) => {
             setIsOpen(false);
-            onChange(chosenSort);
+            onChange(selectedSort);
           }}
         />
       </Sheet>

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '@/i18n/format';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
+import { EarningsList } from '@/ui/deals/EarningsList';
 import { OwnListingList } from '@/ui/market/OwnListingList';
 import { useActionCounts } from '@/ui/market/useActionCounts';
-import { EarningsList } from '@/ui/orders/EarningsList';
 import { OrderList } from '@/ui/orders/OrderList';
 import { GUTTER, SPACING } from '@/ui/tokens';
 import { TradeList } from '@/ui/trades/TradeList';
@@ -26,13 +26,13 @@ const LISTS = {
 export function MyMarketScreen({ requestedSection }: { requestedSection?: string }) {
   const { t } = useTranslation();
   const actionCounts: Partial<Record<Section, number>> = useActionCounts();
-  const [chosenSection, setChosenSection] = useState(
+  const [selectedSection, setSelectedSection] = useState(
     SECTIONS.find((name) => name === requestedSection),
   );
-  const urgentSection = SECTIONS.find((name) => actionCounts[name]);
+  const firstActionableSection = SECTIONS.find((name) => actionCounts[name]);
   // The section stays in view after its last action is done.
-  if (!chosenSection && urgentSection) setChosenSection(urgentSection);
-  const section = chosenSection ?? 'listings';
+  if (!selectedSection && firstActionableSection) setSelectedSection(firstActionableSection);
+  const section = selectedSection ?? 'listings';
   const List = LISTS[section];
   return (
     <>
@@ -44,7 +44,7 @@ export function MyMarketScreen({ requestedSection }: { requestedSection?: string
             label: joinDetails([t(`market.mine.sections.${name}`), actionCounts[name]]),
           }))}
           value={section}
-          onChange={setChosenSection}
+          onChange={setSelectedSection}
         />
       </View>
       <List />

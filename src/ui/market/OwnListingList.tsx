@@ -4,13 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/core/types';
-import { formatDate, joinDetails } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import { Button } from '@/ui/components/Button';
 import { Chip } from '@/ui/components/Chip';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { RecordRow } from '@/ui/components/RecordRow';
+import { formatShortDate } from '@/ui/deals/dealText';
 import { AskingPrice } from '@/ui/market/AskingPrice';
 import { type ListingSummary, OPEN_STATES, useOwnListings } from '@/ui/market/queries';
 
@@ -55,7 +56,6 @@ export function OwnListingList() {
 
 function OwnListingRow({ listing }: { listing: ListingSummary }) {
   const { t } = useTranslation();
-  const date = formatDate(new Date(listing.created_at), { day: 'numeric', month: 'short' });
   return (
     <RecordRow
       record={listing}
@@ -66,7 +66,7 @@ function OwnListingRow({ listing }: { listing: ListingSummary }) {
             ? `market.kinds.${listing.kind}`
             : `market.states.${listing.state}`,
         ),
-        t('market.detail.listedOn', { date }),
+        t('market.detail.listedOn', { date: formatShortDate(listing.created_at) }),
       ])}
       trailing={<AskingPrice price={listing.price} />}
       onPress={() => router.push(`/listing/${listing.id}`)}

@@ -3,15 +3,15 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/components/EmptyState';
+import { getScopeQuery, type ListingScope } from '@/ui/market/ListingCarousel';
 import { ListingGrid } from '@/ui/market/ListingGrid';
-import { getScopeQuery, type ListingScope } from '@/ui/market/ListingShelf';
 
-/** All of the listings that a ListingShelf begins. */
+/** All of the listings that a ListingCarousel begins. */
 export function ScopedListingsScreen(scope: ListingScope) {
   const { t } = useTranslation();
   const title = scope.sellerHandle
-    ? t('market.shelf.sellerTitle', { handle: scope.sellerHandle })
-    : t('market.shelf.release');
+    ? t('market.carousel.sellerTitle', { handle: scope.sellerHandle })
+    : t('market.carousel.release');
   return (
     <>
       <Stack.Screen options={{ title }} />
@@ -20,8 +20,8 @@ export function ScopedListingsScreen(scope: ListingScope) {
         emptyState={
           <EmptyState
             icon={Store}
-            title={t('market.shelf.empty')}
-            message={t('market.shelf.emptyMessage')}
+            title={t('market.carousel.empty')}
+            message={t('market.carousel.emptyMessage')}
           />
         }
       />

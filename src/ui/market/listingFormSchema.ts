@@ -8,7 +8,7 @@ import type { ListingTerms } from '@/ui/market/queries';
 
 /** The limits of the API's listing fields. Prices are in major units. */
 export const PHOTO_COUNT_RANGE = { minimum: 2, maximum: 12 };
-const PRICE_RANGE = { minimum: 1, maximum: 100_000 };
+export const PRICE_RANGE = { minimum: 1, maximum: 100_000 };
 const SHIPPING_RANGE = { minimum: 0, maximum: 1000 };
 const MAX_NOTES_LENGTH = 1000;
 

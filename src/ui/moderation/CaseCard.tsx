@@ -54,11 +54,11 @@ function HiddenTag() {
 function ReportList({ reports }: { reports: readonly Schemas['CaseReport'][] }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
-  const remainingCount = reports.length - shownReports.length;
+  const visibleReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
+  const remainingCount = reports.length - visibleReports.length;
   return (
     <Column gap="sm">
-      {shownReports.map((report) => (
+      {visibleReports.map((report) => (
         <Column key={report.id}>
           <Row isWrapping gap="xs">
             <AppText variant="detailStrong">

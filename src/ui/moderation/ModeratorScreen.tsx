@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/ui/components/Chip';
 import { TabScreen } from '@/ui/components/Screen';
 import { ActionLog } from '@/ui/moderation/ActionLog';
+import { DisputeQueue } from '@/ui/moderation/DisputeQueue';
+import { PayoutQueue } from '@/ui/moderation/PayoutQueue';
 import { PromptCalendar } from '@/ui/moderation/PromptCalendar';
 import { useRefetchOnFocus } from '@/ui/moderation/queries';
 import { ReportQueue } from '@/ui/moderation/ReportQueue';
 import { RoomList } from '@/ui/moderation/RoomList';
 import { SuspensionList } from '@/ui/moderation/SuspensionList';
-import { DisputeQueue } from '@/ui/orders/DisputeQueue';
-import { PayoutQueue } from '@/ui/orders/PayoutQueue';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
 /** Each `List` fills the screen below the chips. `name` is a key of `moderation.sections`. */

@@ -13,13 +13,14 @@ import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
-import { Banner, ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
+import { Banner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { Column } from '@/ui/components/Layout';
-import { QueryContent } from '@/ui/components/QueryContent';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { playHaptic } from '@/ui/haptics';
 import { useCalendarPrompt, useSetPrompt } from '@/ui/moderation/queries';
@@ -49,15 +50,9 @@ export function PromptFormScreen({ date }: { date: LocalDate }) {
   return (
     <>
       <Stack.Screen options={{ title: t('moderation.prompts.title') }} />
-      {query.data ? (
-        <PromptForm prompt={query.data} />
-      ) : (
-        <ScrollScreen>
-          <QueryContent query={query} skeleton={skeleton}>
-            {() => null}
-          </QueryContent>
-        </ScrollScreen>
-      )}
+      <QueryScreen query={query} skeleton={skeleton}>
+        {(prompt) => <PromptForm prompt={prompt} />}
+      </QueryScreen>
     </>
   );
 }
@@ -101,15 +96,11 @@ function PromptForm({ prompt }: { prompt: Schemas['CalendarPrompt'] }) {
     <ScrollScreen
       footer={
         !isLocked && (
-          <>
-            <ErrorBanner error={mutation.error} />
-            <Button
-              label={t('common.save')}
-              isBusy={mutation.isPending}
-              isDisabled={!isOnline}
-              onPress={handleSubmit(({ text }) => savePrompt(text))}
-            />
-          </>
+          <SubmitButton
+            label={t('common.save')}
+            mutation={mutation}
+            onPress={handleSubmit(({ text }) => savePrompt(text))}
+          />
         )
       }
     >

@@ -7,14 +7,14 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { useApi, useIsOnline } from '@/providers/SessionProvider';
+import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { AppText } from '@/ui/components/AppText';
-import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { OfflineBanner } from '@/ui/components/Banner';
 import { ChoiceList } from '@/ui/components/ChoiceList';
 import { FieldError } from '@/ui/components/FieldError';
 import { Sheet } from '@/ui/components/Sheet';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { playHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/toast';
@@ -48,7 +48,6 @@ function TargetReportSheet({ targetType, targetId, isOpen, onClose }: ReportShee
   const { t } = useTranslation();
   const api = useApi();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: { reason: '' },
@@ -95,11 +94,9 @@ function TargetReportSheet({ targetType, targetId, isOpen, onClose }: ReportShee
         maxLength={MAX_REASON_LENGTH}
         multiline
       />
-      <ErrorBanner error={report.error} />
-      <Button
+      <SubmitButton
         label={t('moderation.report.send')}
-        isBusy={report.isPending}
-        isDisabled={!isOnline}
+        mutation={report}
         onPress={handleSubmit((values) => report.mutate(values))}
       />
     </Sheet>

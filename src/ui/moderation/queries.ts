@@ -11,7 +11,7 @@ import { unwrap } from '@/services/api/client';
 const USER_CONTENT_RESOURCES = ['posts', 'users', 'listings', 'discover'];
 
 /** Returns a function that reloads the moderation lists and marks `resources` as stale. */
-function useInvalidate(resources: string[]): () => Promise<void> {
+function useQueryInvalidation(resources: string[]): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => {
     for (const resource of resources) void queryClient.invalidateQueries({ queryKey: [resource] });
@@ -48,7 +48,7 @@ export function useDecideCase(caseId: string) {
         }),
       ),
     // Also after a failure, since another moderator may have decided the case.
-    onSettled: useInvalidate(USER_CONTENT_RESOURCES),
+    onSettled: useQueryInvalidation(USER_CONTENT_RESOURCES),
   });
 }
 
@@ -64,7 +64,7 @@ export function useLiftSuspension(userId: string) {
   const params = { path: { user_id: userId } };
   return useMutation({
     mutationFn: () => unwrap(api.DELETE('/moderation/suspensions/{user_id}', { params })),
-    onSuccess: useInvalidate(USER_CONTENT_RESOURCES),
+    onSuccess: useQueryInvalidation(USER_CONTENT_RESOURCES),
   });
 }
 
@@ -96,7 +96,7 @@ export function useSetPrompt(date: LocalDate) {
           ? api.DELETE('/moderation/prompts/{date}', { params })
           : api.PUT('/moderation/prompts/{date}', { params, body: { text } }),
       ),
-    onSuccess: useInvalidate(['prompts']),
+    onSuccess: useQueryInvalidation(['prompts']),
   });
 }
 
@@ -105,7 +105,7 @@ export function useCreateRoom() {
   return useMutation({
     mutationFn: (body: Schemas['RoomCreateRequest']) =>
       unwrap(api.POST('/moderation/rooms', { body })),
-    onSuccess: useInvalidate(['rooms', 'discover']),
+    onSuccess: useQueryInvalidation(['rooms', 'discover']),
   });
 }
 

@@ -5,7 +5,7 @@ import type { Schemas } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { ListCard } from '@/ui/components/Card';
 import { Row } from '@/ui/components/Layout';
-import { formatAmount } from '@/ui/orders/orderText';
+import { formatAmount } from '@/ui/deals/dealText';
 import { SPACING } from '@/ui/tokens';
 
 type Order = Schemas['Order'];

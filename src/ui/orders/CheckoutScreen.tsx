@@ -1,16 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router, Stack } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { toDecimalAmount, toMinorUnits } from '@/core/money';
 import type { Schemas } from '@/core/types';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useServices } from '@/providers/ServicesProvider';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
@@ -21,17 +17,15 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import { QueryContent } from '@/ui/components/QueryContent';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
+import { AddressFields } from '@/ui/deals/AddressFields';
+import { DealSkeleton } from '@/ui/deals/DealSkeleton';
+import { formatAmount } from '@/ui/deals/dealText';
+import { useAddressForm } from '@/ui/deals/useAddressForm';
 import { useListing } from '@/ui/market/queries';
 import { goBack } from '@/ui/navigation/goBack';
-import { addressSchema, useDefaultAddress } from '@/ui/orders/address';
-import { AddressFields } from '@/ui/orders/AddressFields';
 import { AmountsCard } from '@/ui/orders/AmountsCard';
 import { OrderItem } from '@/ui/orders/OrderItem';
-import { OrderSkeleton } from '@/ui/orders/OrderSkeleton';
-import { formatAmount } from '@/ui/orders/orderText';
 import { useCreateOrder, useIsPaymentAvailable, useOrderPayment } from '@/ui/orders/queries';
-
-const checkoutSchema = z.object({ address: addressSchema });
 
 export function CheckoutScreen({ listingId }: { listingId: string }) {
   const { t } = useTranslation();
@@ -49,7 +43,7 @@ export function CheckoutScreen({ listingId }: { listingId: string }) {
         <CheckoutForm listing={listing} price={listing.price} />
       ) : (
         <ScrollScreen>
-          <QueryContent query={query} skeleton={<OrderSkeleton />}>
+          <QueryContent query={query} skeleton={<DealSkeleton />}>
             {() => (
               <EmptyState
                 icon={Tag}
@@ -74,18 +68,13 @@ function CheckoutForm({ listing, price }: { listing: Schemas['Listing']; price: 
   const [orderId] = useState(useServices().createId);
   const creation = useCreateOrder();
   const payment = useOrderPayment(orderId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(checkoutSchema),
-    values: { address: useDefaultAddress() },
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { allowClose } = useDiscardConfirmation(Object.keys(formState.dirtyFields).length > 0);
+  const { form, allowClose } = useAddressForm();
   // A reload replaces the revision that is sent, so the server cannot refuse that change.
   const [initialRevision] = useState(listing.revision);
   const { shipping_price: shipping, currency } = listing;
   const total = toDecimalAmount(toMinorUnits(price) + toMinorUnits(shipping));
 
-  const submitOrder = handleSubmit(({ address }) => {
+  const submitOrder = form.handleSubmit((address) => {
     const order = {
       id: orderId,
       listing_id: listing.id,
@@ -132,7 +121,7 @@ function CheckoutForm({ listing, price }: { listing: Schemas['Listing']; price: 
         <AppText variant="detail" color="textMuted">
           {t('orders.checkout.addressPrivacy')}
         </AppText>
-        <AddressFields control={control} />
+        <AddressFields form={form} />
       </Section>
     </ScrollScreen>
   );

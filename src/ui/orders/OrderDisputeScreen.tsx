@@ -1,4 +1,4 @@
-import { DisputeForm } from '@/ui/orders/DisputeForm';
+import { DisputeForm } from '@/ui/deals/DisputeForm';
 import { useDisputeOrder } from '@/ui/orders/queries';
 
 export function OrderDisputeScreen({ orderId }: { orderId: string }) {

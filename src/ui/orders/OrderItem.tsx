@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Cover, type CoverSource } from '@/ui/components/Cover';
-import { GradeChip } from '@/ui/components/GradeChip';
 import { Column, Row } from '@/ui/components/Layout';
+import { GradeChips, type Grades } from '@/ui/market/GradeChips';
 
 interface OrderItemProps {
-  item: CoverSource & { media_grade: string | null; sleeve_grade: string | null };
+  item: CoverSource & Grades;
   /** Follows the artist. */
   detail?: string;
 }
@@ -16,7 +14,6 @@ const COVER_SIZE = 64;
 
 /** The record of an order or a listing, with both grades. */
 export function OrderItem({ item, detail }: OrderItemProps) {
-  const { t } = useTranslation();
   return (
     <Row gap="md">
       <Cover source={item} size={COVER_SIZE} />
@@ -30,8 +27,7 @@ export function OrderItem({ item, detail }: OrderItemProps) {
           </AppText>
         </Column>
         <Row gap="xs" isWrapping>
-          <GradeChip label={`${t('common.grade.media')} ${item.media_grade}`} />
-          <GradeChip label={`${t('common.grade.sleeve')} ${item.sleeve_grade}`} />
+          <GradeChips grades={item} />
         </Row>
       </Column>
     </Row>

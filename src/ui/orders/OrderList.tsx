@@ -12,14 +12,8 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { Touchable } from '@/ui/components/Touchable';
-import {
-  describeCounterparty,
-  formatAmount,
-  formatDay,
-  formatDeadline,
-  getHeadline,
-  STATUS_COLORS,
-} from '@/ui/orders/orderText';
+import { formatAmount, formatShortDate, STATUS_COLORS } from '@/ui/deals/dealText';
+import { describeCounterparty, formatDeadline, getOrderHeadline } from '@/ui/orders/orderText';
 import { useOrders } from '@/ui/orders/queries';
 import { SPACING } from '@/ui/tokens';
 
@@ -50,7 +44,7 @@ function OrderRow({ order }: { order: Schemas['OrderSummary'] }) {
   const status =
     order.group === 'needs_action'
       ? t(`orders.list.${order.role}Deadline`, { deadline: formatDeadline(order) })
-      : getHeadline(order);
+      : getOrderHeadline(order);
   return (
     <Touchable onPress={() => router.push(`/order/${order.id}`)}>
       <Row gap="md" style={styles.row}>
@@ -60,7 +54,7 @@ function OrderRow({ order }: { order: Schemas['OrderSummary'] }) {
             {order.title}
           </AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={1}>
-            {joinDetails([formatDay(order.created_at), describeCounterparty(order)])}
+            {joinDetails([formatShortDate(order.created_at), describeCounterparty(order)])}
           </AppText>
           <Row isWrapping style={styles.statusLine}>
             <AppText variant="detailStrong" color={STATUS_COLORS[order.group]}>

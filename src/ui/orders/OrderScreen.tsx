@@ -1,59 +1,38 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
-import { OfflineBanner } from '@/ui/components/Banner';
 import { Card, ListCard } from '@/ui/components/Card';
 import { ListRow } from '@/ui/components/ListRow';
-import { QueryContent } from '@/ui/components/QueryContent';
-import { ScrollScreen } from '@/ui/components/Screen';
-import { useRefreshControl } from '@/ui/components/useRefreshControl';
-import { AddressCard } from '@/ui/orders/AddressCard';
+import { AddressCard } from '@/ui/deals/AddressCard';
+import { DealScreen } from '@/ui/deals/DealScreen';
+import { DeclinedBanner } from '@/ui/deals/DeclinedBanner';
+import { DisputeCard } from '@/ui/deals/DisputeCard';
+import { Evidence } from '@/ui/deals/Evidence';
+import { PartyRatings } from '@/ui/deals/RatingCard';
+import { Timeline } from '@/ui/deals/Timeline';
 import { AmountsCard } from '@/ui/orders/AmountsCard';
-import { DeclinedBanner } from '@/ui/orders/DeclinedBanner';
-import { DisputeCard } from '@/ui/orders/DisputeCard';
-import { Evidence } from '@/ui/orders/Evidence';
-import { MessageButton } from '@/ui/orders/MessageButton';
 import { OrderActions } from '@/ui/orders/OrderActions';
 import { OrderItem } from '@/ui/orders/OrderItem';
-import { OrderSkeleton } from '@/ui/orders/OrderSkeleton';
-import { describeCounterparty, getCounterparty, getHeadline } from '@/ui/orders/orderText';
+import { describeCounterparty, getCounterparty, getOrderHeadline } from '@/ui/orders/orderText';
 import { buildOrderTimeline } from '@/ui/orders/orderTimeline';
 import { useOrder } from '@/ui/orders/queries';
-import { PartyRatings } from '@/ui/orders/RatingCard';
-import { Timeline } from '@/ui/orders/Timeline';
-import { useSyncOnStateChange } from '@/ui/orders/useSyncOnStateChange';
 
 type Order = Schemas['Order'];
 
 export function OrderScreen({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
-  const query = useOrder(orderId);
-  const order = query.data;
-  const refreshControl = useRefreshControl(query.refetch);
-  useSyncOnStateChange(order?.state);
-
   return (
-    <ScrollScreen
-      refreshControl={refreshControl}
-      footer={order && order.actions.length > 0 && <OrderActions order={order} />}
+    <DealScreen
+      title={t('orders.title')}
+      query={useOrder(orderId)}
+      getCounterparty={getCounterparty}
+      renderActions={(order) => <OrderActions order={order} />}
     >
-      <Stack.Screen
-        options={{
-          title: t('orders.title'),
-          headerRight: () =>
-            order && (
-              <MessageButton listingId={order.listing_id} counterparty={getCounterparty(order)} />
-            ),
-        }}
-      />
-      <OfflineBanner />
-      <QueryContent query={query} skeleton={<OrderSkeleton />}>
-        {(loadedOrder) => <OrderDetails order={loadedOrder} />}
-      </QueryContent>
-    </ScrollScreen>
+      {(order) => <OrderDetails order={order} />}
+    </DealScreen>
   );
 }
 
@@ -64,7 +43,7 @@ function OrderDetails({ order }: { order: Order }) {
   return (
     <>
       <AppText role="heading" variant="title">
-        {getHeadline(order)}
+        {getOrderHeadline(order)}
       </AppText>
       <DeclinedBanner subject={order} />
       <Card>

@@ -1,8 +1,8 @@
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/i18n/format';
-import { formatAmount, formatDay, formatDayAndTime, formatDeadline } from '@/ui/orders/orderText';
-import type { TimelineStep } from '@/ui/orders/Timeline';
+import type { TimelineStep } from '@/ui/deals/Timeline';
+import { buildRefundSteps, formatEventDetail } from '@/ui/deals/timelineSteps';
+import { formatDeadline } from '@/ui/orders/orderText';
 
 type Order = Schemas['Order'];
 type UpcomingStepName = 'paid' | 'shipped' | 'delivered' | 'completed' | 'settled';
@@ -29,14 +29,10 @@ function buildPastSteps(order: Order): TimelineStep[] {
   return events.map((event) => {
     const { kind, created_at: createdAt } = event;
     const pastStatus = FAILURE_KINDS.includes(kind) ? 'failed' : 'done';
-    const tracking = i18n.t('orders.timeline.tracking', { tracking: order.tracking });
     return {
       key: kind,
       title: i18n.t(`orders.events.${kind}`),
-      detail:
-        kind === 'shipped' && order.tracking
-          ? joinDetails([formatDay(createdAt), tracking])
-          : formatDayAndTime(createdAt),
+      detail: formatEventDetail(createdAt, kind === 'shipped' ? order.tracking : null),
       status: event === currentEvent ? 'current' : pastStatus,
     };
   });
@@ -55,22 +51,6 @@ function buildUpcomingSteps(order: Order): TimelineStep[] {
     detail: describeUpcomingStep(order, name, index === 0),
     status: 'upcoming',
   }));
-}
-
-export function buildRefundSteps(
-  status: Order['payment_status'],
-  amount: string,
-  currency: string,
-): TimelineStep[] {
-  if (status !== 'refunded' && status !== 'refund_pending') return [];
-  return [
-    {
-      key: 'refund',
-      title: i18n.t(`orders.timeline.${status}`),
-      detail: i18n.t('orders.timeline.refundDetail', { amount: formatAmount(amount, currency) }),
-      status: status === 'refunded' ? 'done' : 'current',
-    },
-  ];
 }
 
 /** Returns what has happened to `order`, then what comes next with its deadline. */

@@ -1,13 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { playHaptic } from '@/ui/haptics';
-import { usePayment } from '@/ui/orders/usePayment';
-
-type Order = Schemas['Order'];
+import { useDealMutation } from '@/ui/deals/queries';
+import { usePayment } from '@/ui/deals/usePayment';
 
 const PAYMENT_POLL_INTERVAL_MS = 15_000;
 
@@ -59,25 +57,9 @@ export function useOrder(orderId: string) {
   });
 }
 
-function useOrderMutation<Input = void>(mutationFn: (input: Input) => Promise<Order>) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess(order) {
-      playHaptic('success');
-      queryClient.setQueryData(['orders', order.id], order);
-    },
-    // A refusal usually means that the cached order or listing is out of date.
-    onSettled() {
-      void queryClient.invalidateQueries({ queryKey: ['orders'] });
-      void queryClient.invalidateQueries({ queryKey: ['listings'] });
-    },
-  });
-}
-
 export function useCreateOrder() {
   const api = useApi();
-  return useOrderMutation((body: Schemas['OrderCreateRequest']) =>
+  return useDealMutation('orders', (body: Schemas['OrderCreateRequest']) =>
     unwrap(api.POST('/orders', { body })),
   );
 }
@@ -100,28 +82,28 @@ export function useOrderPayment(orderId: string) {
 
 export function useCancelOrder(orderId: string) {
   const api = useApi();
-  return useOrderMutation(() =>
+  return useDealMutation('orders', () =>
     unwrap(api.POST('/orders/{order_id}/cancel', toOrderParams(orderId))),
   );
 }
 
 export function useShipOrder(orderId: string) {
   const api = useApi();
-  return useOrderMutation((tracking: string) =>
+  return useDealMutation('orders', (tracking: string) =>
     unwrap(api.POST('/orders/{order_id}/ship', { ...toOrderParams(orderId), body: { tracking } })),
   );
 }
 
 export function useConfirmReceived(orderId: string) {
   const api = useApi();
-  return useOrderMutation(() =>
+  return useDealMutation('orders', () =>
     unwrap(api.POST('/orders/{order_id}/receive', toOrderParams(orderId))),
   );
 }
 
 export function useDisputeOrder(orderId: string) {
   const api = useApi();
-  return useOrderMutation((body: Schemas['DisputeCreateRequest']) =>
+  return useDealMutation('orders', (body: Schemas['DisputeCreateRequest']) =>
     unwrap(api.POST('/orders/{order_id}/dispute', { ...toOrderParams(orderId), body })),
   );
 }

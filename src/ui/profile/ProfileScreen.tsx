@@ -17,7 +17,7 @@ import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { InboxButton } from '@/ui/inbox/InboxButton';
 import { StreakFlame } from '@/ui/listening/StreakFlame';
 import { useStreak } from '@/ui/listening/useStreak';
-import { ListingShelf } from '@/ui/market/ListingShelf';
+import { ListingCarousel } from '@/ui/market/ListingCarousel';
 import { getFollowStatistics } from '@/ui/profile/getFollowStatistics';
 import { ProfileHeader } from '@/ui/profile/ProfileHeader';
 import { useProfile } from '@/ui/profile/queries';
@@ -103,7 +103,7 @@ export function ProfileScreen() {
         <Section title={t('account.profile.recentlyAdded')}>
           <RecentlyAdded />
         </Section>
-        <ListingShelf sellerHandle={handle} />
+        <ListingCarousel sellerHandle={handle} />
         <RecentPosts handle={handle} />
       </ScrollScreen>
     </TabScreen>

@@ -22,7 +22,7 @@ import { Section } from '@/ui/components/Section';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { PostCard } from '@/ui/feed/PostCard';
 import { useAuthorPosts } from '@/ui/feed/queries';
-import { ListingShelf } from '@/ui/market/ListingShelf';
+import { ListingCarousel } from '@/ui/market/ListingCarousel';
 import { CollectionSections } from '@/ui/profile/CollectionSections';
 import { FindCollectorsButton } from '@/ui/profile/FindCollectorsButton';
 import { FollowButton } from '@/ui/profile/FollowButton';
@@ -122,7 +122,7 @@ function ProfileContent({ profile, isOwn }: { profile: Schemas['Profile']; isOwn
             />
           </ProfileHeader>
           <CollectionSections profile={profile} />
-          <ListingShelf sellerHandle={user.handle} />
+          <ListingCarousel sellerHandle={user.handle} />
           <Section title={t('profiles.posts.title')} />
         </>
       }

@@ -28,7 +28,7 @@ export function BalanceCard({ given, received }: BalanceCardProps) {
   const unvaluedCount = givenValue.unvaluedCount + receivedValue.unvaluedCount;
   const difference = roundToMajorUnit(receivedValue.amount) - roundToMajorUnit(givenValue.amount);
   const isEven = difference === 0;
-  const verdict = t(`trades.balance.${difference > 0 ? 'ahead' : 'behind'}`, {
+  const differenceText = t(`trades.balance.${difference > 0 ? 'ahead' : 'behind'}`, {
     amount: formatRounded(Math.abs(difference)),
   });
   return (
@@ -43,7 +43,7 @@ export function BalanceCard({ given, received }: BalanceCardProps) {
       </Row>
       {unvaluedCount === 0 ? (
         <AppText variant="bodyStrong" color={difference > 0 ? 'success' : 'text'}>
-          {isEven ? t('trades.balance.even') : verdict}
+          {isEven ? t('trades.balance.even') : differenceText}
         </AppText>
       ) : (
         <AppText variant="detail" color="textMuted">

@@ -6,7 +6,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
 import { Column } from '@/ui/components/Layout';
 import { Section } from '@/ui/components/Section';
-import { formatDayAndTime, getHandleText } from '@/ui/orders/orderText';
+import { formatShortDateTime, getHandleText } from '@/ui/deals/dealText';
 import { getSide, OTHER_ROLES, type Trade } from '@/ui/trades/tradeSides';
 import { describeSide } from '@/ui/trades/tradeText';
 
@@ -64,7 +64,7 @@ export function OfferMessage({ trade, offer }: OfferProps) {
         <AppText selectable>{t('trades.history.message', { text: offer.message })}</AppText>
       )}
       <AppText variant="detail" color="textMuted">
-        {joinDetails([author, formatDayAndTime(offer.created_at)])}
+        {joinDetails([author, formatShortDateTime(offer.created_at)])}
       </AppText>
     </Column>
   );

@@ -57,11 +57,11 @@ export function RecordPicker(props: RecordPickerProps) {
   }
 
   function renderRecord(record: TradeRecord) {
-    const isChosen = records.some(({ record_id }) => record_id === record.record_id);
+    const isSelected = records.some(({ record_id }) => record_id === record.record_id);
     return (
       <Touchable
         role="checkbox"
-        aria-checked={isChosen}
+        aria-checked={isSelected}
         disabled={record.record_id === requiredRecordId}
         onPress={() => toggleRecord(record)}
       >
@@ -69,8 +69,8 @@ export function RecordPicker(props: RecordPickerProps) {
           record={record}
           trailing={
             <Icon
-              icon={isChosen ? CircleCheck : Circle}
-              color={isChosen ? 'accentText' : 'textMuted'}
+              icon={isSelected ? CircleCheck : Circle}
+              color={isSelected ? 'accentText' : 'textMuted'}
             />
           }
         />

@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useServices } from '@/providers/ServicesProvider';
-import { useApi, useIsOnline } from '@/providers/SessionProvider';
+import { useApi } from '@/providers/SessionProvider';
 import { hasErrorCode } from '@/services/api/errors';
-import { Banner, ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
-import { QueryContent } from '@/ui/components/QueryContent';
+import { Banner, OfflineBanner } from '@/ui/components/Banner';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { ListSkeleton } from '@/ui/components/Skeleton';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { BalanceCard } from '@/ui/trades/BalanceCard';
 import {
@@ -54,14 +54,10 @@ const OUTDATED_RECORD_CODES = ['trade_record_changed', 'trade_record_unavailable
 /** The form of a proposal or a counter. It starts from the records as they are described now. */
 export function TermsForm(props: TermsFormProps) {
   const query = useInitialRecords(props.negotiation, props.initialRecordIds);
-  if (query.data) return <LoadedTermsForm {...props} initialRecords={query.data} />;
   return (
-    <ScrollScreen>
-      <Stack.Screen options={{ title: props.title }} />
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
-        {() => null}
-      </QueryContent>
-    </ScrollScreen>
+    <QueryScreen query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      {(records) => <LoadedTermsForm {...props} initialRecords={records} />}
+    </QueryScreen>
   );
 }
 
@@ -69,7 +65,6 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
   const { negotiation, initialRecordIds, initialRecords, requiredRecordId } = props;
   const { t } = useTranslation();
   const api = useApi();
-  const isOnline = useIsOnline();
   const [termsId] = useState(useServices().createId);
   const [pickerRole, setPickerRole] = useState<TradeRole | null>(null);
   const { control, handleSubmit, formState, setValue } = useForm<TermsFormValues>({
@@ -134,15 +129,7 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
   return (
     <ScrollScreen
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <Button
-            label={props.submitLabel}
-            isBusy={submission.isPending}
-            isDisabled={!isOnline}
-            onPress={submitTerms}
-          />
-        </>
+        <SubmitButton label={props.submitLabel} mutation={submission} onPress={submitTerms} />
       }
     >
       <Stack.Screen options={{ title: props.title }} />

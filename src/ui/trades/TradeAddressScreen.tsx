@@ -1,22 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useIsOnline } from '@/providers/SessionProvider';
-import { Banner, ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { Banner, OfflineBanner } from '@/ui/components/Banner';
 import { ScrollScreen } from '@/ui/components/Screen';
+import { SubmitButton } from '@/ui/components/SubmitButton';
+import { AddressFields } from '@/ui/deals/AddressFields';
+import { useAddressForm } from '@/ui/deals/useAddressForm';
 import { goBack } from '@/ui/navigation/goBack';
-import { addressSchema, useDefaultAddress } from '@/ui/orders/address';
-import { AddressFields } from '@/ui/orders/AddressFields';
 import { useSetTradeAddress } from '@/ui/trades/queries';
 import { TradeGuard } from '@/ui/trades/TradeGuard';
 import type { Trade } from '@/ui/trades/tradeSides';
-
-const addressFormSchema = z.object({ address: addressSchema });
 
 export function TradeAddressScreen({ tradeId }: { tradeId: string }) {
   const { t } = useTranslation();
@@ -29,15 +22,9 @@ export function TradeAddressScreen({ tradeId }: { tradeId: string }) {
 
 function AddressForm({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const update = useSetTradeAddress(trade.id);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(addressFormSchema),
-    values: { address: { ...useDefaultAddress(), ...trade.own_address } },
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { allowClose } = useDiscardConfirmation(Object.keys(formState.dirtyFields).length > 0);
-  const submitAddress = handleSubmit(({ address }) =>
+  const { form, allowClose } = useAddressForm(trade.own_address);
+  const submitAddress = form.handleSubmit((address) =>
     update.mutate(address, {
       onSuccess() {
         allowClose();
@@ -48,20 +35,16 @@ function AddressForm({ trade }: { trade: Trade }) {
   return (
     <ScrollScreen
       footer={
-        <>
-          <ErrorBanner error={update.error} />
-          <Button
-            label={t('trades.address.submit')}
-            isBusy={update.isPending}
-            isDisabled={!isOnline}
-            onPress={submitAddress}
-          />
-        </>
+        <SubmitButton
+          label={t('trades.address.submit')}
+          mutation={update}
+          onPress={submitAddress}
+        />
       }
     >
       <OfflineBanner />
       <Banner icon={ShieldCheck} message={t('trades.address.privacy')} />
-      <AddressFields control={control} />
+      <AddressFields form={form} />
     </ScrollScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { DisputeForm } from '@/ui/orders/DisputeForm';
+import { DisputeForm } from '@/ui/deals/DisputeForm';
 import { useDisputeTrade } from '@/ui/trades/queries';
 
 export function TradeDisputeScreen({ tradeId }: { tradeId: string }) {

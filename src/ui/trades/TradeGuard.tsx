@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '@/ui/components/QueryContent';
-import { ScrollScreen } from '@/ui/components/Screen';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { useTrade } from '@/ui/trades/queries';
 import type { Trade } from '@/ui/trades/tradeSides';
@@ -19,15 +18,9 @@ export function TradeGuard({ tradeId, title, children }: TradeGuardProps) {
   return (
     <>
       <Stack.Screen options={{ title }} />
-      {query.data ? (
-        children(query.data)
-      ) : (
-        <ScrollScreen>
-          <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
-            {() => null}
-          </QueryContent>
-        </ScrollScreen>
-      )}
+      <QueryScreen query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {children}
+      </QueryScreen>
     </>
   );
 }

@@ -11,7 +11,7 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { Touchable } from '@/ui/components/Touchable';
-import { formatDay, getHandleText, STATUS_COLORS } from '@/ui/orders/orderText';
+import { formatShortDate, getHandleText, STATUS_COLORS } from '@/ui/deals/dealText';
 import { SPACING } from '@/ui/tokens';
 import { CoverPair } from '@/ui/trades/CoverPair';
 import { useTrades } from '@/ui/trades/queries';
@@ -56,14 +56,14 @@ function TradeRow({ trade }: { trade: Schemas['TradeSummary'] }) {
           </AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={1}>
             {joinDetails([
-              formatDay(trade.created_at),
+              formatShortDate(trade.created_at),
               t('trades.list.with', { handle: getHandleText(getOtherUser(trade)) }),
             ])}
           </AppText>
           <AppText variant="detailStrong" color={STATUS_COLORS[trade.group]}>
             {joinDetails([
               getTradeHeadline(trade),
-              deadline && t('trades.list.deadline', { deadline: formatDay(deadline) }),
+              deadline && t('trades.list.deadline', { deadline: formatShortDate(deadline) }),
             ])}
           </AppText>
         </Column>

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Schemas } from '@/core/types';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Cover } from '@/ui/components/Cover';
-import { GradeChip } from '@/ui/components/GradeChip';
 import { Icon } from '@/ui/components/Icon';
 import { Column, Row } from '@/ui/components/Layout';
 import { PriceTag } from '@/ui/components/PriceTag';
+import { formatAmount } from '@/ui/deals/dealText';
+import { GradeChips } from '@/ui/market/GradeChips';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 import { getTradeRecordValue, type TradeRecord } from '@/ui/trades/tradeSides';
@@ -25,8 +27,6 @@ const COVER_SIZE = 64;
 
 /** A record with both grades and its value, as a row of a ListCard. */
 export function TradeRecordRow({ record, note, trailing }: TradeRecordRowProps) {
-  const { t } = useTranslation();
-  const { media_grade: mediaGrade, sleeve_grade: sleeveGrade } = record;
   return (
     <Row gap="md" style={useStyles().row}>
       <Cover source={record} size={COVER_SIZE} />
@@ -44,12 +44,7 @@ export function TradeRecordRow({ record, note, trailing }: TradeRecordRowProps) 
         </Row>
         <Row gap="xs" isWrapping>
           <PriceTag value={getTradeRecordValue(record)} />
-          <GradeChip
-            label={
-              mediaGrade ? `${t('common.grade.media')} ${mediaGrade}` : t('common.grade.ungraded')
-            }
-          />
-          {sleeveGrade && <GradeChip label={`${t('common.grade.sleeve')} ${sleeveGrade}`} />}
+          <GradeChips grades={record} />
         </Row>
         {note && (
           <AppText variant="detailStrong" color={note.color}>
@@ -61,8 +56,7 @@ export function TradeRecordRow({ record, note, trailing }: TradeRecordRowProps) 
   );
 }
 
-/** `amount` is formatted. */
-export function TopUpRow({ amount }: { amount: string }) {
+export function TopUpRow({ terms }: { terms: Schemas['TradeTerms'] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -73,7 +67,7 @@ export function TopUpRow({ amount }: { amount: string }) {
       <Column isFlexible>
         <AppText variant="bodyStrong">{t('trades.topUp')}</AppText>
       </Column>
-      <AppText variant="bodyStrong">{amount}</AppText>
+      <AppText variant="bodyStrong">{formatAmount(terms.cash_top_up, terms.currency)}</AppText>
     </Row>
   );
 }

@@ -1,24 +1,19 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
-import { Banner, OfflineBanner } from '@/ui/components/Banner';
+import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card, Separator } from '@/ui/components/Card';
-import { QueryContent } from '@/ui/components/QueryContent';
-import { ScrollScreen } from '@/ui/components/Screen';
-import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { UserRow } from '@/ui/components/UserRow';
-import { AddressCard } from '@/ui/orders/AddressCard';
-import { DeclinedBanner } from '@/ui/orders/DeclinedBanner';
-import { DisputeCard } from '@/ui/orders/DisputeCard';
-import { MessageButton } from '@/ui/orders/MessageButton';
-import { OrderSkeleton } from '@/ui/orders/OrderSkeleton';
-import { PartyRatings } from '@/ui/orders/RatingCard';
-import { Timeline } from '@/ui/orders/Timeline';
-import { useSyncOnStateChange } from '@/ui/orders/useSyncOnStateChange';
+import { AddressCard } from '@/ui/deals/AddressCard';
+import { DealScreen } from '@/ui/deals/DealScreen';
+import { DeclinedBanner } from '@/ui/deals/DeclinedBanner';
+import { DisputeCard } from '@/ui/deals/DisputeCard';
+import { PartyRatings } from '@/ui/deals/RatingCard';
+import { Timeline } from '@/ui/deals/Timeline';
 import { CoverPair } from '@/ui/trades/CoverPair';
 import { OfferHistory, OfferMessage } from '@/ui/trades/OfferHistory';
 import { useTrade } from '@/ui/trades/queries';
@@ -30,30 +25,15 @@ import { buildTradeTimeline } from '@/ui/trades/tradeTimeline';
 
 export function TradeScreen({ tradeId }: { tradeId: string }) {
   const { t } = useTranslation();
-  const query = useTrade(tradeId);
-  const trade = query.data;
-  const refreshControl = useRefreshControl(query.refetch);
-  useSyncOnStateChange(trade?.state);
-
   return (
-    <ScrollScreen
-      refreshControl={refreshControl}
-      footer={trade && trade.actions.length > 0 && <TradeActions trade={trade} />}
+    <DealScreen
+      title={t('trades.title')}
+      query={useTrade(tradeId)}
+      getCounterparty={getOtherUser}
+      renderActions={(trade) => <TradeActions trade={trade} />}
     >
-      <Stack.Screen
-        options={{
-          title: t('trades.title'),
-          headerRight: () =>
-            trade && (
-              <MessageButton listingId={trade.listing_id} counterparty={getOtherUser(trade)} />
-            ),
-        }}
-      />
-      <OfflineBanner />
-      <QueryContent query={query} skeleton={<OrderSkeleton />}>
-        {(loadedTrade) => <TradeDetails trade={loadedTrade} />}
-      </QueryContent>
-    </ScrollScreen>
+      {(trade) => <TradeDetails trade={trade} />}
+    </DealScreen>
   );
 }
 
@@ -61,7 +41,7 @@ export function TradeScreen({ tradeId }: { tradeId: string }) {
 function TradeDetails({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
   const timeline = <Timeline steps={buildTradeTimeline(trade)} />;
-  const isNegotiated = trade.state === 'proposed' || trade.state === 'countered';
+  const isNegotiating = trade.state === 'proposed' || trade.state === 'countered';
   return (
     <>
       <AppText role="heading" variant="title">
@@ -69,17 +49,17 @@ function TradeDetails({ trade }: { trade: Trade }) {
       </AppText>
       <OutdatedBanner trade={trade} />
       <DeclinedBanner subject={trade} />
-      <OtherUserCard trade={trade} hasMessage={isNegotiated} />
+      <OtherUserCard trade={trade} hasMessage={isNegotiating} />
       {trade.ship_to && trade.actions.includes('ship') && (
         <AddressCard address={trade.ship_to} title={t('orders.address.title')} />
       )}
-      {!isNegotiated && timeline}
+      {!isNegotiating && timeline}
       {trade.dispute && <DisputeCard dispute={trade.dispute} />}
       <PartyRatings ratings={trade.ratings} counterpartyId={getOtherUser(trade)?.id} />
       <TradeTerms trade={trade} />
-      {isNegotiated && timeline}
+      {isNegotiating && timeline}
       <OwnAddress trade={trade} />
-      <OfferHistory trade={trade} hasCurrentOffer={!isNegotiated} />
+      <OfferHistory trade={trade} hasCurrentOffer={!isNegotiating} />
     </>
   );
 }
@@ -87,12 +67,12 @@ function TradeDetails({ trade }: { trade: Trade }) {
 function OutdatedBanner({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
   if (trade.outdated_record_ids.length === 0) return null;
-  const remedy = trade.actions.includes('withdraw') ? 'withdraw' : 'counter';
+  const suggestedAction = trade.actions.includes('withdraw') ? 'withdraw' : 'counter';
   return (
     <Banner
       icon={CircleAlert}
       title={t('trades.outdatedBanner.title')}
-      message={t(`trades.outdatedBanner.${remedy}`)}
+      message={t(`trades.outdatedBanner.${suggestedAction}`)}
       isError
     />
   );

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/core/types';
-import { getMoneyFormat } from '@/i18n/format';
 import { ListCard } from '@/ui/components/Card';
 import { Section } from '@/ui/components/Section';
 import { Touchable } from '@/ui/components/Touchable';
@@ -53,7 +52,7 @@ function SideSection({ trade, ownerRole }: { trade: Trade; ownerRole: TradeRole 
     <Section title={t(isOwn ? 'trades.give' : 'trades.get')}>
       <ListCard>
         {records.map(renderItem)}
-        {topUp > 0 && <TopUpRow amount={getMoneyFormat(trade.terms.currency).formatExact(topUp)} />}
+        {topUp > 0 && <TopUpRow terms={trade.terms} />}
       </ListCard>
     </Section>
   );

@@ -1,12 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { playHaptic } from '@/ui/haptics';
-import { usePayment } from '@/ui/orders/usePayment';
-import type { Trade } from '@/ui/trades/tradeSides';
+import { useDealMutation } from '@/ui/deals/queries';
+import { usePayment } from '@/ui/deals/usePayment';
 
 /** The actions that need only the user's confirmation. */
 export type ConfirmedAction = 'accept' | 'decline' | 'withdraw' | 'cancel' | 'confirm_received';
@@ -43,32 +42,16 @@ export function useTrade(tradeId: string) {
   });
 }
 
-function useTradeMutation<Input>(mutationFn: (input: Input) => Promise<Trade>) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess(trade) {
-      playHaptic('success');
-      queryClient.setQueryData(['trades', trade.id], trade);
-    },
-    // A refusal usually means that the cached trade or listing is out of date.
-    onSettled() {
-      void queryClient.invalidateQueries({ queryKey: ['trades'] });
-      void queryClient.invalidateQueries({ queryKey: ['listings'] });
-    },
-  });
-}
-
 export function useProposeTrade() {
   const api = useApi();
-  return useTradeMutation((body: Schemas['TradeCreateRequest']) =>
+  return useDealMutation('trades', (body: Schemas['TradeCreateRequest']) =>
     unwrap(api.POST('/trades', { body })),
   );
 }
 
 export function useCounterTrade(tradeId: string) {
   const api = useApi();
-  return useTradeMutation((body: Schemas['TradeCounterRequest']) =>
+  return useDealMutation('trades', (body: Schemas['TradeCounterRequest']) =>
     unwrap(api.POST('/trades/{trade_id}/counter', { ...toTradeParams(tradeId), body })),
   );
 }
@@ -77,32 +60,35 @@ export function useCounterTrade(tradeId: string) {
 export function useConfirmedAction(tradeId: string) {
   const api = useApi();
   const params = toTradeParams(tradeId);
-  return useTradeMutation(({ action, version }: { action: ConfirmedAction; version: number }) => {
-    if (action === 'accept') {
-      return unwrap(api.POST('/trades/{trade_id}/accept', { ...params, body: { version } }));
-    }
-    const segment = action === 'confirm_received' ? 'receive' : action;
-    return unwrap(api.POST(`/trades/{trade_id}/${segment}`, params));
-  });
+  return useDealMutation(
+    'trades',
+    ({ action, version }: { action: ConfirmedAction; version: number }) => {
+      if (action === 'accept') {
+        return unwrap(api.POST('/trades/{trade_id}/accept', { ...params, body: { version } }));
+      }
+      const segment = action === 'confirm_received' ? 'receive' : action;
+      return unwrap(api.POST(`/trades/{trade_id}/${segment}`, params));
+    },
+  );
 }
 
 export function useSetTradeAddress(tradeId: string) {
   const api = useApi();
-  return useTradeMutation((body: Schemas['AddressRequest']) =>
+  return useDealMutation('trades', (body: Schemas['AddressRequest']) =>
     unwrap(api.PUT('/trades/{trade_id}/address', { ...toTradeParams(tradeId), body })),
   );
 }
 
 export function useShipTrade(tradeId: string) {
   const api = useApi();
-  return useTradeMutation((tracking: string) =>
+  return useDealMutation('trades', (tracking: string) =>
     unwrap(api.POST('/trades/{trade_id}/ship', { ...toTradeParams(tradeId), body: { tracking } })),
   );
 }
 
 export function useDisputeTrade(tradeId: string) {
   const api = useApi();
-  return useTradeMutation((body: Schemas['DisputeCreateRequest']) =>
+  return useDealMutation('trades', (body: Schemas['DisputeCreateRequest']) =>
     unwrap(api.POST('/trades/{trade_id}/dispute', { ...toTradeParams(tradeId), body })),
   );
 }

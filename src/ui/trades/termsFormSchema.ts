@@ -3,14 +3,13 @@ import { z } from 'zod';
 import { toDecimalAmount } from '@/core/money';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { parsePrice } from '@/ui/market/listingFormSchema';
+import { parsePrice, PRICE_RANGE } from '@/ui/market/listingFormSchema';
 import type { RecordIdsByRole, RecordsByRole } from '@/ui/trades/candidateQueries';
 import type { TradeRecord, TradeRole, TradeSide } from '@/ui/trades/tradeSides';
 
-/** The limits of the API's trade fields. A top-up has the range of a price, in major units. */
+/** The limits of the API's trade fields. A top-up has the range of a price. */
 export const MAX_RECORDS_PER_SIDE = 10;
 export const MAX_MESSAGE_LENGTH = 1000;
-const TOP_UP_RANGE = { minimum: 1, maximum: 100_000 };
 
 export type TermsInput = Omit<Schemas['TradeCreateRequest'], 'listing_id'>;
 
@@ -28,7 +27,7 @@ export const termsFormSchema = z
   })
   .refine(({ payer, amount }) => payer === 'none' || parsePrice(amount) !== null, {
     path: ['amount'],
-    error: () => i18n.t('market.form.amountRange', TOP_UP_RANGE),
+    error: () => i18n.t('market.form.amountRange', PRICE_RANGE),
   });
 
 export type TermsFormValues = z.infer<typeof termsFormSchema>;

@@ -1,9 +1,8 @@
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/i18n/format';
-import { formatDay, formatDayAndTime, getHandleText } from '@/ui/orders/orderText';
-import { buildRefundSteps } from '@/ui/orders/orderTimeline';
-import type { TimelineStep } from '@/ui/orders/Timeline';
+import { formatShortDateTime, getHandleText } from '@/ui/deals/dealText';
+import type { TimelineStep } from '@/ui/deals/Timeline';
+import { buildRefundSteps, formatEventDetail } from '@/ui/deals/timelineSteps';
 import {
   findParty,
   getOtherUser,
@@ -46,12 +45,10 @@ function getLastEventStatus({ state }: Trade): TimelineStep['status'] {
 
 function describeEvent(trade: Trade, { kind, actor_role: actor, created_at }: TradeEvent) {
   const name = actor === trade.role ? i18n.t('trades.you') : getHandleText(getOtherUser(trade));
-  const tracking = kind === 'shipped' && actor && findParty(trade, actor)?.tracking;
+  const tracking = kind === 'shipped' && actor ? findParty(trade, actor)?.tracking : null;
   return {
     title: i18n.t(`trades.events.${kind}`, { name }),
-    detail: tracking
-      ? joinDetails([formatDay(created_at), i18n.t('orders.timeline.tracking', { tracking })])
-      : formatDayAndTime(created_at),
+    detail: formatEventDetail(created_at, tracking),
   };
 }
 
@@ -82,7 +79,7 @@ function buildUpcomingSteps(trade: Trade): TimelineStep[] {
 function buildPreparationSteps(trade: Trade): TimelineStep[] {
   const { state, role, terms, deadline_at: deadlineAt } = trade;
   const deadline = i18n.t('trades.steps.deadline', {
-    deadline: deadlineAt ? formatDayAndTime(deadlineAt) : '',
+    deadline: deadlineAt ? formatShortDateTime(deadlineAt) : '',
   });
   const buildShipStep = (detail: string) =>
     buildUpcomingStep('ship', i18n.t('trades.steps.bothShip'), detail);

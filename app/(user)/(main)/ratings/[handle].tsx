@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { RatingsScreen } from '@/ui/orders/RatingsScreen';
+import { RatingsScreen } from '@/ui/deals/RatingsScreen';
 
 export default function RatingsRoute() {
   const { handle } = useLocalSearchParams<{ handle: string }>();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/components/EmptyState';
 import { PagedList } from '@/ui/components/PagedList';
-import { DisputeCase } from '@/ui/orders/DisputeCase';
-import { useOpenDisputes } from '@/ui/orders/moderatorQueries';
-import { SettlementSheet } from '@/ui/orders/SettlementSheet';
+import { useOpenDisputes } from '@/ui/moderation/dealQueries';
+import { DisputeCase } from '@/ui/moderation/DisputeCase';
+import { SettlementSheet } from '@/ui/moderation/SettlementSheet';
 
 export function DisputeQueue() {
   const { t } = useTranslation();

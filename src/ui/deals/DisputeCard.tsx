@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/core/types';
 import { Card, Separator } from '@/ui/components/Card';
-import { Evidence } from '@/ui/orders/Evidence';
+import { Evidence } from '@/ui/deals/Evidence';
 
 export function DisputeCard({ dispute }: { dispute: Schemas['Dispute'] }) {
   const { t } = useTranslation();

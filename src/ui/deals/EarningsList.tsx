@@ -14,7 +14,7 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import { Column, Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { PagedList } from '@/ui/components/PagedList';
-import { formatAmount, formatDay } from '@/ui/orders/orderText';
+import { formatAmount, formatShortDate } from '@/ui/deals/dealText';
 
 export function EarningsList() {
   const { t } = useTranslation();
@@ -71,8 +71,8 @@ function TotalsCard({ total }: { total: Schemas['PayoutTotal'] }) {
 function PayoutRow({ payout }: { payout: Schemas['Payout'] }) {
   const { t } = useTranslation();
   const status = payout.paid_at
-    ? t('orders.earnings.paidOn', { date: formatDay(payout.paid_at) })
-    : t('orders.earnings.dueSince', { date: formatDay(payout.created_at) });
+    ? t('orders.earnings.paidOn', { date: formatShortDate(payout.paid_at) })
+    : t('orders.earnings.dueSince', { date: formatShortDate(payout.created_at) });
   return (
     <ListRow
       title={formatAmount(payout.amount, payout.currency)}

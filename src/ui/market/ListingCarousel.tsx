@@ -12,7 +12,7 @@ export interface ListingScope {
   releaseId?: number;
 }
 
-interface ListingShelfProps extends ListingScope {
+interface ListingCarouselProps extends ListingScope {
   title?: string;
   excludedListingId?: string;
 }
@@ -30,7 +30,7 @@ export function getScopeQuery({ sellerHandle, releaseId }: ListingScope): Listin
 }
 
 /** A section with the listings of a seller or a pressing. Renders nothing until it has some. */
-export function ListingShelf({ title, excludedListingId, ...scope }: ListingShelfProps) {
+export function ListingCarousel({ title, excludedListingId, ...scope }: ListingCarouselProps) {
   const { t } = useTranslation();
   const { data = [], hasNextPage } = useListings({
     ...getScopeQuery(scope),
@@ -41,8 +41,8 @@ export function ListingShelf({ title, excludedListingId, ...scope }: ListingShel
   const showAll = () => router.push({ pathname: '/listings', params: { ...scope } });
   return (
     <Section
-      title={title ?? t(scope.releaseId ? 'market.shelf.release' : 'market.shelf.seller')}
-      action={hasNextPage ? { label: t('market.shelf.seeAll'), onPress: showAll } : undefined}
+      title={title ?? t(scope.releaseId ? 'market.carousel.release' : 'market.carousel.seller')}
+      action={hasNextPage ? { label: t('market.carousel.seeAll'), onPress: showAll } : undefined}
     >
       <ScrollView
         horizontal

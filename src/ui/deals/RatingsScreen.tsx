@@ -7,7 +7,7 @@ import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { PagedList } from '@/ui/components/PagedList';
-import { RatingCard } from '@/ui/orders/RatingCard';
+import { RatingCard } from '@/ui/deals/RatingCard';
 
 export function RatingsScreen({ handle }: { handle: string }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
 import { Column, Row } from '@/ui/components/Layout';
 import { UserRow } from '@/ui/components/UserRow';
-import { Stars } from '@/ui/orders/Stars';
+import { Stars } from '@/ui/deals/Stars';
 
 /** A rating under `title`, or under its author and date without one. */
 export function RatingCard({ rating, title }: { rating: Schemas['Rating']; title?: string }) {

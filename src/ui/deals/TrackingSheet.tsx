@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReferenceSheet, type ReferenceSheetProps } from '@/ui/orders/ReferenceSheet';
+import { ReferenceSheet, type ReferenceSheetProps } from '@/ui/deals/ReferenceSheet';
 
 export function TrackingSheet(props: Pick<ReferenceSheetProps, 'isOpen' | 'onClose' | 'onSubmit'>) {
   const { t } = useTranslation();

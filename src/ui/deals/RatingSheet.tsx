@@ -9,15 +9,15 @@ import { z } from 'zod';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
 import { useServices } from '@/providers/ServicesProvider';
-import { useApi, useIsOnline } from '@/providers/SessionProvider';
+import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { OfflineBanner } from '@/ui/components/Banner';
 import { FieldError } from '@/ui/components/FieldError';
 import { Sheet } from '@/ui/components/Sheet';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
+import { StarPicker } from '@/ui/deals/Stars';
 import { playHaptic } from '@/ui/haptics';
-import { StarPicker } from '@/ui/orders/Stars';
 import { showToast } from '@/ui/toast';
 
 const MAX_TEXT_LENGTH = 500;
@@ -40,7 +40,6 @@ export function RatingSheet({ subject, handle, isOpen, onClose }: RatingSheetPro
   const { t } = useTranslation();
   const api = useApi();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
   const [id] = useState(useServices().createId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ratingSchema),
@@ -74,11 +73,9 @@ export function RatingSheet({ subject, handle, isOpen, onClose }: RatingSheetPro
         maxLength={MAX_TEXT_LENGTH}
         multiline
       />
-      <ErrorBanner error={rating.error} />
-      <Button
+      <SubmitButton
         label={t('orders.rating.submit')}
-        isBusy={rating.isPending}
-        isDisabled={!isOnline}
+        mutation={rating}
         onPress={handleSubmit((values) => rating.mutate(values))}
       />
     </Sheet>

@@ -4,13 +4,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useIsOnline } from '@/providers/SessionProvider';
-import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { OfflineBanner } from '@/ui/components/Banner';
 import { ChoiceList } from '@/ui/components/ChoiceList';
 import { Sheet } from '@/ui/components/Sheet';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
-import { useSettleDispute } from '@/ui/orders/moderatorQueries';
+import { useSettleDispute } from '@/ui/moderation/dealQueries';
 
 const OUTCOMES = ['refunded', 'completed'] as const;
 const MAX_NOTE_LENGTH = 1000;
@@ -25,7 +24,6 @@ interface SettlementSheetProps {
 
 export function SettlementSheet({ disputeId, isOpen, onClose }: SettlementSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const settlement = useSettleDispute(disputeId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(settlementSchema),
@@ -54,11 +52,10 @@ export function SettlementSheet({ disputeId, isOpen, onClose }: SettlementSheetP
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <ErrorBanner error={settlement.error} />
-      <Button
+      <SubmitButton
         label={t('orders.disputeQueue.submit')}
-        isBusy={settlement.isPending}
-        isDisabled={!isOnline || !outcome.value}
+        mutation={settlement}
+        isDisabled={!outcome.value}
         onPress={handleSubmit((values) => settlement.mutate(values, { onSuccess: onClose }))}
       />
     </Sheet>

@@ -1,7 +1,7 @@
 import type { Photo } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { Column } from '@/ui/components/Layout';
-import { PhotoRow } from '@/ui/orders/PhotoRow';
+import { PhotoRow } from '@/ui/deals/PhotoRow';
 
 interface EvidenceProps {
   title: string;

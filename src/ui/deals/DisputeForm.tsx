@@ -9,12 +9,11 @@ import { z } from 'zod';
 import type { Photo, Schemas } from '@/core/types';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { i18n } from '@/i18n';
-import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
-import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { OfflineBanner } from '@/ui/components/Banner';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { PhotoPickerGrid } from '@/ui/market/PhotoPickerGrid';
 import { goBack } from '@/ui/navigation/goBack';
@@ -37,7 +36,6 @@ interface DisputeFormProps {
 /** The screen on which a party to an order or a trade opens a dispute. */
 export function DisputeForm({ onSubmit }: DisputeFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [photos, setPhotos] = useState<Photo[]>([]);
   const [isUploading, setIsUploading] = useState(false);
   const { control, handleSubmit, formState } = useForm({
@@ -56,15 +54,12 @@ export function DisputeForm({ onSubmit }: DisputeFormProps) {
   return (
     <ScrollScreen
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <Button
-            label={t('orders.dispute.submit')}
-            isBusy={submission.isPending}
-            isDisabled={!isOnline || isUploading}
-            onPress={handleSubmit(({ reason }) => submission.mutate(reason))}
-          />
-        </>
+        <SubmitButton
+          label={t('orders.dispute.submit')}
+          mutation={submission}
+          isDisabled={isUploading}
+          onPress={handleSubmit(({ reason }) => submission.mutate(reason))}
+        />
       }
     >
       <Stack.Screen options={{ title: t('orders.dispute.title') }} />

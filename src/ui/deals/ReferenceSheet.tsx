@@ -4,10 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useIsOnline } from '@/providers/SessionProvider';
-import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { OfflineBanner } from '@/ui/components/Banner';
 import { Sheet, type SheetProps } from '@/ui/components/Sheet';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 
 export interface ReferenceSheetProps extends SheetProps {
@@ -30,7 +29,6 @@ export function ReferenceSheet({
   onSubmit,
   ...sheetProps
 }: ReferenceSheetProps) {
-  const isOnline = useIsOnline();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ reference: z.string().trim().min(1, requiredMessage) })),
     defaultValues: { reference: '' },
@@ -52,11 +50,9 @@ export function ReferenceSheet({
         autoCorrect={false}
         maxLength={MAX_REFERENCE_LENGTH}
       />
-      <ErrorBanner error={submission.error} />
-      <Button
+      <SubmitButton
         label={submitLabel}
-        isBusy={submission.isPending}
-        isDisabled={!isOnline}
+        mutation={submission}
         onPress={handleSubmit(({ reference }) => submission.mutate(reference))}
       />
     </Sheet>

@@ -9,10 +9,10 @@ import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card, Separator } from '@/ui/components/Card';
 import { UserRow } from '@/ui/components/UserRow';
-import { Evidence } from '@/ui/orders/Evidence';
+import { formatAmount, formatShortDate } from '@/ui/deals/dealText';
+import { Evidence } from '@/ui/deals/Evidence';
+import { DisputedTrade } from '@/ui/moderation/DisputedTrade';
 import { OrderItem } from '@/ui/orders/OrderItem';
-import { formatAmount, formatDay } from '@/ui/orders/orderText';
-import { DisputedTrade } from '@/ui/trades/DisputedTrade';
 
 interface DisputeCaseProps {
   dispute: Schemas['OpenDispute'];
@@ -30,7 +30,7 @@ export function DisputeCase({ dispute, onSettle }: DisputeCaseProps) {
       {dispute.trade && <DisputedTrade trade={dispute.trade} />}
       <Separator />
       <Evidence
-        title={joinDetails([openedBy, formatDay(dispute.created_at)])}
+        title={joinDetails([openedBy, formatShortDate(dispute.created_at)])}
         text={dispute.reason}
         photos={dispute.photos}
       />
@@ -61,7 +61,7 @@ function DisputedOrder({ order }: { order: Schemas['DisputedOrder'] }) {
       )}
       <AppText selectable variant="detail" color="textMuted">
         {joinDetails([
-          t('orders.disputeQueue.shipped', { date: formatDay(order.shipped_at) }),
+          t('orders.disputeQueue.shipped', { date: formatShortDate(order.shipped_at) }),
           t('orders.timeline.tracking', { tracking: order.tracking }),
         ])}
       </AppText>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/core/types';
-import { getMoneyFormat, joinDetails } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Separator } from '@/ui/components/Card';
 import { Column } from '@/ui/components/Layout';
-import { formatDay, getHandleText } from '@/ui/orders/orderText';
+import { formatShortDate, getHandleText } from '@/ui/deals/dealText';
 import { TopUpRow, TradeRecordRow } from '@/ui/trades/TradeRecordRow';
 import { findParty, getSide, OTHER_ROLES, type TradeRole } from '@/ui/trades/tradeSides';
 
@@ -35,16 +35,16 @@ function DisputedSide({ trade, role }: { trade: TradeOverview; role: TradeRole }
       <AppText selectable variant="detail" color={sender?.shipped_at ? 'textMuted' : 'danger'}>
         {sender?.shipped_at
           ? joinDetails([
-              t('orders.disputeQueue.shipped', { date: formatDay(sender.shipped_at) }),
+              t('orders.disputeQueue.shipped', { date: formatShortDate(sender.shipped_at) }),
               t('orders.timeline.tracking', { tracking: sender.tracking }),
-              receivedAt && t('trades.overview.received', { date: formatDay(receivedAt) }),
+              receivedAt && t('trades.overview.received', { date: formatShortDate(receivedAt) }),
             ])
           : t('trades.overview.notShipped')}
       </AppText>
       {records.map((record) => (
         <TradeRecordRow key={record.record_id} record={record} />
       ))}
-      {topUp > 0 && <TopUpRow amount={getMoneyFormat(trade.terms.currency).formatExact(topUp)} />}
+      {topUp > 0 && <TopUpRow terms={trade.terms} />}
     </Column>
   );
 }

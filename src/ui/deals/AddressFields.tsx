@@ -1,10 +1,10 @@
-import { type Control, useController } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CountryField } from '@/ui/components/CountryField';
 import { Column } from '@/ui/components/Layout';
 import { FormTextField } from '@/ui/components/TextField';
-import type { Address } from '@/ui/orders/address';
+import type { Address } from '@/ui/deals/useAddressForm';
 
 const TEXT_FIELDS = [
   { name: 'name', autoComplete: 'name', maxLength: 100 },
@@ -27,9 +27,9 @@ const TEXT_FIELDS = [
 ] as const;
 
 /** A postal address for any country: only the name, street, city and country are required. */
-export function AddressFields({ control }: { control: Control<{ address: Address }> }) {
+export function AddressFields({ form: { control, setFocus } }: { form: UseFormReturn<Address> }) {
   const { t } = useTranslation();
-  const { field: country, fieldState } = useController({ control, name: 'address.country' });
+  const { field: country, fieldState } = useController({ control, name: 'country' });
   return (
     <Column gap="md">
       <CountryField
@@ -38,17 +38,22 @@ export function AddressFields({ control }: { control: Control<{ address: Address
         onChange={country.onChange}
         error={fieldState.error?.message}
       />
-      {TEXT_FIELDS.map(({ name, ...inputProps }) => (
-        <FormTextField
-          key={name}
-          control={control}
-          name={`address.${name}`}
-          label={t(`orders.address.${name}`)}
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...inputProps}
-        />
-      ))}
+      {TEXT_FIELDS.map((fieldProps, index) => {
+        const nextField = TEXT_FIELDS[index + 1];
+        return (
+          <FormTextField
+            key={fieldProps.name}
+            control={control}
+            label={t(`orders.address.${fieldProps.name}`)}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType={nextField ? 'next' : 'done'}
+            submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={() => nextField && setFocus(nextField.name)}
+            {...fieldProps}
+          />
+        );
+      })}
     </Column>
   );
 }

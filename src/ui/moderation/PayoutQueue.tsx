@@ -14,9 +14,9 @@ import { Card } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { PagedList } from '@/ui/components/PagedList';
 import { UserRow } from '@/ui/components/UserRow';
-import { useDuePayouts, useRecordTransfer } from '@/ui/orders/moderatorQueries';
-import { formatAmount, formatDay, getHandleText } from '@/ui/orders/orderText';
-import { ReferenceSheet } from '@/ui/orders/ReferenceSheet';
+import { formatAmount, formatShortDate, getHandleText } from '@/ui/deals/dealText';
+import { ReferenceSheet } from '@/ui/deals/ReferenceSheet';
+import { useDuePayouts, useRecordTransfer } from '@/ui/moderation/dealQueries';
 
 type DuePayout = Schemas['DuePayout'];
 
@@ -54,7 +54,7 @@ function PayoutCard({ payout, onRecord }: { payout: DuePayout; onRecord: () => v
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isOwn = useAccount().id === payout.recipient?.id;
-  const dueSince = t('orders.earnings.dueSince', { date: formatDay(payout.created_at) });
+  const dueSince = t('orders.earnings.dueSince', { date: formatShortDate(payout.created_at) });
   return (
     <Card>
       <AppText variant="heading">{formatAmount(payout.amount, payout.currency)}</AppText>

@@ -1,7 +1,7 @@
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { RADIUS } from '@/ui/tokens';
 
-export function OrderSkeleton() {
+export function DealSkeleton() {
   return (
     <Skeleton>
       <SkeletonBlock width="50%" height={36} />
