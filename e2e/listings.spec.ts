@@ -1,3 +1,4 @@
+import { confirmDialog } from './support/deals';
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
@@ -47,7 +48,7 @@ test('a withdrawn record can be listed again', async ({ app, page, user }) => {
   await page.getByRole('button', { name: 'View listing' }).click();
 
   await page.getByRole('button', { name: 'Withdraw' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Withdraw' }).click();
+  await confirmDialog(page, 'Withdraw');
 
   await expect(page.getByText('Only you can see this listing.')).toBeVisible();
   await page.goBack();
@@ -71,6 +72,17 @@ test('search and a filter narrow the Market', async ({ app, page, user }) => {
   await page.getByRole('radio', { name: 'For trade' }).click();
 
   await expect(page.getByRole('link', { name: /Media/ })).toHaveText([/Only traded/]);
+});
+
+test('at 320 pt a tile shows its rating beside its grades', async ({ app, page, user }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.openAs(user, '/listings?sellerHandle=mara_spins');
+
+  const tile = page.getByRole('link', { name: /or trade.*Rated/ }).first();
+  const grades = await tile.getByLabel(/^Media/).boundingBox();
+  const rating = await tile.getByLabel(/^Rated/).boundingBox();
+
+  expect(rating?.y).toBeLessThan(Number(grades?.y) + Number(grades?.height));
 });
 
 test('an offline delete of a record listed meanwhile is refused', async ({ app, page, user }) => {

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { confirmDialog } from './support/deals';
 import { getData } from './support/api';
 import { addPost } from './support/feed';
 import { expect, test } from './support/fixtures';
@@ -13,16 +12,12 @@ import { generateHandle, type TestUser } from './support/users';
 
 const POST_TEXT = 'Cheap first pressings, message me';
 
-function confirmDialog(page: Page, label: string): Promise<void> {
-  return page.getByRole('alertdialog').getByRole('button', { name: label }).click();
-}
-
 async function getFeedTexts(user: TestUser): Promise<string[]> {
   const { results } = await getData(user.api.GET('/posts'));
   return results.map(({ text }) => text);
 }
 
-test('acceptance check 12: reports hide a post', async ({ app, page, user }) => {
+test('12. Reports hide a post', async ({ app, page, user }) => {
   const { author, handle } = await createReportedPost(user, POST_TEXT, 2);
   await app.openAs(user, '/feed');
   await expect(page.getByText(POST_TEXT)).toBeVisible();

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { expectHeading, getOpenDealId, moveDeadlines } from './support/deals';
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
 import { createModerator, openSection } from './support/moderation';
-import {
-  createPaidOrder,
-  createShippedOrder,
-  fillAddress,
-  getOpenOrderId,
-  moveDeadlines,
-  submitPayment,
-} from './support/orders';
+import { createPaidOrder, createShippedOrder, fillAddress, submitPayment } from './support/orders';
 import { addPhotoFromLibrary } from './support/records';
 import { createUser } from './support/users';
 
@@ -23,10 +17,10 @@ test('6. Seller fee and payout', async ({ app, page, user }) => {
   await page.getByRole('button', { name: 'Buy' }).click();
   await fillAddress(page);
   await submitPayment(page, 'Pay');
-  await expect(page.getByRole('heading', { name: 'Being packed' })).toBeVisible();
+  await expectHeading(page, 'Being packed');
   await expect(page.getByLabel('Total $25.00')).toBeVisible();
 
-  await app.openAs(seller, `/order/${getOpenOrderId(page)}`);
+  await app.openAs(seller, `/order/${getOpenDealId(page)}`);
   await expect(page.getByLabel('Seller fee −$0.80')).toBeVisible();
   await expect(page.getByLabel('You receive $24.20')).toBeVisible();
 });
@@ -39,10 +33,10 @@ test('7. Unpaid checkout releases the listing', async ({ app, page, user }) => {
   await app.openAs(user, `/checkout/${id}`);
   await fillAddress(page);
   await submitPayment(page, 'Abandon');
-  await expect(page.getByRole('heading', { name: 'Payment due' })).toBeVisible();
+  await expectHeading(page, 'Payment due');
   expect(await getState()).toBe('reserved');
 
-  moveDeadlines(getOpenOrderId(page), { minutes: 30 });
+  moveDeadlines(getOpenDealId(page), { minutes: 30 });
 
   expect(await getState()).toBe('active');
   await page.reload();
@@ -54,14 +48,33 @@ test('8. Completed order moves the record', async ({ app, page, user }) => {
   await app.openAs(user, `/order/${orderId}`);
   await page.getByRole('button', { name: 'Confirm received' }).click();
   await page.getByRole('button', { name: 'It has arrived' }).click();
-  await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
+  await expectHeading(page, 'Delivered');
 
   moveDeadlines(orderId, { days: 3 });
 
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'It’s yours' })).toBeVisible();
+  await expectHeading(page, 'It’s yours');
   await app.open('/');
   await expect(page.getByRole('button', { name: /Slow Burn/ }).first()).toBeVisible();
+});
+
+test('an order that is not shipped within 7 days is refunded', async ({ app, page, user }) => {
+  const orderId = await createPaidOrder(await createUser(), user);
+
+  moveDeadlines(orderId, { days: 7 });
+
+  await app.openAs(user, `/order/${orderId}`);
+  await expect(page.getByText('Not shipped within 7 days')).toBeVisible();
+  await expect(page.getByText('$25.00 to the original payment method')).toBeVisible();
+});
+
+test('an order counts as delivered 14 days after shipping', async ({ app, page, user }) => {
+  const orderId = await createShippedOrder(user, await createUser());
+
+  moveDeadlines(orderId, { days: 14 });
+
+  await app.openAs(user, `/order/${orderId}`);
+  await expect(page.getByText('Counted as delivered')).toBeVisible();
 });
 
 test('a declined payment can be tried again', async ({ app, page, user }) => {
@@ -73,7 +86,7 @@ test('a declined payment can be tried again', async ({ app, page, user }) => {
 
   await submitPayment(page, 'Pay');
 
-  await expect(page.getByRole('heading', { name: 'Being packed' })).toBeVisible();
+  await expectHeading(page, 'Being packed');
 });
 
 test('the seller ships to the buyer’s address', async ({ app, page, user }) => {
@@ -96,7 +109,7 @@ test('a settled dispute refunds the buyer, who can then rate', async ({ app, pag
   await page.getByLabel('What went wrong?').fill(reason);
   await addPhotoFromLibrary(page);
   await page.getByRole('button', { name: 'Send to a moderator' }).click();
-  await expect(page.getByRole('heading', { name: 'In dispute' })).toBeVisible();
+  await expectHeading(page, 'In dispute');
 
   await app.openAs(await createModerator(), '/moderator');
   await openSection(page, 'Disputes');

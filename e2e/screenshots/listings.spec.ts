@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/account';
+import { confirmDialog } from '../support/deals';
 import { getData } from '../support/api';
 import { addresses } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -11,10 +13,6 @@ import { fetchPrices } from '../support/valuations';
 
 const isListingRequest = (url: URL) =>
   url.port === String(addresses.apiPort) && url.pathname.startsWith('/listings');
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
   return page
@@ -125,7 +123,7 @@ test('listing a record', async ({ app, page, user }) => {
   await page.getByRole('button', { name: 'Edit listing' }).waitFor();
   await saveScreenshots(page, 'listing-own');
   await pressButton(page, 'Withdraw');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Withdraw' }).click();
+  await confirmDialog(page, 'Withdraw');
   await expect(page.getByText('Only you can see this listing.')).toBeVisible();
   await saveScreenshots(page, 'listing-withdrawn');
 });

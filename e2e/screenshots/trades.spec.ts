@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/account';
 import { getData } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { createModerator, openSection } from '../support/moderation';
 import { saveScreenshots } from '../support/screenshots';
 import { createProposal } from '../support/trades';
 import { createUser } from '../support/users';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function scrollToEnd(page: Page) {
   await page.mouse.move(195, 400);

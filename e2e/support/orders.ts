@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 
 import { getData } from './api';
 import { createListing } from './listings';
-import { runManageCommand } from './manage';
 import type { TestUser } from './users';
 
 const SHIP_TO = { name: 'Mara Lind', line1: '12 Canal Street', city: 'Utrecht', country: 'NL' };
@@ -50,11 +49,6 @@ export async function createShippedOrder(
   return id;
 }
 
-/** Lets time pass for one order or trade. */
-export function moveDeadlines(id: string, { days = 0, minutes = 0 }): void {
-  runManageCommand('move_deadlines', id, `--days=${days}`, `--minutes=${minutes}`);
-}
-
 export async function fillAddress(page: Page): Promise<void> {
   await page.getByLabel('Full name').fill(SHIP_TO.name);
   await page.getByLabel('Street address').fill(SHIP_TO.line1);
@@ -71,9 +65,4 @@ export async function openPaymentPage(page: Page): Promise<Page> {
 export async function submitPayment(page: Page, decision: 'Pay' | 'Decline' | 'Abandon') {
   const paymentPage = await openPaymentPage(page);
   await paymentPage.getByRole('button', { name: decision }).click({ noWaitAfter: true });
-}
-
-/** Returns the id of the order whose Order Status is open. */
-export function getOpenOrderId(page: Page): string {
-  return path.basename(new URL(page.url()).pathname);
 }

@@ -25,7 +25,14 @@ export async function createProposal(proposer: TestUser, receiver: TestUser) {
   return { tradeId, offeredRecordId: record.id };
 }
 
-export async function giveAddress(user: TestUser, tradeId: string): Promise<void> {
+export async function acceptTrade(user: TestUser, tradeId: string): Promise<void> {
+  await user.api.POST('/trades/{trade_id}/accept', {
+    ...toTradeParams(tradeId),
+    body: { version: 1 },
+  });
+}
+
+export async function setTradeAddress(user: TestUser, tradeId: string): Promise<void> {
   await user.api.PUT('/trades/{trade_id}/address', {
     ...toTradeParams(tradeId),
     body: { name: 'Theo Marsh', line1: '4 Kirkgate', city: 'Leeds', country: 'GB' },

@@ -130,6 +130,7 @@ export const moderation = {
     genresHint: 'Discover suggests the room to collectors who like these.',
     create: 'Create room',
     created: '{{name}} is open',
+    alreadyCreated: '{{name}} was already open, so your last changes weren’t saved',
     empty: { title: 'No rooms yet', message: 'Open the first one, for a genre or a label.' },
   },
   log: {

@@ -19,6 +19,8 @@ export const orders = {
     assurance:
       'The record is held for you for 30 minutes while you pay. The seller is paid only after it arrives.',
     addressPrivacy: 'The seller sees this only from your payment until the order closes.',
+    alreadyOrdered:
+      'Your order went through with the address you sent first. To change it, cancel the order and buy again.',
     unavailableTitle: 'Buying is unavailable',
     notForSaleTitle: 'No longer for sale',
   },
@@ -107,6 +109,7 @@ export const orders = {
   },
   declined: { title: 'Payment declined.', message: 'Nothing was charged. You can try again.' },
   openRecord: 'See it in your collection',
+  openEarnings: 'See your earnings',
   listed: 'As it was listed',
   actions: {
     pay: 'Pay now',

@@ -183,10 +183,12 @@ export const trades = {
   errors: {
     trading_with_self: 'This is your own listing.',
     listing_not_for_trade: 'This listing is reserved, gone, or not open to trades.',
-    trade_already_proposed: 'You already have an open offer for this listing. It’s in My Market.',
+    trade_already_proposed:
+      'An earlier offer of yours went through, so this one wasn’t sent. To change it, withdraw it in My Market first.',
     trade_record_unavailable: 'A record is no longer available. Check the offer and send it again.',
     trade_record_changed: 'A record’s pressing or grade has just changed. Check it first.',
     trade_version_conflict: 'There is a newer offer. Go back to the trade to see it.',
-    trade_state_conflict: 'This trade has moved on, so that’s no longer possible.',
+    trade_state_conflict:
+      'That didn’t go through, because the trade has moved on. Check where it stands now.',
   },
 } as const;

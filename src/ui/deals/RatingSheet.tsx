@@ -1,14 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useRequestId } from '@/ui/deals/useRequestId';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { useServices } from '@/providers/ServicesProvider';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { OfflineBanner } from '@/ui/components/Banner';
@@ -40,7 +39,7 @@ export function RatingSheet({ subject, handle, isOpen, onClose }: RatingSheetPro
   const { t } = useTranslation();
   const api = useApi();
   const queryClient = useQueryClient();
-  const [id] = useState(useServices().createId);
+  const getRequestId = useRequestId();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ratingSchema),
     defaultValues: { stars: 0, text: '' },
@@ -48,7 +47,7 @@ export function RatingSheet({ subject, handle, isOpen, onClose }: RatingSheetPro
   const { field: stars, fieldState } = useController({ control, name: 'stars' });
   const rating = useMutation({
     mutationFn: (values: z.output<typeof ratingSchema>) =>
-      unwrap(api.POST('/ratings', { body: { id, ...subject, ...values } })),
+      unwrap(api.POST('/ratings', { body: { id: getRequestId(values), ...subject, ...values } })),
     onSuccess() {
       playHaptic('success');
       showToast({ message: t('orders.rating.sent') });

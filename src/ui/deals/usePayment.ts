@@ -5,28 +5,37 @@ import { useServices } from '@/providers/ServicesProvider';
 import { showErrorToast } from '@/ui/toast';
 
 interface PaymentOptions {
-  /** The route that shows the result. Android also delivers it to the router as a deep link. */
-  returnPath: string;
-  startCheckout: (returnUrl: string) => Promise<Schemas['Checkout']>;
+  kind: 'order' | 'trade';
+  startCheckout: (dealId: string, returnUrl: string) => Promise<Schemas['Checkout']>;
   /** Reloads the result from the server. The way in which the browser closed proves nothing. */
-  refresh: () => Promise<unknown>;
+  refresh: (dealId: string) => Promise<unknown>;
 }
 
-/** Opens the provider's page. `isPending` also covers a payment that another screen started. */
-export function usePayment({ returnPath, startCheckout, refresh }: PaymentOptions) {
+const MUTATION_KEY = ['payments'];
+
+/** Returns the function that opens the provider's page for the id of an order or a trade. */
+export function usePayment({ kind, startCheckout, refresh }: PaymentOptions) {
   const { browser } = useServices();
-  const mutationKey = ['payments', returnPath];
-  const { mutate } = useMutation({
-    mutationKey,
-    async mutationFn() {
-      const returnUrl = browser.createReturnUrl(returnPath);
-      const checkout = await startCheckout(returnUrl);
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    async mutationFn(dealId: string) {
+      // Android also delivers this URL to the router as a deep link.
+      const returnUrl = browser.createReturnUrl(`${kind}/${dealId}`);
+      const checkout = await startCheckout(dealId, returnUrl);
       await browser.openAuthSession(checkout.checkout_url, returnUrl, {
         preferEphemeralSession: true,
       });
     },
     onError: showErrorToast,
-    onSettled: () => refresh().catch(showErrorToast),
+    onSettled: (_data, _error, dealId) => refresh(dealId).catch(showErrorToast),
+  }).mutate;
+}
+
+/** Also covers a payment that another screen started. */
+export function useIsPaying(dealId: string): boolean {
+  const count = useIsMutating({
+    mutationKey: MUTATION_KEY,
+    predicate: ({ state }) => state.variables === dealId,
   });
-  return { mutate, isPending: useIsMutating({ mutationKey }) > 0 };
+  return count > 0;
 }

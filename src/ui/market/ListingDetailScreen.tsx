@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { omitPhotos } from '@/ui/market/omitPhotos';
 import { toMinorUnits } from '@/core/money';
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { joinDetails } from '@/i18n/format';
@@ -123,7 +124,7 @@ function PressingLink({ listing }: { listing: Listing }) {
     <Section title={t('record.sections.pressing')}>
       <ListCard>
         <RecordRow
-          record={listing}
+          record={omitPhotos(listing)}
           detail={joinDetails([listing.format, ...listing.genres])}
           trailing={releaseId !== null && <Icon icon={ChevronRight} color="textMuted" />}
           onPress={releaseId === null ? undefined : () => router.push(`/release/${releaseId}`)}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { omitPhotos } from '@/ui/market/omitPhotos';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
@@ -88,7 +89,7 @@ export function ListingForm({
       }
     >
       <ListCard>
-        <RecordRow record={record} />
+        <RecordRow record={omitPhotos(record)} />
       </ListCard>
       <Section title={t('market.form.photos')}>
         <AppText variant="detail" color="textMuted">

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createThemedStyles } from '@/ui/theme';
 import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Cover } from '@/ui/components/Cover';
@@ -12,10 +13,11 @@ import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
 import { AskingPrice } from '@/ui/market/AskingPrice';
 import type { ListingSummary } from '@/ui/market/queries';
-import { SPACING } from '@/ui/tokens';
+import { RADIUS, SPACING } from '@/ui/tokens';
 
 export function ListingTile({ listing, size }: { listing: ListingSummary; size: number }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { media_grade: media, sleeve_grade: sleeve } = listing;
   return (
     <Touchable
@@ -27,6 +29,13 @@ export function ListingTile({ listing, size }: { listing: ListingSummary; size: 
         <Cover source={listing} size={size} />
         <View style={styles.price}>
           <AskingPrice price={listing.price} size="medium" />
+          {listing.kind === 'both' && (
+            <View style={styles.tradeTag}>
+              <AppText variant="tag" color="background">
+                {t('market.orTrade')}
+              </AppText>
+            </View>
+          )}
         </View>
       </View>
       <AppText variant="bodyStrong" numberOfLines={1}>
@@ -42,22 +51,18 @@ export function ListingTile({ listing, size }: { listing: ListingSummary; size: 
             <GradeChip label={sleeve} />
           </Row>
         )}
-        {listing.kind === 'both' && (
-          <AppText variant="caption" color="textMuted">
-            {t('market.orTrade')}
-          </AppText>
-        )}
-        <SellerMark seller={listing.seller} />
+        <SellerBadge seller={listing.seller} />
       </Row>
     </Touchable>
   );
 }
 
-function SellerMark({ seller }: Pick<ListingSummary, 'seller'>) {
+function SellerBadge({ seller }: Pick<ListingSummary, 'seller'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   if (seller.id === useAccount().id) {
     return (
-      <AppText variant="tag" color="accentText" style={styles.sellerMark}>
+      <AppText variant="tag" color="accentText" style={styles.sellerBadge}>
         {t('market.yours')}
       </AppText>
     );
@@ -65,7 +70,7 @@ function SellerMark({ seller }: Pick<ListingSummary, 'seller'>) {
   if (seller.seller_rating === null) return null;
   const rating = seller.seller_rating.toFixed(1);
   return (
-    <Row accessible aria-label={t('market.rating', { rating })} style={styles.sellerMark}>
+    <Row accessible aria-label={t('market.rating', { rating })} style={styles.sellerBadge}>
       <Icon icon={Star} size={12} fill="text" />
       <AppText variant="caption" color="textMuted">
         {rating}
@@ -74,9 +79,20 @@ function SellerMark({ seller }: Pick<ListingSummary, 'seller'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   cover: { marginBottom: SPACING.xs + 2 },
-  price: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  price: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    alignItems: 'flex-end',
+    gap: 2,
+  },
+  tradeTag: {
+    paddingHorizontal: SPACING.xs + 2,
+    borderRadius: RADIUS.cover,
+    backgroundColor: colors.text,
+  },
   tags: { marginTop: 2 },
-  sellerMark: { gap: 2, marginLeft: 'auto' },
-});
+  sellerBadge: { gap: 2, marginLeft: 'auto' },
+}));

@@ -20,12 +20,12 @@ export function NewListingScreen({ recordId }: { recordId: string }) {
 function NewListingForm({ record }: { record: CollectionRecord }) {
   const { t } = useTranslation();
   const [listingId] = useState(useServices().createId);
-  const createListing = useCreateListing();
+  const createListing = useCreateListing(listingId, record.id);
   const [lastCountry, setLastCountry] = usePreference('listingCountry', getDeviceCountry());
   const [lastShippingPrice, setLastShippingPrice] = usePreference('listingShippingPrice', '');
 
   async function publishListing(terms: ListingTerms): Promise<void> {
-    await createListing.mutateAsync({ ...terms, id: listingId, record_id: record.id });
+    await createListing.mutateAsync(terms);
     setLastCountry(terms.country);
     if (terms.kind !== 'trade') setLastShippingPrice(terms.shipping_price);
   }

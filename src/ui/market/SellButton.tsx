@@ -18,7 +18,7 @@ export function SellButton({ record }: { record: CollectionRecord }) {
   function openDestination(): void {
     if (!isInMarket) router.push(`/listing/new?recordId=${record.id}`);
     // A record that was offered in a trade is reserved without a listing.
-    else router.push(listing ? `/listing/${listing.id}` : '/my-market');
+    else router.push(listing ? `/listing/${listing.id}` : '/my-market?section=trades');
   }
 
   return (

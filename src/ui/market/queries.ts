@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRequestSync } from '@/hooks/useSync';
 import { useApi } from '@/providers/SessionProvider';
-import { unwrap } from '@/services/api/client';
+import { type ApiClient, unwrap } from '@/services/api/client';
 import type { operations } from '@/services/api/schema';
 
 export type Listing = Schemas['Listing'];
@@ -35,12 +36,16 @@ export function useListing(listingId: string) {
   const api = useApi();
   return useQuery({
     queryKey: ['listings', 'detail', listingId],
-    queryFn: () => unwrap(api.GET('/listings/{listing_id}', getPathOptions(listingId))),
+    queryFn: () => unwrap(api.GET('/listings/{listing_id}', toListingParams(listingId))),
   });
 }
 
-function getPathOptions(listingId: string) {
+function toListingParams(listingId: string) {
   return { params: { path: { listing_id: listingId } } };
+}
+
+function updateListing(api: ApiClient, listingId: string, body: ListingTerms) {
+  return unwrap(api.PATCH('/listings/{listing_id}', { ...toListingParams(listingId), body }));
 }
 
 /** A write to a listing depends on its record and changes it, so a sync precedes and follows it. */
@@ -57,23 +62,26 @@ function useListingMutation<Input>(send: (input: Input) => Promise<unknown>) {
   });
 }
 
-export function useCreateListing() {
+export function useCreateListing(listingId: string, recordId: string) {
   const api = useApi();
-  return useListingMutation((body: Schemas['ListingCreateRequest']) =>
-    unwrap(api.POST('/listings', { body })),
-  );
+  const hasBeenSent = useRef(false);
+  return useListingMutation(async (terms: ListingTerms) => {
+    const isRetry = hasBeenSent.current;
+    hasBeenSent.current = true;
+    await unwrap(api.POST('/listings', { body: { ...terms, id: listingId, record_id: recordId } }));
+    // If an earlier request arrived and its response was lost, the server has kept those terms.
+    if (isRetry) await updateListing(api, listingId, terms);
+  });
 }
 
 export function useUpdateListing(listingId: string) {
   const api = useApi();
-  return useListingMutation((body: ListingTerms) =>
-    unwrap(api.PATCH('/listings/{listing_id}', { ...getPathOptions(listingId), body })),
-  );
+  return useListingMutation((terms: ListingTerms) => updateListing(api, listingId, terms));
 }
 
 export function useWithdrawListing() {
   const api = useApi();
   return useListingMutation((listingId: string) =>
-    unwrap(api.DELETE('/listings/{listing_id}', getPathOptions(listingId))),
+    unwrap(api.DELETE('/listings/{listing_id}', toListingParams(listingId))),
   );
 }

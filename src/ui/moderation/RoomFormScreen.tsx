@@ -5,15 +5,14 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { GENRES } from '@/core/genres';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { i18n } from '@/i18n';
 import { useServices } from '@/providers/ServicesProvider';
-import { useIsOnline } from '@/providers/SessionProvider';
 import { hasErrorCode } from '@/services/api/errors';
 import { AppText } from '@/ui/components/AppText';
-import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { OfflineBanner } from '@/ui/components/Banner';
 import { GenreChips } from '@/ui/components/GenreChips';
 import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -41,23 +40,26 @@ const roomSchema = z.object({
 
 export function RoomFormScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [id] = useState(useServices().createId);
   const mutation = useCreateRoom();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(roomSchema),
     defaultValues: { name: '', topic: '', genres: [] },
   });
-  const { field: genres } = useController({ control, name: 'genres' });
+  const { field: genresField } = useController({ control, name: 'genres' });
   const { allowClose } = useDiscardConfirmation(formState.isDirty);
 
   function createRoom(values: z.output<typeof roomSchema>): void {
     mutation.mutate(
       { id, ...values },
       {
-        onSuccess: ({ name }) => {
+        onSuccess: ({ name, topic, genres }) => {
+          // If an earlier request arrived and its response was lost, the server has kept its values.
+          const isAsSent = JSON.stringify({ name, topic, genres }) === JSON.stringify(values);
           playHaptic('success');
-          showToast({ message: t('moderation.rooms.created', { name }) });
+          showToast({
+            message: t(`moderation.rooms.${isAsSent ? 'created' : 'alreadyCreated'}`, { name }),
+          });
           allowClose();
           goBack();
         },
@@ -72,17 +74,14 @@ export function RoomFormScreen() {
   return (
     <ScrollScreen
       footer={
-        <>
-          {!hasErrorCode(mutation.error, 'room_name_taken') && (
-            <ErrorBanner error={mutation.error} />
-          )}
-          <Button
-            label={t('moderation.rooms.create')}
-            isBusy={mutation.isPending}
-            isDisabled={!isOnline}
-            onPress={handleSubmit(createRoom)}
-          />
-        </>
+        <SubmitButton
+          label={t('moderation.rooms.create')}
+          mutation={{
+            ...mutation,
+            error: hasErrorCode(mutation.error, 'room_name_taken') ? null : mutation.error,
+          }}
+          onPress={handleSubmit(createRoom)}
+        />
       }
     >
       <Stack.Screen options={{ title: t('moderation.rooms.new') }} />
@@ -112,7 +111,7 @@ export function RoomFormScreen() {
           {t('moderation.rooms.genresHint')}
         </AppText>
       </Column>
-      <GenreChips value={genres.value} onChange={genres.onChange} />
+      <GenreChips value={genresField.value} onChange={genresField.onChange} />
     </ScrollScreen>
   );
 }

@@ -1,6 +1,8 @@
+import { formatAmount } from '@/ui/deals/dealText';
+import { parseLocalDate } from '@/core/localDate';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/i18n/format';
+import { formatDate, joinDetails } from '@/i18n/format';
 import { formatTimeAgo } from '@/i18n/formatTimeAgo';
 
 /** Returns what a log entry did, and a line that says to what, by whom and when. */
@@ -22,4 +24,17 @@ export function describeAction(action: Schemas['ModerationAction']): {
       formatTimeAgo(action.created_at),
     ]),
   };
+}
+
+const LEADING_ISO_DATE = /^\d{4}-\d{2}-\d{2}/;
+
+/** A prompt's `summary` starts with an ISO date, and a payout's is an amount and a currency code. */
+export function formatActionSummary({ kind, summary }: Schemas['ModerationAction']): string {
+  if (kind === 'prompt_set' || kind === 'prompt_cleared') {
+    return summary.replace(LEADING_ISO_DATE, (date) => formatDate(parseLocalDate(date)));
+  }
+  const [amount, currency] = summary.split(' ');
+  return kind === 'payout_recorded' && amount && currency
+    ? formatAmount(amount, currency)
+    : summary;
 }

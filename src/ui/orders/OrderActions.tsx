@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsPaying } from '@/ui/deals/usePayment';
 import type { Schemas } from '@/core/types';
 import { DealActions } from '@/ui/deals/DealActions';
 import { formatAmount, getHandleText } from '@/ui/deals/dealText';
@@ -20,7 +21,8 @@ const PRIMARY_ACTIONS: OrderAction[] = ['pay', 'ship', 'confirm_received', 'rate
 /** A button for each action that the server allows now. */
 export function OrderActions({ order }: { order: Schemas['Order'] }) {
   const { t } = useTranslation();
-  const payment = useOrderPayment(order.id);
+  const startPayment = useOrderPayment();
+  const isPaying = useIsPaying(order.id);
   const cancellation = useCancelOrder(order.id);
   const shipment = useShipOrder(order.id);
   const receipt = useConfirmReceived(order.id);
@@ -38,7 +40,7 @@ export function OrderActions({ order }: { order: Schemas['Order'] }) {
       getLabel={(action) => t(`orders.actions.${action}`, { handle })}
       onShip={shipment.mutateAsync}
       handlers={{
-        pay: { onPress: payment.mutate, isBusy: payment.isPending },
+        pay: { onPress: () => startPayment(order.id), isBusy: isPaying },
         cancel: {
           onPress: () => cancellation.mutate(undefined, { onError: showErrorToast }),
           isBusy: cancellation.isPending,

@@ -1,3 +1,4 @@
+import { omitPhotos } from '@/ui/market/omitPhotos';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Cover, type CoverSource } from '@/ui/components/Cover';
@@ -16,7 +17,7 @@ const COVER_SIZE = 64;
 export function OrderItem({ item, detail }: OrderItemProps) {
   return (
     <Row gap="md">
-      <Cover source={item} size={COVER_SIZE} />
+      <Cover source={omitPhotos(item)} size={COVER_SIZE} />
       <Column isFlexible gap="xs">
         <Column>
           <AppText variant="bodyStrong" numberOfLines={2}>

@@ -3,6 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useActionCount } from '@/ui/deals/queries';
 import type { Schemas } from '@/core/types';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -25,6 +26,7 @@ export function OrderList() {
   return (
     <PagedList
       query={useOrders()}
+      onRefresh={useActionCount('orders').refetch}
       renderItem={(order) => <OrderRow order={order} />}
       emptyState={
         <EmptyState

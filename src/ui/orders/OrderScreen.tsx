@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
+import { CounterpartyRow } from '@/ui/deals/CounterpartyRow';
 import type { Schemas } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
 import { Card, ListCard } from '@/ui/components/Card';
@@ -39,6 +41,7 @@ export function OrderScreen({ orderId }: { orderId: string }) {
 function OrderDetails({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isBuyer = order.role === 'buyer';
+  const counterparty = getCounterparty(order);
   const isReversed = order.state === 'cancelled' || order.state === 'refunded';
   return (
     <>
@@ -58,11 +61,25 @@ function OrderDetails({ order }: { order: Order }) {
           />
         </ListCard>
       )}
+      {!isBuyer && order.state === 'completed' && (
+        <ListCard>
+          <ListRow
+            icon={Wallet}
+            title={t('orders.openEarnings')}
+            onPress={() => router.push('/my-market?section=earnings')}
+          />
+        </ListCard>
+      )}
       <Timeline steps={buildOrderTimeline(order)} />
       {order.dispute && <DisputeCard dispute={order.dispute} />}
       {!isBuyer && <ShipTo order={order} />}
       <AmountsCard amounts={order} payout={isBuyer || isReversed ? undefined : order} />
-      <PartyRatings ratings={order.ratings} counterpartyId={getCounterparty(order)?.id} />
+      {counterparty && (
+        <Card>
+          <CounterpartyRow user={counterparty} />
+        </Card>
+      )}
+      <PartyRatings ratings={order.ratings} counterpartyId={counterparty?.id} />
       {isBuyer && <ShipTo order={order} />}
       {order.photos.length > 0 && (
         <Card>

@@ -1,13 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useRequestId } from '@/ui/deals/useRequestId';
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { useDealMutation } from '@/ui/deals/queries';
+import { getPollInterval, useDealMutation, usePollingOptions } from '@/ui/deals/queries';
 import { usePayment } from '@/ui/deals/usePayment';
-
-const PAYMENT_POLL_INTERVAL_MS = 15_000;
 
 const toOrderParams = (orderId: string) => ({ params: { path: { order_id: orderId } } });
 
@@ -23,19 +22,11 @@ export function useIsPaymentAvailable(): boolean {
 
 export function useOrders() {
   const api = useApi();
-  return usePagedQuery(['orders', 'list'], (cursor) =>
-    unwrap(api.GET('/orders', { params: { query: { cursor } } })),
+  return usePagedQuery(
+    ['orders', 'list'],
+    (cursor) => unwrap(api.GET('/orders', { params: { query: { cursor } } })),
+    usePollingOptions(),
   );
-}
-
-/** Returns the number of orders that the user has to pay or ship, or 0 if it is unknown. */
-export function useOrderActionCount(): number {
-  const api = useApi();
-  const { data } = useQuery({
-    queryKey: ['orders', 'action-count'],
-    queryFn: () => unwrap(api.GET('/orders/action-count')),
-  });
-  return data?.count ?? 0;
 }
 
 /** Loads an order. While a payment is open, it also has the server ask the provider. */
@@ -51,25 +42,24 @@ export function useOrder(orderId: string) {
       return unwrap(api.POST('/orders/{order_id}/payment/refresh', params)).catch(() => order);
     },
     staleTime: 0,
-    refetchInterval: ({ state: { data } }) =>
-      (data?.state === 'pending_payment' || data?.payment_status === 'refund_pending') &&
-      PAYMENT_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => getPollInterval(state.data),
   });
 }
 
 export function useCreateOrder() {
   const api = useApi();
-  return useDealMutation('orders', (body: Schemas['OrderCreateRequest']) =>
-    unwrap(api.POST('/orders', { body })),
+  const getRequestId = useRequestId();
+  return useDealMutation('orders', (body: Omit<Schemas['OrderCreateRequest'], 'id'>) =>
+    unwrap(api.POST('/orders', { body: { ...body, id: getRequestId(body) } })),
   );
 }
 
-export function useOrderPayment(orderId: string) {
+export function useOrderPayment() {
   const api = useApi();
   const queryClient = useQueryClient();
   return usePayment({
-    returnPath: `order/${orderId}`,
-    startCheckout: (returnUrl) =>
+    kind: 'order',
+    startCheckout: (orderId, returnUrl) =>
       unwrap(
         api.POST('/orders/{order_id}/payment', {
           ...toOrderParams(orderId),

@@ -7,7 +7,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useServices } from '@/providers/ServicesProvider';
 import { useApi } from '@/providers/SessionProvider';
 import { hasErrorCode } from '@/services/api/errors';
 import { Banner, OfflineBanner } from '@/ui/components/Banner';
@@ -65,7 +64,6 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
   const { negotiation, initialRecordIds, initialRecords, requiredRecordId } = props;
   const { t } = useTranslation();
   const api = useApi();
-  const [termsId] = useState(useServices().createId);
   const [pickerRole, setPickerRole] = useState<TradeRole | null>(null);
   const { control, handleSubmit, formState, setValue } = useForm<TermsFormValues>({
     resolver: zodResolver(termsFormSchema),
@@ -89,8 +87,7 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
   }
 
   const submission = useMutation({
-    mutationFn: (validValues: TermsFormValues) =>
-      props.onSubmit(toTermsInput(termsId, validValues)),
+    mutationFn: (validValues: TermsFormValues) => props.onSubmit(toTermsInput(validValues)),
     async onError(error, sentValues) {
       if (!OUTDATED_RECORD_CODES.some((code) => hasErrorCode(error, code))) return;
       // If the reload fails, the records stay as they are and the next attempt is refused again.

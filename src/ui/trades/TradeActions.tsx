@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useIsPaying } from '@/ui/deals/usePayment';
 import type { Schemas } from '@/core/types';
 import { type ActionHandler, DealActions } from '@/ui/deals/DealActions';
 import { formatAmount, getHandleText } from '@/ui/deals/dealText';
@@ -11,7 +12,7 @@ import {
   useShipTrade,
   useTopUpPayment,
 } from '@/ui/trades/queries';
-import { getOtherUser, type Trade } from '@/ui/trades/tradeSides';
+import { getCounterparty, type Trade } from '@/ui/trades/tradeSides';
 
 type TradeAction = Schemas['TradeAction'];
 
@@ -23,9 +24,10 @@ const PRIMARY_ACTIONS: TradeAction[] = ['accept', 'pay', 'ship', 'confirm_receiv
 export function TradeActions({ trade }: { trade: Trade }) {
   const { t } = useTranslation();
   const confirmedAction = useConfirmedAction(trade.id);
-  const payment = useTopUpPayment(trade.id);
+  const startPayment = useTopUpPayment();
+  const isPaying = useIsPaying(trade.id);
   const shipment = useShipTrade(trade.id);
-  const handle = getHandleText(getOtherUser(trade));
+  const handle = getHandleText(getCounterparty(trade));
   const amount = formatAmount(trade.terms.cash_top_up, trade.terms.currency);
   const isAllowed = (action: TradeAction) => trade.actions.includes(action);
 
@@ -62,7 +64,7 @@ export function TradeActions({ trade }: { trade: Trade }) {
         confirm_received: buildConfirmedHandler('confirm_received'),
         counter: { onPress: () => router.push(`/trade/${trade.id}/counter`) },
         set_address: { onPress: () => router.push(`/trade/${trade.id}/address`) },
-        pay: { onPress: payment.mutate, isBusy: payment.isPending },
+        pay: { onPress: () => startPayment(trade.id), isBusy: isPaying },
       }}
     />
   );

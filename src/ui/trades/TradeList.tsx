@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useActionCount } from '@/ui/deals/queries';
 import type { Schemas } from '@/core/types';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -15,7 +16,7 @@ import { formatShortDate, getHandleText, STATUS_COLORS } from '@/ui/deals/dealTe
 import { SPACING } from '@/ui/tokens';
 import { CoverPair } from '@/ui/trades/CoverPair';
 import { useTrades } from '@/ui/trades/queries';
-import { getOtherUser, getSide, OTHER_ROLES } from '@/ui/trades/tradeSides';
+import { getCounterparty, getSide, OTHER_ROLES } from '@/ui/trades/tradeSides';
 import { abbreviateSide, getTradeHeadline } from '@/ui/trades/tradeText';
 
 /** The user's trades. The server puts those that need action first. */
@@ -24,6 +25,7 @@ export function TradeList() {
   return (
     <PagedList
       query={useTrades()}
+      onRefresh={useActionCount('trades').refetch}
       renderItem={(trade) => <TradeRow trade={trade} />}
       emptyState={
         <EmptyState
@@ -57,7 +59,7 @@ function TradeRow({ trade }: { trade: Schemas['TradeSummary'] }) {
           <AppText variant="detail" color="textMuted" numberOfLines={1}>
             {joinDetails([
               formatShortDate(trade.created_at),
-              t('trades.list.with', { handle: getHandleText(getOtherUser(trade)) }),
+              t('trades.list.with', { handle: getHandleText(getCounterparty(trade)) }),
             ])}
           </AppText>
           <AppText variant="detailStrong" color={STATUS_COLORS[trade.group]}>

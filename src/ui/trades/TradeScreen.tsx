@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
+import { CounterpartyRow } from '@/ui/deals/CounterpartyRow';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card, Separator } from '@/ui/components/Card';
-import { UserRow } from '@/ui/components/UserRow';
 import { AddressCard } from '@/ui/deals/AddressCard';
 import { DealScreen } from '@/ui/deals/DealScreen';
 import { DeclinedBanner } from '@/ui/deals/DeclinedBanner';
@@ -18,7 +18,7 @@ import { CoverPair } from '@/ui/trades/CoverPair';
 import { OfferHistory, OfferMessage } from '@/ui/trades/OfferHistory';
 import { useTrade } from '@/ui/trades/queries';
 import { TradeActions } from '@/ui/trades/TradeActions';
-import { getOtherUser, type Trade } from '@/ui/trades/tradeSides';
+import { getCounterparty, type Trade } from '@/ui/trades/tradeSides';
 import { TradeTerms } from '@/ui/trades/TradeTerms';
 import { getTradeHeadline } from '@/ui/trades/tradeText';
 import { buildTradeTimeline } from '@/ui/trades/tradeTimeline';
@@ -29,7 +29,7 @@ export function TradeScreen({ tradeId }: { tradeId: string }) {
     <DealScreen
       title={t('trades.title')}
       query={useTrade(tradeId)}
-      getCounterparty={getOtherUser}
+      getCounterparty={getCounterparty}
       renderActions={(trade) => <TradeActions trade={trade} />}
     >
       {(trade) => <TradeDetails trade={trade} />}
@@ -49,13 +49,13 @@ function TradeDetails({ trade }: { trade: Trade }) {
       </AppText>
       <OutdatedBanner trade={trade} />
       <DeclinedBanner subject={trade} />
-      <OtherUserCard trade={trade} hasMessage={isNegotiating} />
+      <CounterpartyCard trade={trade} hasMessage={isNegotiating} />
       {trade.ship_to && trade.actions.includes('ship') && (
         <AddressCard address={trade.ship_to} title={t('orders.address.title')} />
       )}
       {!isNegotiating && timeline}
       {trade.dispute && <DisputeCard dispute={trade.dispute} />}
-      <PartyRatings ratings={trade.ratings} counterpartyId={getOtherUser(trade)?.id} />
+      <PartyRatings ratings={trade.ratings} counterpartyId={getCounterparty(trade)?.id} />
       <TradeTerms trade={trade} />
       {isNegotiating && timeline}
       <OwnAddress trade={trade} />
@@ -78,18 +78,13 @@ function OutdatedBanner({ trade }: { trade: Trade }) {
   );
 }
 
-function OtherUserCard({ trade, hasMessage }: { trade: Trade; hasMessage: boolean }) {
-  const { t } = useTranslation();
-  const user = getOtherUser(trade);
+function CounterpartyCard({ trade, hasMessage }: { trade: Trade; hasMessage: boolean }) {
+  const user = getCounterparty(trade);
   const offer = trade.versions.at(-1);
   if (!user) return null;
-  const rating =
-    user.seller_rating === null
-      ? t('orders.rating.emptyTitle')
-      : t('trades.rating', { stars: user.seller_rating.toFixed(1), count: user.rating_count });
   return (
     <Card>
-      <UserRow user={user} subtitle={rating} trailing={<CoverPair trade={trade} />} isCompact />
+      <CounterpartyRow user={user} trailing={<CoverPair trade={trade} />} />
       {hasMessage && !!offer?.message && (
         <>
           <Separator />

@@ -1,34 +1,25 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useRequestId } from '@/ui/deals/useRequestId';
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { useDealMutation } from '@/ui/deals/queries';
+import { getPollInterval, useDealMutation, usePollingOptions } from '@/ui/deals/queries';
 import { usePayment } from '@/ui/deals/usePayment';
 
 /** The actions that need only the user's confirmation. */
 export type ConfirmedAction = 'accept' | 'decline' | 'withdraw' | 'cancel' | 'confirm_received';
 
-const POLL_INTERVAL_MS = 30_000;
-
 const toTradeParams = (tradeId: string) => ({ params: { path: { trade_id: tradeId } } });
 
 export function useTrades() {
   const api = useApi();
-  return usePagedQuery(['trades', 'list'], (cursor) =>
-    unwrap(api.GET('/trades', { params: { query: { cursor } } })),
+  return usePagedQuery(
+    ['trades', 'list'],
+    (cursor) => unwrap(api.GET('/trades', { params: { query: { cursor } } })),
+    usePollingOptions(),
   );
-}
-
-/** Returns the number of trades that wait for the user, or 0 if it is unknown. */
-export function useTradeActionCount(): number {
-  const api = useApi();
-  const { data } = useQuery({
-    queryKey: ['trades', 'action-count'],
-    queryFn: () => unwrap(api.GET('/trades/action-count')),
-  });
-  return data?.count ?? 0;
 }
 
 export function useTrade(tradeId: string) {
@@ -37,22 +28,28 @@ export function useTrade(tradeId: string) {
     queryKey: ['trades', tradeId],
     queryFn: () => unwrap(api.GET('/trades/{trade_id}', toTradeParams(tradeId))),
     staleTime: 0,
-    refetchInterval: ({ state: { data } }) =>
-      (data?.group !== 'closed' || data.payment_status === 'refund_pending') && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => getPollInterval(state.data),
   });
 }
 
 export function useProposeTrade() {
   const api = useApi();
-  return useDealMutation('trades', (body: Schemas['TradeCreateRequest']) =>
-    unwrap(api.POST('/trades', { body })),
+  const getRequestId = useRequestId();
+  return useDealMutation('trades', (body: Omit<Schemas['TradeCreateRequest'], 'id'>) =>
+    unwrap(api.POST('/trades', { body: { ...body, id: getRequestId(body) } })),
   );
 }
 
 export function useCounterTrade(tradeId: string) {
   const api = useApi();
-  return useDealMutation('trades', (body: Schemas['TradeCounterRequest']) =>
-    unwrap(api.POST('/trades/{trade_id}/counter', { ...toTradeParams(tradeId), body })),
+  const getRequestId = useRequestId();
+  return useDealMutation('trades', (body: Omit<Schemas['TradeCounterRequest'], 'id'>) =>
+    unwrap(
+      api.POST('/trades/{trade_id}/counter', {
+        ...toTradeParams(tradeId),
+        body: { ...body, id: getRequestId(body) },
+      }),
+    ),
   );
 }
 
@@ -93,18 +90,20 @@ export function useDisputeTrade(tradeId: string) {
   );
 }
 
-export function useTopUpPayment(tradeId: string) {
+export function useTopUpPayment() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const params = toTradeParams(tradeId);
   return usePayment({
-    returnPath: `trade/${tradeId}`,
-    startCheckout: (returnUrl) =>
+    kind: 'trade',
+    startCheckout: (tradeId, returnUrl) =>
       unwrap(
-        api.POST('/trades/{trade_id}/payment', { ...params, body: { return_url: returnUrl } }),
+        api.POST('/trades/{trade_id}/payment', {
+          ...toTradeParams(tradeId),
+          body: { return_url: returnUrl },
+        }),
       ),
-    refresh: () =>
-      unwrap(api.POST('/trades/{trade_id}/payment/refresh', params)).finally(() =>
+    refresh: (tradeId) =>
+      unwrap(api.POST('/trades/{trade_id}/payment/refresh', toTradeParams(tradeId))).finally(() =>
         queryClient.invalidateQueries({ queryKey: ['trades'] }),
       ),
   });

@@ -11,7 +11,7 @@ import type { TradeRecord, TradeRole, TradeSide } from '@/ui/trades/tradeSides';
 export const MAX_RECORDS_PER_SIDE = 10;
 export const MAX_MESSAGE_LENGTH = 1000;
 
-export type TermsInput = Omit<Schemas['TradeCreateRequest'], 'listing_id'>;
+export type TermsInput = Omit<Schemas['TradeCreateRequest'], 'id' | 'listing_id'>;
 
 const recordsSchema = z
   .array(z.custom<TradeRecord>())
@@ -44,11 +44,10 @@ export function getRecordIds({ proposer, receiver }: RecordsByRole): RecordIdsBy
 }
 
 /** `values` must have passed the schema. */
-export function toTermsInput(id: string, values: TermsFormValues): TermsInput {
+export function toTermsInput(values: TermsFormValues): TermsInput {
   const payer = values.payer === 'none' ? null : values.payer;
   const recordIds = getRecordIds(values);
   return {
-    id,
     offered_record_ids: recordIds.proposer,
     requested_record_ids: recordIds.receiver,
     cash_top_up: toDecimalAmount(payer ? getFormSide(values, payer).topUp : 0),

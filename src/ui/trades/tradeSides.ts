@@ -35,7 +35,7 @@ export function findParty(trade: Schemas['TradeOverview'], role: TradeRole) {
   return trade.parties.find((party) => party.role === role);
 }
 
-export function getOtherUser(trade: Schemas['TradeSummary']): Schemas['RatedUser'] | null {
+export function getCounterparty(trade: Schemas['TradeSummary']): Schemas['RatedUser'] | null {
   return trade[OTHER_ROLES[trade.role]];
 }
 

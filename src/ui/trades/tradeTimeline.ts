@@ -5,7 +5,7 @@ import type { TimelineStep } from '@/ui/deals/Timeline';
 import { buildRefundSteps, formatEventDetail } from '@/ui/deals/timelineSteps';
 import {
   findParty,
-  getOtherUser,
+  getCounterparty,
   isAwaitingPayment,
   OTHER_ROLES,
   type Trade,
@@ -21,8 +21,10 @@ export function buildTradeTimeline(trade: Trade): TimelineStep[] {
     ({ kind }) => kind === 'proposed' || kind === 'countered',
   );
   const events = trade.events.slice(offerIndex).filter((event) => !isFirstAddress(trade, event));
+  // A late payment's refund follows the event that closed the trade.
+  const stateEventIndex = events.findLastIndex(({ kind }) => kind !== 'late_payment_refunded');
   const pastSteps = events.map((event, index): TimelineStep => {
-    const status = index === events.length - 1 ? getLastEventStatus(trade) : 'done';
+    const status = index === stateEventIndex ? getStateStatus(trade) : 'done';
     return { key: `event-${index}`, status, ...describeEvent(trade, event) };
   });
   return [
@@ -38,13 +40,13 @@ function isFirstAddress({ events }: Trade, event: TradeEvent): boolean {
   return event === addressEvents.find(({ actor_role: actor }) => actor === event.actor_role);
 }
 
-function getLastEventStatus({ state }: Trade): TimelineStep['status'] {
+function getStateStatus({ state }: Trade): TimelineStep['status'] {
   if (state === 'completed') return 'done';
   return state === 'cancelled' || state === 'declined' ? 'failed' : 'current';
 }
 
 function describeEvent(trade: Trade, { kind, actor_role: actor, created_at }: TradeEvent) {
-  const name = actor === trade.role ? i18n.t('trades.you') : getHandleText(getOtherUser(trade));
+  const name = actor === trade.role ? i18n.t('trades.you') : getHandleText(getCounterparty(trade));
   const tracking = kind === 'shipped' && actor ? findParty(trade, actor)?.tracking : null;
   return {
     title: i18n.t(`trades.events.${kind}`, { name }),
@@ -58,7 +60,7 @@ function buildUpcomingStep(key: string, title: string, detail?: string): Timelin
 
 function buildPartyStep(trade: Trade, name: StepName, role: TradeRole, detail?: string) {
   const title = i18n.t(`trades.steps.${name}.${role === trade.role ? 'own' : 'other'}`, {
-    handle: getHandleText(getOtherUser(trade)),
+    handle: getHandleText(getCounterparty(trade)),
   });
   return buildUpcomingStep(`${name}-${role}`, title, detail);
 }

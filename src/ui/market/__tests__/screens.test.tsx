@@ -106,6 +106,34 @@ test('a failed publication is retried with the same id and terms', async () => {
   expect(second.body).toEqual(first.body);
 });
 
+test('an edit after a lost response is applied to the published listing', async () => {
+  const api = createApi();
+  api.on('post', '/listings', () => createErrorResponse(500, 'server_error'));
+  await renderApp(`/listing/new?recordId=${record.id}`, api);
+  await fillListingForm();
+  await pressButton('Publish listing');
+  api.on('post', '/listings', () => buildListing({ price: '20.00' }));
+
+  fireEvent.changeText(screen.getByLabelText('Price'), '18');
+  await pressButton('Publish listing');
+
+  expect(api.requests.find(({ method }) => method === 'patch')).toMatchObject({
+    path: `/listings/${listRequests(api, 'post')[0].body.id}`,
+    body: { price: '18.00' },
+  });
+});
+
+test('My Market counts an order that is paid while it is open', async () => {
+  const api = createApi();
+  api.on('get', '/orders/action-count', () => ({ count: 0 }));
+  await renderApp('/my-market?section=listings', api);
+
+  api.on('get', '/orders/action-count', () => ({ count: 1 }));
+  await advanceTime(30_000);
+
+  expect(screen.getByRole('tab', { name: 'Orders · 1' })).toBeOnTheScreen();
+});
+
 test('a listed record cannot be deleted from its menu', async () => {
   const api = createApi(buildListing(), [{ ...record, market_state: 'listed' }]);
   await renderApp(`/record/${record.id}`, api);

@@ -109,3 +109,22 @@ test('a taken room name is explained once', async () => {
 
   expect(screen.getByText(/already a room/)).toBeOnTheScreen();
 });
+
+test('a room that the server already has with another topic says so', async () => {
+  const api = createModeratorApi();
+  api.on('post', '/moderation/rooms', ({ body }) => ({
+    ...body,
+    topic: 'Echo',
+    genres: [],
+    member_count: 0,
+    here_count: 0,
+    is_member: false,
+  }));
+  await renderApp('/moderation/room', api);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Dub');
+  fireEvent.changeText(screen.getByLabelText('Topic'), 'Echo and bass');
+  await pressButton('Create room');
+
+  expect(screen.getByText(/last changes weren’t saved/)).toBeOnTheScreen();
+});

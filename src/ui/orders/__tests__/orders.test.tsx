@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { GeneratedCover } from '@/ui/components/GeneratedCover';
 import type { Schemas } from '@/core/types';
 import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
@@ -101,6 +102,46 @@ describe('Checkout', () => {
     expect(screen.getByText(/The seller has just changed this listing/)).toBeOnTheScreen();
   });
 
+  test('shows a record without a cover as the Market does, and not by its photo', async () => {
+    await renderApp('/checkout/listing-1', createCheckoutApi());
+
+    expect(screen.UNSAFE_getByType(GeneratedCover).props.title).toBe('Slow Burn');
+  });
+
+  test('says that the order exists when its response was lost', async () => {
+    const api = createCheckoutApi();
+    await renderApp('/checkout/listing-1', api);
+    api.on('post', '/orders', () => createErrorResponse(500, 'server_error'));
+    api.on('get', '/listings/{listing_id}', () =>
+      buildListing({ state: 'reserved', order_id: 'order-1' }),
+    );
+
+    await pressButton('Pay $25.00');
+
+    expect(screen.getByText(/went through with the address you sent first/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'View order' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['an unchanged order reuses its id', ADDRESS.city, 1],
+    ['an edited order gets a new id', 'Leiden', 2],
+  ])('after a failure, %s', async (_, city, expectedIdCount) => {
+    const api = createCheckoutApi();
+    const ids: string[] = [];
+    api.on('post', '/orders', ({ body }) => {
+      ids.push(body.id);
+      return createErrorResponse(500, 'server_error');
+    });
+    await renderApp('/checkout/listing-1', api);
+    await pressButton('Pay $25.00');
+
+    fireEvent.changeText(screen.getByLabelText('City or town'), city);
+    await pressButton('Pay $25.00');
+
+    expect(ids).toHaveLength(2);
+    expect(new Set(ids).size).toBe(expectedIdCount);
+  });
+
   test('is unavailable without a payment provider', async () => {
     const api = createCheckoutApi();
     api.on('get', '/payments/availability', () => ({ is_available: false }));
@@ -133,6 +174,35 @@ describe('Order Status', () => {
 
     expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('LX 1');
+  });
+
+  test('opens the profile of the other party', async () => {
+    await renderApp('/order/order-1', createOrderApi(buildOrder()));
+
+    fireEvent.press(screen.getByRole('link', { name: /theo_digs/ }));
+    await advanceTime();
+
+    expect(screen).toHavePathname('/user/theo_digs');
+  });
+
+  test('shows a shipment that happens while it is open', async () => {
+    const events = buildOrderEvents('created', 'paid');
+    const api = createOrderApi(buildOrder({ state: 'paid', actions: [], events }));
+    await renderApp('/order/order-1', api);
+
+    api.on('get', '/orders/{order_id}', () => buildOrder({ state: 'shipped' }));
+    await advanceTime(30_000);
+
+    expect(screen.getByRole('heading', { name: 'On its way' })).toBeOnTheScreen();
+  });
+
+  test('confirms no receipt when the dialog is cancelled', async () => {
+    const { api, services } = await renderApp('/order/order-1', createOrderApi(buildOrder()));
+    jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
+
+    await pressButton('Confirm received');
+
+    expect(api.requests.map(({ path }) => path)).not.toContain('/orders/order-1/receive');
   });
 
   test('sends a rating', async () => {

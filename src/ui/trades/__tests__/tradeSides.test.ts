@@ -34,7 +34,7 @@ test.each(['', '0.50', '100001', 'ten'])('a top-up of "%s" is refused', (amount)
 });
 
 test('an amount without a payer is not sent', () => {
-  expect(toTermsInput('terms-1', { ...FORM_VALUES, amount: '20' })).toMatchObject({
+  expect(toTermsInput({ ...FORM_VALUES, amount: '20' })).toMatchObject({
     cash_top_up: '0.00',
     top_up_payer: null,
   });

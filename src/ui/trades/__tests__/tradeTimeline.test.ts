@@ -100,3 +100,15 @@ test('the timeline shows a changed address, and not a first one', () => {
     'theo_digs changed the address',
   ]);
 });
+
+test('a late payment leaves the expiry as the failed step', () => {
+  const events = [
+    buildTradeEvent('proposed', 'proposer'),
+    buildTradeEvent('payment_expired'),
+    buildTradeEvent('late_payment_refunded'),
+  ];
+
+  const steps = buildTradeTimeline(buildTrade({ state: 'cancelled', group: 'closed', events }));
+
+  expect(steps.map(({ status }) => status)).toEqual(['done', 'failed', 'done']);
+});

@@ -84,6 +84,23 @@ test('a counter that is refused for a regraded record shows the new grade and ke
   expect(screen.getByLabelText('Message (optional)')).toHaveDisplayValue('Deal?');
 });
 
+test('a counter that is edited after a lost response is refused, and not dropped', async () => {
+  const api = await openForm('/trade/trade-1/counter');
+  let storedId: string | undefined;
+  api.on('post', '/trades/{trade_id}/counter', ({ body }) => {
+    if (body.id === storedId) return buildTrade();
+    if (storedId) return createErrorResponse(409, 'trade_state_conflict');
+    storedId = body.id;
+    return createErrorResponse(500, 'server_error');
+  });
+  await pressButton('Send counter-offer');
+
+  fireEvent.changeText(screen.getByLabelText('Message (optional)'), 'Deal?');
+  await pressButton('Send counter-offer');
+
+  expect(screen.getByText(/^That didn’t go through/)).toBeOnTheScreen();
+});
+
 test('a trade shows the difference between the sides', async () => {
   await renderApp('/trade/trade-1', createTradeApi());
 
