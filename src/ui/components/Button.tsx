@@ -67,6 +67,7 @@ export function Button({
 const useStyles = createThemedStyles((colors) => ({
   button: {
     minHeight: TOUCH_TARGET + 2,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CollectionRecord } from '@/core/types';
 import { useRecordValue } from '@/hooks/useCollection';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Cover, type CoverSource } from '@/ui/components/Cover';
@@ -36,6 +37,7 @@ export function RecordRow({
   onPress,
   onLongPress,
 }: RecordRowProps) {
+  const isNarrow = useIsNarrow();
   const content = (
     <Row gap="md" style={styles.row}>
       {leading}
@@ -44,7 +46,7 @@ export function RecordRow({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {record.title}
         </AppText>
-        <AppText variant="detail" color="textMuted" numberOfLines={1}>
+        <AppText variant="detail" color="textMuted" numberOfLines={isNarrow ? 2 : 1}>
           {subtitle}
         </AppText>
         {!!detail && (
@@ -67,12 +69,16 @@ export function RecordRow({
 /** The media grade and live value of an owned record, for a row's `trailing`. */
 export function GradeAndValue({ record }: { record: CollectionRecord }) {
   const value = useRecordValue(record);
+  const isNarrow = useIsNarrow();
   return (
-    <Row>
+    <Row style={isNarrow && styles.stacked}>
       {record.media_grade && <GradeChip label={record.media_grade} />}
       <PriceTag value={value} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm + 2 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm + 2 },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: SPACING.xs },
+});

@@ -71,7 +71,13 @@ export function TabScreen({
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <Row style={styles.tabHeader}>
-        <AppText role="heading" variant="title" numberOfLines={1} style={styles.tabTitle}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.tabTitle}
+        >
           {title}
         </AppText>
         {actions}

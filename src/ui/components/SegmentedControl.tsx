@@ -40,7 +40,11 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
           >
-            <AppText variant="detailStrong" color={isSelected ? 'text' : 'textMuted'}>
+            <AppText
+              variant="detailStrong"
+              color={isSelected ? 'text' : 'textMuted'}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -53,12 +57,14 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
   equalWidth: { flex: 1 },
-  labelWidth: { flexGrow: 1, flexShrink: 1 },
+  labelWidth: { flexGrow: 1 },
+  label: { textAlign: 'center' },
   segment: {
     minHeight: 34,
     alignItems: 'center',
