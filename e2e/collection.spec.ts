@@ -54,3 +54,13 @@ test('the index jumps to the artists under a letter', async ({ app, page, mara }
 
   await expect(page.getByRole('button', { name: /Velvet Arcade/ }).first()).toBeInViewport();
 });
+
+test('a 320 by 640 screen shows a whole record below the overview', async ({ app, page, mara }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await app.openAs(mara);
+
+  await expect(page.getByText(/streak at risk/)).toBeVisible();
+  const firstRecord = page.getByRole('button', { name: /Blue Hours/ }).first();
+  await expect(firstRecord).toBeInViewport({ ratio: 0.9 });
+});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCollection, useOwnedRecords } from '@/hooks/useCollection';
 import { useSyncError } from '@/hooks/useSync';
+import { useIsShortScreen } from '@/ui/collection/useIsShortScreen';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { ImportStatusBanner } from '@/ui/import/ImportStatusBanner';
 import { StreakRiskBanner } from '@/ui/listening/StreakRiskBanner';
@@ -20,14 +21,15 @@ interface CollectionOverviewProps {
 export function CollectionOverview({ tab, onTabChange }: CollectionOverviewProps) {
   const { t } = useTranslation();
   const hasRecords = useOwnedRecords().length > 0;
+  const isCompact = useIsShortScreen();
   const syncError = useSyncError();
   const isLoading = useCollection((state) => !state.hasSynced) && !syncError;
   return (
     <>
       <SyncBanner />
       <ImportStatusBanner />
-      {(hasRecords || isLoading) && <ValueCard />}
-      {hasRecords && <StreakRiskBanner />}
+      {(hasRecords || isLoading) && <ValueCard isCompact={isCompact} />}
+      {hasRecords && <StreakRiskBanner isCompact={isCompact} />}
       <SegmentedControl
         options={COLLECTION_TABS.map((value) => ({ value, label: t(`collection.tabs.${value}`) }))}
         value={tab}

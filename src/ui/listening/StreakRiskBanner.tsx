@@ -12,20 +12,22 @@ import { useStreak } from '@/ui/listening/useStreak';
 import { SPACING } from '@/ui/tokens';
 
 /** Renders nothing unless the streak ends at midnight. */
-export function StreakRiskBanner() {
+export function StreakRiskBanner({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const { currentDays, isAtRisk } = useStreak();
   if (!isAtRisk) return null;
   return (
-    <Card style={styles.card}>
-      <Icon icon={Flame} size={26} color="accentText" />
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      <Icon icon={Flame} size={isCompact ? 20 : 26} color="accentText" />
       <Column isFlexible>
-        <AppText variant="bodyStrong">
+        <AppText variant={isCompact ? 'detailStrong' : 'bodyStrong'}>
           {t('listening.risk.title', { dayCount: currentDays })}
         </AppText>
-        <AppText variant="detail" color="textMuted">
-          {t('listening.risk.message')}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="detail" color="textMuted">
+            {t('listening.risk.message')}
+          </AppText>
+        )}
       </Column>
       <Button
         label={t('listening.risk.action')}
@@ -38,4 +40,5 @@ export function StreakRiskBanner() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  compactCard: { gap: SPACING.sm, paddingVertical: SPACING.xs + 2, paddingRight: SPACING.xs + 2 },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import {
@@ -30,58 +30,24 @@ import { TotalText } from '@/ui/value/TotalText';
 import { UngradedSummary } from '@/ui/value/UngradedSummary';
 import { useCollectionValue } from '@/ui/value/useCollectionValue';
 
-const SPARKLINE_HEIGHT = 52;
-const SPARKLINE_WIDTH_FRACTION = 0.29;
+const SPARKLINE_SIZES = { full: { width: 108, height: 52 }, compact: { width: 52, height: 36 } };
 /** Fewer pending prices than this arrive too quickly to deserve a progress bar. */
 const MIN_PROGRESS_COUNT = 5;
 
 /** The collection's total, which opens the Value screen. Its trend is price movement only. */
-export function ValueCard() {
+export function ValueCard({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const hasSynced = useCollection((state) => state.hasSynced);
-  const { total, recordCount, valuedCount, ungradedCount } = useCollectionValue();
-  const snapshots = useSnapshots().data;
-  const today = getUtcDate(new Date());
-  const movement = useMemo(
-    () =>
-      accumulatePriceMovement(
-        selectPeriod(snapshots ?? [], 'month', { date: today, amount: total }),
-      ),
-    [snapshots, today, total],
-  );
-  const hasMovement = movement.some(({ amount }) => amount !== 0);
+  const { recordCount, ungradedCount } = useCollectionValue();
 
   if (!hasSynced && recordCount === 0) return <ValueCardSkeleton />;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <Touchable accessibilityHint={t('value.card.hint')} onPress={() => router.push('/value')}>
-        <Row>
-          <Column isFlexible>
-            <AppText variant="detail" color="textMuted">
-              {t('value.total')}
-            </AppText>
-            <TotalText />
-          </Column>
-          {hasMovement && <Sparkline points={movement} />}
-        </Row>
-        <Row>
-          <Column isFlexible>
-            {hasMovement && (
-              <AppText variant="detail" color="textMuted">
-                <ChangeText amount={movement.at(-1)?.amount ?? 0} /> {t('value.card.movement')}
-              </AppText>
-            )}
-            <AppText variant="detail" color="textMuted">
-              {valuedCount === recordCount
-                ? t('common.recordCount', { count: recordCount })
-                : t('value.valuedCount', { valuedCount, count: recordCount })}
-            </AppText>
-          </Column>
-          <Icon icon={ChevronRight} color="textMuted" />
-        </Row>
+        {isCompact ? <CompactSummary /> : <FullSummary />}
       </Touchable>
       <PricingStatus />
-      {ungradedCount > 0 && (
+      {ungradedCount > 0 && !isCompact && (
         <>
           <Separator />
           <Row>
@@ -96,9 +62,80 @@ export function ValueCard() {
   );
 }
 
-function Sparkline({ points }: { points: readonly ValuePoint[] }) {
-  const width = useWindowDimensions().width * SPARKLINE_WIDTH_FRACTION;
-  const size = { width, height: SPARKLINE_HEIGHT };
+/** Returns the past month's running price movement, or null if no price moved. */
+function usePriceMovement(): ValuePoint[] | null {
+  const { total } = useCollectionValue();
+  const snapshots = useSnapshots().data;
+  const today = getUtcDate(new Date());
+  return useMemo(() => {
+    const points = accumulatePriceMovement(
+      selectPeriod(snapshots ?? [], 'month', { date: today, amount: total }),
+    );
+    return points.some(({ amount }) => amount !== 0) ? points : null;
+  }, [snapshots, today, total]);
+}
+
+function FullSummary() {
+  const { t } = useTranslation();
+  const movement = usePriceMovement();
+  return (
+    <>
+      <Row>
+        <Column isFlexible>
+          <AppText variant="detail" color="textMuted">
+            {t('value.total')}
+          </AppText>
+          <TotalText />
+        </Column>
+        {movement && <Sparkline points={movement} size={SPARKLINE_SIZES.full} />}
+      </Row>
+      <Row>
+        <Column isFlexible>
+          {movement && (
+            <AppText variant="detail" color="textMuted">
+              <ChangeText amount={movement.at(-1)?.amount ?? 0} /> {t('value.card.movement')}
+            </AppText>
+          )}
+          <RecordCountText />
+        </Column>
+        <Icon icon={ChevronRight} color="textMuted" />
+      </Row>
+    </>
+  );
+}
+
+function CompactSummary() {
+  const movement = usePriceMovement();
+  return (
+    <Row>
+      <Column isFlexible>
+        <TotalText variant="title" />
+        <RecordCountText />
+      </Column>
+      {movement && <Sparkline points={movement} size={SPARKLINE_SIZES.compact} />}
+      <Icon icon={ChevronRight} color="textMuted" />
+    </Row>
+  );
+}
+
+function RecordCountText() {
+  const { t } = useTranslation();
+  const { recordCount, valuedCount } = useCollectionValue();
+  return (
+    <AppText variant="detail" color="textMuted">
+      {valuedCount === recordCount
+        ? t('common.recordCount', { count: recordCount })
+        : t('value.valuedCount', { valuedCount, count: recordCount })}
+    </AppText>
+  );
+}
+
+interface SparklineProps {
+  points: readonly ValuePoint[];
+  size: { width: number; height: number };
+}
+
+function Sparkline({ points, size }: SparklineProps) {
   return (
     <Svg aria-hidden {...size}>
       <AreaLine points={plotPoints(points, getAmountDomain(points), size)} baseline={size.height} />
@@ -142,4 +179,7 @@ function ValueCardSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm + 2, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm + 2, paddingVertical: SPACING.md },
+  compactCard: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
+});
