@@ -15,7 +15,7 @@ export interface ValueGroup<Key> extends ValueSubtotal {
 
 export interface PurchaseTotals {
   paid: number;
-  worth: number;
+  currentValue: number;
   recordCount: number;
 }
 
@@ -64,11 +64,11 @@ export function sumByDecade(valuedRecords: readonly ValuedRecord[]): ValueGroup<
 
 /** Covers only the records that have both a value and a purchase price. */
 export function sumPurchases(valuedRecords: readonly ValuedRecord[]): PurchaseTotals {
-  const totals = { paid: 0, worth: 0, recordCount: 0 };
+  const totals = { paid: 0, currentValue: 0, recordCount: 0 };
   for (const { record, amount } of valuedRecords) {
     if (record.purchase_price === null) continue;
     totals.paid += toMinorUnits(record.purchase_price);
-    totals.worth += amount;
+    totals.currentValue += amount;
     totals.recordCount += 1;
   }
   return totals;

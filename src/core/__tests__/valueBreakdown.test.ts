@@ -48,5 +48,5 @@ test('purchases count a gift and omit a record without a purchase price', () => 
     buildValuedRecord(9000, { purchase_price: null }),
   ]);
 
-  expect(totals).toEqual({ paid: 1250, worth: 4000, recordCount: 2 });
+  expect(totals).toEqual({ paid: 1250, currentValue: 4000, recordCount: 2 });
 });

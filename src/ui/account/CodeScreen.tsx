@@ -119,11 +119,14 @@ function ResendButton({ enabledAtMs, ...button }: ResendButtonProps) {
     return <Button {...button} label={t('account.code.resend')} variant="secondary" />;
   return (
     <View style={styles.countdown}>
-      <AppText color="textMuted">{t('account.code.resendCountdown', { count })}</AppText>
+      <AppText color="textMuted" style={styles.countdownText}>
+        {t('account.code.resendCountdown', { count })}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  countdown: { minHeight: TOUCH_TARGET + 2, alignItems: 'center', justifyContent: 'center' },
+  countdown: { minHeight: TOUCH_TARGET + 2, justifyContent: 'center' },
+  countdownText: { textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getDefaultSort, sortRecords } from '@/core/recordSort';
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { useAccount } from '@/providers/UserProvider';
 import { CatalogNotConfigured, CatalogSearch } from '@/ui/catalog/CatalogSearch';
@@ -96,12 +97,7 @@ function RecentRecords() {
   const { t } = useTranslation();
   const ownedRecords = useOwnedRecords();
   const recentRecords = useMemo(
-    () =>
-      ownedRecords
-        .map((record) => ({ record, createdAt: Date.parse(record.created_at) }))
-        .sort((first, second) => second.createdAt - first.createdAt)
-        .slice(0, RECENT_RECORD_COUNT)
-        .map(({ record }) => record),
+    () => sortRecords(ownedRecords, getDefaultSort('added')).slice(0, RECENT_RECORD_COUNT),
     [ownedRecords],
   );
   if (recentRecords.length === 0) return null;

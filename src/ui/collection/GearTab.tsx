@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGear, useOwnedRecords } from '@/hooks/useCollection';
 import { useRequestSync } from '@/hooks/useSync';
-import { AddGearButton } from '@/ui/collection/AddButton';
+import { AddGearButton } from '@/ui/collection/AddButtons';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { ScrollScreen, TabScreen } from '@/ui/components/Screen';
 import { ListSkeleton } from '@/ui/components/Skeleton';

@@ -64,7 +64,7 @@ function SelectionMark({ isSelected }: { isSelected: boolean }) {
   );
 }
 
-function Tags({ record, style }: { record: CollectionRecord; style: StyleProp<ViewStyle> }) {
+function RecordTags({ record, style }: { record: CollectionRecord; style: StyleProp<ViewStyle> }) {
   return (
     <Row style={style}>
       <PriceTag value={useRecordValue(record)} />
@@ -106,7 +106,7 @@ export const RecordTile = memo(function RecordTile(props: RecordItemProps & { co
           {spinDetail}
         </AppText>
       )}
-      <Tags record={record} style={styles.tileTags} />
+      <RecordTags record={record} style={styles.tileTags} />
     </RecordTouchable>
   );
 });
@@ -128,7 +128,10 @@ export const RecordListItem = memo(function RecordListItem(
             detail={joinDetails([spinDetail, copyDetail])}
             leading={isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
             trailing={
-              <Tags record={record} style={areTagsStacked ? styles.stackedTags : styles.rowTags} />
+              <RecordTags
+                record={record}
+                style={areTagsStacked ? styles.stackedTags : styles.rowTags}
+              />
             }
           />
         </RecordTouchable>

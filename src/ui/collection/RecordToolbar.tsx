@@ -73,8 +73,8 @@ export function RecordToolbar({
 }: RecordToolbarProps) {
   const { t } = useTranslation();
   const { isNarrow } = useGridLayout();
-  const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [visibleSheet, setVisibleSheet] = useState<'sort' | 'filter' | null>(null);
+  const closeSheet = () => setVisibleSheet(null);
   const { sort, searchText, hasFilter } = query;
   const isGrid = view === 'grid';
   const searchLabel = t('collection.search.placeholder', { count: query.ownedRecords.length });
@@ -96,13 +96,13 @@ export function RecordToolbar({
           icon={ArrowUpDown}
           variant="secondary"
           accessibilityLabel={t('collection.sort.heading')}
-          onPress={() => setOpenSheet('sort')}
+          onPress={() => setVisibleSheet('sort')}
         />
         <IconButton
           icon={SlidersHorizontal}
           variant={hasFilter ? 'primary' : 'secondary'}
           accessibilityLabel={t('collection.filter.title')}
-          onPress={() => setOpenSheet('filter')}
+          onPress={() => setVisibleSheet('filter')}
         />
       </Row>
       {hasFilter && <ChosenFilterChips query={query} />}
@@ -124,12 +124,12 @@ export function RecordToolbar({
         />
       </Row>
       <SortSheet
-        isOpen={openSheet === 'sort'}
+        isOpen={visibleSheet === 'sort'}
         onClose={closeSheet}
         sort={sort}
         onChange={query.setSort}
       />
-      <FilterSheet isOpen={openSheet === 'filter'} onClose={closeSheet} query={query} />
+      <FilterSheet isOpen={visibleSheet === 'filter'} onClose={closeSheet} query={query} />
     </Column>
   );
 }

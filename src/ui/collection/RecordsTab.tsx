@@ -8,7 +8,7 @@ import type { TextInput } from 'react-native';
 import type { CollectionRecord } from '@/core/types';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePreference } from '@/hooks/usePreference';
-import { AddRecordsButton } from '@/ui/collection/AddButton';
+import { AddRecordsButton } from '@/ui/collection/AddButtons';
 import { RecordList, type RecordView } from '@/ui/collection/RecordList';
 import { RecordToolbar } from '@/ui/collection/RecordToolbar';
 import { SelectionBar } from '@/ui/collection/SelectionBar';

@@ -22,13 +22,13 @@ export function SelectionBar({ selection }: { selection: Selection }) {
   const styles = useStyles();
   const { records, isActive, stop } = selection;
   const { setGrade, setShelfLocation, deleteRecords } = useBulkActions(records, stop);
-  const [openSheet, setOpenSheet] = useState<'media' | 'sleeve' | 'shelf' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [visibleSheet, setVisibleSheet] = useState<'media' | 'sleeve' | 'shelf' | null>(null);
+  const closeSheet = () => setVisibleSheet(null);
 
   const actions = [
-    { label: t('common.grade.mediaTitle'), icon: Disc3, run: () => setOpenSheet('media') },
-    { label: t('common.grade.sleeveTitle'), icon: DiscAlbum, run: () => setOpenSheet('sleeve') },
-    { label: t('collection.selection.shelf'), icon: Library, run: () => setOpenSheet('shelf') },
+    { label: t('common.grade.mediaTitle'), icon: Disc3, run: () => setVisibleSheet('media') },
+    { label: t('common.grade.sleeveTitle'), icon: DiscAlbum, run: () => setVisibleSheet('sleeve') },
+    { label: t('collection.selection.shelf'), icon: Library, run: () => setVisibleSheet('shelf') },
     { label: t('common.delete'), icon: Trash2, run: deleteRecords, color: 'danger' as const },
   ];
 
@@ -57,13 +57,13 @@ export function SelectionBar({ selection }: { selection: Selection }) {
           kind={kind}
           title={t(`common.grade.${kind}Title`)}
           isRequired
-          isOpen={openSheet === kind}
+          isOpen={visibleSheet === kind}
           onClose={closeSheet}
           onChange={(grade) => setGrade(`${kind}_grade`, grade)}
         />
       ))}
       <ShelfSheet
-        isOpen={openSheet === 'shelf'}
+        isOpen={visibleSheet === 'shelf'}
         onClose={closeSheet}
         canRemove={records.some((record) => record.shelf_location !== '')}
         onSave={setShelfLocation}

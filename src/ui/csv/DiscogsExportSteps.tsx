@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/providers/ServicesProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Column, Row } from '@/ui/components/Layout';
-import { createThemedStyles } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 
 const DISCOGS_EXPORT_URL = 'https://www.discogs.com/users/export';
@@ -13,7 +13,6 @@ const STEP_NAMES = ['request', 'download', 'choose'] as const;
 export function DiscogsExportSteps() {
   const { t } = useTranslation();
   const { browser } = useServices();
-  const styles = useStyles();
   return (
     <Column gap="md">
       {STEP_NAMES.map((name, index) => (
@@ -36,8 +35,8 @@ export function DiscogsExportSteps() {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   step: { alignItems: 'flex-start' },
   number: { minWidth: SPACING.md },
   text: { flex: 1 },
-}));
+});

@@ -5,15 +5,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { Gear } from '@/core/types';
 import { useRepositories } from '@/hooks/useCollection';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { i18n } from '@/i18n';
 import { AppText } from '@/ui/components/AppText';
-import { ErrorBanner } from '@/ui/components/Banner';
+import { ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Chip } from '@/ui/components/Chip';
 import { Column, Row } from '@/ui/components/Layout';
@@ -21,34 +19,11 @@ import { PhotoSourceSheet } from '@/ui/components/PhotoSourceSheet';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { FormTextField } from '@/ui/components/TextField';
 import { GEAR_TYPES, getGearName } from '@/ui/gear/gearDetails';
+import { gearFormSchema, type GearFormValues, toFormValues } from '@/ui/gear/gearFormSchema';
 import { GearPicture } from '@/ui/gear/GearPicture';
 import { playHaptic } from '@/ui/haptics';
 import { goBack } from '@/ui/navigation/goBack';
 import { showErrorToast, showToast } from '@/ui/toast';
-
-const MAX_NAME_LENGTH = 100;
-const MAX_NOTES_LENGTH = 5000;
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, { error: () => i18n.t('gear.tooLong', { maxLength }) });
-}
-
-const gearSchema = z.object({
-  type: z.enum(GEAR_TYPES),
-  brand: createTextSchema(MAX_NAME_LENGTH).min(1, { error: () => i18n.t('gear.brandRequired') }),
-  model: createTextSchema(MAX_NAME_LENGTH),
-  notes: createTextSchema(MAX_NOTES_LENGTH),
-  photoUri: z.string().nullable(),
-});
-type GearValues = z.infer<typeof gearSchema>;
-
-function getDefaultValues(gear: Gear | undefined): GearValues {
-  const { type = 'turntable', brand = '', model = '', notes = '', photo } = gear ?? {};
-  return { type, brand, model, notes, photoUri: photo?.url ?? null };
-}
 
 /** Edits `gear`, which must not change while the form is open, or creates gear without it. */
 export function GearForm({ gear }: { gear?: Gear }) {
@@ -57,27 +32,27 @@ export function GearForm({ gear }: { gear?: Gear }) {
   const confirm = useConfirm();
   const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
   const { control, formState, handleSubmit, setFocus, setValue } = useForm({
-    resolver: zodResolver(gearSchema),
-    defaultValues: getDefaultValues(gear),
+    resolver: zodResolver(gearFormSchema),
+    defaultValues: toFormValues(gear),
   });
   const [type, photoUri] = useWatch({ control, name: ['type', 'photoUri'] });
   const { allowClose } = useDiscardConfirmation(formState.isDirty);
   const setPhotoUri = (uri: string | null) => setValue('photoUri', uri, { shouldDirty: true });
 
-  function close(): void {
+  function closeForm(): void {
     allowClose();
     goBack();
   }
 
   const save = useMutation({
-    mutationFn: (values: GearValues) => {
+    mutationFn: (values: GearFormValues) => {
       if (!gear) return repository.create(values);
-      const isPhotoChanged = values.photoUri !== getDefaultValues(gear).photoUri;
+      const isPhotoChanged = values.photoUri !== toFormValues(gear).photoUri;
       return repository.update(gear, isPhotoChanged ? values : { ...values, photoUri: undefined });
     },
     onSuccess: () => {
       playHaptic('success');
-      close();
+      closeForm();
     },
   });
 
@@ -91,7 +66,7 @@ export function GearForm({ gear }: { gear?: Gear }) {
     if (!isConfirmed) return;
     await repository.remove(deletedGear.id);
     showToast({ message: t('gear.delete.done') });
-    close();
+    closeForm();
   }
 
   return (
@@ -101,12 +76,13 @@ export function GearForm({ gear }: { gear?: Gear }) {
           <ErrorBanner error={save.error} />
           <Button
             label={t('common.save')}
-            isBusy={save.isPending}
+            isBusy={save.isPending || save.isSuccess}
             onPress={handleSubmit((values) => save.mutate(values))}
           />
         </>
       }
     >
+      <OfflineBanner areEditsSaved />
       <Row gap="lg">
         <GearPicture
           type={type}

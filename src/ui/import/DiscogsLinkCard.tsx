@@ -43,11 +43,11 @@ export function DiscogsLinkCard({ startsImport }: DiscogsLinkCardProps) {
       confirmLabel: t('imports.link.disconnect'),
       isDestructive: true,
     });
-    if (isConfirmed) runAlone(unlink.mutate);
+    if (isConfirmed) resetAndRun(unlink.mutate);
   }
 
   /** Clears the outcome of the previous action, so that only the latest is shown. */
-  function runAlone(action: () => void) {
+  function resetAndRun(action: () => void) {
     for (const mutation of [startImport, link, unlink]) mutation.reset();
     action();
   }
@@ -73,13 +73,13 @@ export function DiscogsLinkCard({ startsImport }: DiscogsLinkCardProps) {
           label={t(account.catalog_linked ? 'imports.link.reconnect' : 'imports.link.connect')}
           isBusy={link.isPending}
           isDisabled={!isOnline}
-          onPress={() => runAlone(link.mutate)}
+          onPress={() => resetAndRun(link.mutate)}
         />
       )}
       {account.catalog_available && isUsable && startsImport && (
         <ImportControls
           isStarting={startImport.isPending}
-          onStart={() => runAlone(startImport.mutate)}
+          onStart={() => resetAndRun(startImport.mutate)}
         />
       )}
       {account.catalog_linked && (

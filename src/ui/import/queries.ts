@@ -13,7 +13,7 @@ const SKIPPED_ITEMS_KEY = ['import', 'skipped'];
 const POLL_INTERVAL_MS = 1000;
 
 /** Returns the function that fetches what a newly received job implies: records and link state. */
-function useFollowJob(): (job: ImportJob) => Promise<void> {
+function useSyncJobEffects(): (job: ImportJob) => Promise<void> {
   const session = useSession();
   const queryClient = useQueryClient();
   const requestSync = useRequestSync();
@@ -32,12 +32,12 @@ function useFollowJob(): (job: ImportJob) => Promise<void> {
 /** The user's latest import, or null. It is polled while it runs. */
 export function useImportJob() {
   const api = useApi();
-  const followJob = useFollowJob();
+  const syncJobEffects = useSyncJobEffects();
   return useQuery({
     queryKey: JOB_KEY,
     queryFn: async () => {
       const [job = null] = (await unwrap(api.GET('/imports'))).results;
-      if (job) await followJob(job);
+      if (job) await syncJobEffects(job);
       return job;
     },
     staleTime: 0,
@@ -48,13 +48,13 @@ export function useImportJob() {
 function useJobMutation<Input>(sendRequest: (input: Input) => Promise<ImportJob>) {
   const session = useSession();
   const queryClient = useQueryClient();
-  const followJob = useFollowJob();
+  const syncJobEffects = useSyncJobEffects();
   return useMutation({
     mutationFn: sendRequest,
     async onSuccess(job) {
       // A poll that left before this request would bring back the earlier state.
       await queryClient.cancelQueries({ queryKey: JOB_KEY });
-      await followJob(job);
+      await syncJobEffects(job);
       queryClient.setQueryData(JOB_KEY, job);
       await queryClient.invalidateQueries({ queryKey: SKIPPED_ITEMS_KEY });
     },

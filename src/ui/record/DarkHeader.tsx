@@ -16,7 +16,7 @@ import { DARK_COLORS, SPACING, TOUCH_TARGET } from '@/ui/tokens';
 
 interface DarkHeaderProps {
   title: string;
-  action: ReactNode;
+  action?: ReactNode;
   /** The opacity of the bar and its title. The buttons are always opaque. */
   opacity?: SharedValue<number>;
 }
@@ -42,7 +42,7 @@ export function DarkHeader({ title, action, opacity }: DarkHeaderProps) {
               {title}
             </AppText>
           </Animated.View>
-          {action}
+          {action ?? <View style={styles.actionSpacer} />}
         </Row>
       </View>
     </FixedScheme>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   background: { backgroundColor: DARK_COLORS.background },
   bar: { height: DARK_HEADER_HEIGHT, paddingHorizontal: SPACING.xs },
+  actionSpacer: { width: TOUCH_TARGET },
   title: { flex: 1 },
   titleText: { textAlign: 'center' },
 });

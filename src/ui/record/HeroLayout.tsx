@@ -10,7 +10,7 @@ import { Column } from '@/ui/components/Layout';
 import { BottomBar } from '@/ui/components/Screen';
 import { DarkHeader } from '@/ui/record/DarkHeader';
 import { createThemedStyles } from '@/ui/theme';
-import { DARK_COLORS, GUTTER, SPACING, TOUCH_TARGET } from '@/ui/tokens';
+import { DARK_COLORS, GUTTER, SPACING } from '@/ui/tokens';
 
 interface HeroLayoutProps {
   title: string;
@@ -35,11 +35,7 @@ export function HeroLayout(props: PropsWithChildren<HeroLayoutProps>) {
 
   return (
     <Column isFlexible>
-      <DarkHeader
-        title={title}
-        opacity={headerOpacity}
-        action={headerAction ?? <View style={styles.actionSpacer} />}
-      />
+      <DarkHeader title={title} opacity={headerOpacity} action={headerAction} />
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
         <View style={styles.overscroll} />
         {hero}
@@ -53,7 +49,6 @@ export function HeroLayout(props: PropsWithChildren<HeroLayoutProps>) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  actionSpacer: { width: TOUCH_TARGET },
   // Keeps the light header buttons on a dark ground while iOS bounces at the top.
   overscroll: { height: 1000, marginTop: -1000, backgroundColor: DARK_COLORS.background },
   panel: {

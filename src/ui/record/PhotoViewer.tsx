@@ -44,7 +44,7 @@ export function PhotoViewer({ photos, initialPhotoId, renderAction }: PhotoViewe
     <View style={styles.screen}>
       <DarkHeader
         title={t('record.photos.label', { number: currentIndex + 1, total: photos.length })}
-        action={renderAction?.(currentPhoto) ?? <View style={styles.actionSpace} />}
+        action={renderAction?.(currentPhoto)}
       />
       <FlatList
         ref={pager}
@@ -110,7 +110,6 @@ function ThumbnailStrip({ photos, currentIndex, onSelect }: ThumbnailStripProps)
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
-  actionSpace: { width: TOUCH_TARGET },
   strip: { position: 'absolute', left: 0, right: 0 },
   stripContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GUTTER },
   thumbnailFrame: { padding: 2, borderWidth: 2, borderRadius: 8, borderColor: 'transparent' },

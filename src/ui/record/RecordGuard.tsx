@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CollectionRecord } from '@/core/types';
-import { useCollection, useRecord } from '@/hooks/useCollection';
-import { useRequestSync, useSyncError } from '@/hooks/useSync';
+import { useRecord } from '@/hooks/useCollection';
 import { Button } from '@/ui/components/Button';
 import { Cover } from '@/ui/components/Cover';
 import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { ErrorState } from '@/ui/components/ErrorState';
+import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { RADIUS } from '@/ui/tokens';
@@ -30,20 +29,15 @@ export function RecordGuard({ recordId, allowsDeleted, children }: RecordGuardPr
   return (
     <ScrollScreen>
       <Stack.Screen options={{ headerShown: true, title: '' }} />
-      <MissingRecord tombstone={record} />
+      <FirstSyncGate skeleton={<RecordSkeleton />}>
+        <MissingRecord tombstone={record} />
+      </FirstSyncGate>
     </ScrollScreen>
   );
 }
 
 function MissingRecord({ tombstone }: { tombstone?: CollectionRecord }) {
   const { t } = useTranslation();
-  const hasSynced = useCollection((state) => state.hasSynced);
-  const syncError = useSyncError();
-  const requestSync = useRequestSync();
-
-  if (!tombstone && !hasSynced) {
-    return syncError ? <ErrorState error={syncError} onRetry={requestSync} /> : <RecordSkeleton />;
-  }
   return (
     <EmptyState
       illustration={

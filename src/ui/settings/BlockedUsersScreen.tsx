@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/core/types';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
-import { Avatar } from '@/ui/components/Avatar';
 import { Button } from '@/ui/components/Button';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { ListRow } from '@/ui/components/ListRow';
 import { PagedList } from '@/ui/components/PagedList';
+import { UserRow } from '@/ui/components/UserRow';
 import { useBlockedUsers, useSetBlocked } from '@/ui/profile/queries';
 import { showErrorToast, showToast } from '@/ui/toast';
 
@@ -53,9 +52,8 @@ function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
   }
 
   return (
-    <ListRow
-      leading={<Avatar handle={handle} url={user.avatar_url} />}
-      title={handle}
+    <UserRow
+      user={user}
       trailing={
         <Button
           label={t('profiles.blocked.unblock')}

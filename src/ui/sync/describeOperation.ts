@@ -3,6 +3,7 @@ import type { Operation } from '@/db/outbox';
 import { i18n } from '@/i18n';
 import { sync } from '@/i18n/en/sync';
 import type { CoverSource } from '@/ui/components/Cover';
+import { getGearName } from '@/ui/gear/gearDetails';
 
 type FieldName = keyof typeof sync.fields;
 
@@ -39,7 +40,7 @@ function describeSubject(
   }
   if ('gearId' in operation) {
     const item = 'fields' in operation ? operation.fields : gear.get(operation.gearId);
-    return { subject: item ? `${item.brand} ${item.model}`.trim() : i18n.t('sync.unknownGear') };
+    return { subject: item ? getGearName(item) : i18n.t('sync.unknownGear') };
   }
   return { subject: i18n.t('sync.unknownSpin') };
 }

@@ -15,21 +15,21 @@ import { createThemedStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { AmountRow } from '@/ui/value/AmountRow';
 import { ChangeText } from '@/ui/value/ChangeText';
-import { useShortList } from '@/ui/value/useShortList';
+import { useCollapsibleList } from '@/ui/value/useCollapsibleList';
 
 interface BreakdownProps {
   /** The most valuable first. */
   valuedRecords: readonly ValuedRecord[];
 }
 
-const MOST_VALUABLE_COUNTS = { short: 3, long: 20 };
-const SHORT_GENRE_COUNT = 6;
+const MOST_VALUABLE_COUNTS = { collapsed: 3, expanded: 20 };
+const COLLAPSED_GENRE_COUNT = 6;
 
 export function MostValuableSection({ valuedRecords }: BreakdownProps) {
   const { t } = useTranslation();
-  const { visibleItems, action } = useShortList(
-    valuedRecords.slice(0, MOST_VALUABLE_COUNTS.long),
-    MOST_VALUABLE_COUNTS.short,
+  const { visibleItems, action } = useCollapsibleList(
+    valuedRecords.slice(0, MOST_VALUABLE_COUNTS.expanded),
+    MOST_VALUABLE_COUNTS.collapsed,
   );
   return (
     <Section title={t('value.mostValuable')} action={action}>
@@ -51,7 +51,7 @@ export function MostValuableSection({ valuedRecords }: BreakdownProps) {
 export function GenreSection({ valuedRecords }: BreakdownProps) {
   const { t } = useTranslation();
   const groups = useMemo(() => sumByGenre(valuedRecords), [valuedRecords]);
-  const { visibleItems, action } = useShortList(groups, SHORT_GENRE_COUNT);
+  const { visibleItems, action } = useCollapsibleList(groups, COLLAPSED_GENRE_COUNT);
   return (
     <Section title={t('value.groups.byGenre')} action={action}>
       <Card>
@@ -88,8 +88,11 @@ export function DecadeSection({ valuedRecords }: BreakdownProps) {
 export function PurchaseSection({ valuedRecords }: BreakdownProps) {
   const { t } = useTranslation();
   const { formatRounded } = useMoneyFormat();
-  const { paid, worth, recordCount } = useMemo(() => sumPurchases(valuedRecords), [valuedRecords]);
-  const { gain } = roundParts({ paid, gain: worth - paid });
+  const { paid, currentValue, recordCount } = useMemo(
+    () => sumPurchases(valuedRecords),
+    [valuedRecords],
+  );
+  const { gain } = roundParts({ paid, gain: currentValue - paid });
   return (
     <Section title={t('value.purchases.title')}>
       <Card>
@@ -99,7 +102,7 @@ export function PurchaseSection({ valuedRecords }: BreakdownProps) {
               <AppText variant="detailStrong">{formatRounded(paid)}</AppText>
             </AmountRow>
             <AmountRow label={t('value.purchases.worth')}>
-              <AppText variant="detailStrong">{formatRounded(worth)}</AppText>
+              <AppText variant="detailStrong">{formatRounded(currentValue)}</AppText>
             </AmountRow>
             <Separator />
             <AmountRow label={t(gain < 0 ? 'value.purchases.loss' : 'value.purchases.gain')}>

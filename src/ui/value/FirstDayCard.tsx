@@ -8,7 +8,7 @@ import { useColors } from '@/ui/theme';
 
 const HEIGHT = 56;
 const MIDDLE = HEIGHT / 2;
-const COMING_DAY_POSITIONS = ['21%', '36%', '51%', '66%', '81%', '96%'];
+const FUTURE_DAY_X_OFFSETS = ['21%', '36%', '51%', '66%', '81%', '96%'];
 
 /** Stands in for the chart until a second day exists: today's dot, and the days to come. */
 export function FirstDayCard() {
@@ -26,7 +26,7 @@ export function FirstDayCard() {
           strokeWidth={2}
           strokeDasharray="4 5"
         />
-        {COMING_DAY_POSITIONS.map((x) => (
+        {FUTURE_DAY_X_OFFSETS.map((x) => (
           <Circle key={x} cx={x} cy={MIDDLE} r={4} fill={surface} stroke={borderStrong} />
         ))}
         <Circle cx={18} cy={MIDDLE} r={18} fill={accent} fillOpacity={0.16} />

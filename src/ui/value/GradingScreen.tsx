@@ -40,7 +40,7 @@ export function GradingScreen() {
         icon={Undo2}
         variant="secondary"
         isDisabled={queue.gradedCount + queue.skippedCount === 0}
-        onPress={queue.undo}
+        onPress={queue.undoDecision}
         style={styles.footerButton}
       />
       {record ? (
@@ -48,7 +48,7 @@ export function GradingScreen() {
           label={t('value.queue.skip')}
           icon={SkipForward}
           variant="secondary"
-          onPress={() => queue.decide(null)}
+          onPress={() => queue.gradeRecord(null)}
           style={styles.footerButton}
         />
       ) : (
@@ -66,7 +66,10 @@ export function GradingScreen() {
             <>
               <Progress queue={queue} />
               <RecordHeader record={record} />
-              <GradeButtons valuation={findValuation(record, valuations)} onPress={queue.decide} />
+              <GradeButtons
+                valuation={findValuation(record, valuations)}
+                onPress={queue.gradeRecord}
+              />
             </>
           ) : (
             <Outcome queue={queue} />

@@ -26,7 +26,7 @@ import { RADIUS } from '@/ui/tokens';
 import { AmountRow } from '@/ui/value/AmountRow';
 import { ChangeText } from '@/ui/value/ChangeText';
 import { FirstDayCard } from '@/ui/value/FirstDayCard';
-import { formatDay } from '@/ui/value/format';
+import { formatUtcDate } from '@/ui/value/format';
 import { useSnapshots } from '@/ui/value/queries';
 import { useCollectionValue } from '@/ui/value/useCollectionValue';
 import { CHART_HEIGHT, ValueChart } from '@/ui/value/ValueChart';
@@ -44,12 +44,12 @@ export function HistoryCard(props: HistoryCardProps) {
   const hasUnsentEdits = useCollection(({ outbox }) =>
     outbox.some(({ status }) => status === 'pending'),
   );
-  const isBehind = !!snapshots && snapshots.at(-1)?.amount !== total && !hasUnsentEdits;
+  const areSnapshotsStale = !!snapshots && snapshots.at(-1)?.amount !== total && !hasUnsentEdits;
   const today = getUtcDate(new Date());
 
   useEffect(() => {
-    if (isBehind) void refetch({ cancelRefetch: false });
-  }, [isBehind, refetch, total]);
+    if (areSnapshotsStale) void refetch({ cancelRefetch: false });
+  }, [areSnapshotsStale, refetch, total]);
 
   if (snapshots?.some(({ date }) => date < today)) {
     return (
@@ -101,7 +101,9 @@ function PeriodCard({
     <Card>
       <Column gap="xs">
         <AmountRow
-          label={selectedPoint ? formatDay(selectedPoint.date) : t(`value.periods.names.${period}`)}
+          label={
+            selectedPoint ? formatUtcDate(selectedPoint.date) : t(`value.periods.names.${period}`)
+          }
         >
           <AppText variant="bodyStrong">
             {selectedPoint ? formatRounded(selectedPoint.amount) : formatChange(totalChange)}

@@ -11,9 +11,9 @@ import { RecordRow } from '@/ui/components/RecordRow';
 import { Section } from '@/ui/components/Section';
 import { ChangeText } from '@/ui/value/ChangeText';
 import { useMovers } from '@/ui/value/queries';
-import { useShortList } from '@/ui/value/useShortList';
+import { useCollapsibleList } from '@/ui/value/useCollapsibleList';
 
-const SHORT_LIST_LENGTH = 3;
+const COLLAPSED_MOVER_COUNT = 3;
 
 interface MoverSectionProps {
   direction: 'risers' | 'fallers';
@@ -32,7 +32,7 @@ export function MoverSection({ direction, period }: MoverSectionProps) {
       { record, previous: toMinorUnits(mover.previous_value), current: toMinorUnits(mover.value) },
     ];
   });
-  const { visibleItems, action } = useShortList(movers, SHORT_LIST_LENGTH);
+  const { visibleItems, action } = useCollapsibleList(movers, COLLAPSED_MOVER_COUNT);
   if (movers.length === 0) return null;
 
   return (

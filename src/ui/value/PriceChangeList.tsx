@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/components/Touchable';
 import { SPACING } from '@/ui/tokens';
 import { AmountRow } from '@/ui/value/AmountRow';
 import { ChangeText } from '@/ui/value/ChangeText';
-import { formatDay } from '@/ui/value/format';
+import { formatUtcDate } from '@/ui/value/format';
 import { usePriceChanges } from '@/ui/value/queries';
 
 /** The latest change of a release's price at `grade`, which expands to the earlier ones. */
@@ -43,7 +43,7 @@ export function PriceChangeList({ releaseId, grade }: { releaseId: number; grade
       {isExpanded && (
         <Column gap="sm">
           {changes.map(({ date, amount, previousAmount }) => (
-            <AmountRow key={date} label={formatDay(date)}>
+            <AmountRow key={date} label={formatUtcDate(date)}>
               <ChangeText amount={amount - previousAmount} variant="detail" />
               <AppText variant="detailStrong" style={styles.price}>
                 {formatExact(amount)}

@@ -1,18 +1,14 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { roundSubtotals, UNVALUED_CAUSES } from '@/core/collectionValue';
+import { roundSubtotals } from '@/core/collectionValue';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
-import { formatNumber } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
-import { Card, ListCard } from '@/ui/components/Card';
+import { Card } from '@/ui/components/Card';
 import { Row } from '@/ui/components/Layout';
-import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
-import { useCauseTexts } from '@/ui/value/useCauseTexts';
 import { useCollectionValue } from '@/ui/value/useCollectionValue';
 
 /** The records split between community sales, estimates and no value. */
@@ -61,30 +57,6 @@ export function SourceSection() {
           {t('value.sources.explanation')}
         </AppText>
       </Card>
-    </Section>
-  );
-}
-
-/** A row for each reason that records have no value. Renders nothing when all have one. */
-export function UnvaluedSection() {
-  const { t } = useTranslation();
-  const getCauseTexts = useCauseTexts();
-  const { unvaluedRecords } = useCollectionValue();
-  const causes = UNVALUED_CAUSES.filter((cause) => unvaluedRecords[cause].length > 0);
-  if (causes.length === 0) return null;
-  return (
-    <Section title={t('value.sources.unvalued')}>
-      <ListCard>
-        {causes.map((cause) => (
-          <ListRow
-            key={cause}
-            title={getCauseTexts(cause).title}
-            subtitle={getCauseTexts(cause).remedy}
-            value={formatNumber(unvaluedRecords[cause].length)}
-            onPress={() => router.push(`/value/unvalued/${cause}`)}
-          />
-        ))}
-      </ListCard>
     </Section>
   );
 }

@@ -21,7 +21,7 @@ import {
   getY,
   plotPoints,
 } from '@/ui/value/chartGeometry';
-import { formatDay } from '@/ui/value/format';
+import { formatUtcDate } from '@/ui/value/format';
 
 interface ValueChartProps {
   /** At least two, oldest first. */
@@ -68,7 +68,7 @@ export function ValueChart({ points, selectedDate, onSelect }: ValueChartProps) 
   const selectedPoint = plottedPoints.find(({ date }) => date === selectedDate);
   const description = t('value.chart.description', {
     firstAmount: formatRounded(firstPoint.amount),
-    firstDate: formatDay(firstPoint.date),
+    firstDate: formatUtcDate(firstPoint.date),
     lastAmount: formatRounded(lastPoint.amount),
     low: formatRounded(dataDomain.min),
     high: formatRounded(dataDomain.max),
@@ -151,7 +151,7 @@ function DateAxis({ firstDate, lastDate, width }: DateAxisProps) {
     <Row gap="xs" style={styles.dateAxis}>
       {getDateTicks(firstDate, lastDate, width).map((date) => (
         <AxisLabel key={date}>
-          {date === lastDate ? t('value.chart.today') : formatDay(date, options)}
+          {date === lastDate ? t('value.chart.today') : formatUtcDate(date, options)}
         </AxisLabel>
       ))}
     </Row>

@@ -30,9 +30,10 @@ import { GradingActions } from '@/ui/value/GradingActions';
 import { HistoryCard, HistorySkeleton } from '@/ui/value/HistoryCard';
 import { MoverSection } from '@/ui/value/MoverSection';
 import { useRefreshValue } from '@/ui/value/queries';
-import { SourceSection, UnvaluedSection } from '@/ui/value/SourceSection';
+import { SourceSection } from '@/ui/value/SourceSection';
 import { TotalText } from '@/ui/value/TotalText';
 import { UngradedSummary } from '@/ui/value/UngradedSummary';
+import { UnvaluedSection } from '@/ui/value/UnvaluedSection';
 import { useCollectionValue } from '@/ui/value/useCollectionValue';
 
 export function ValueScreen() {

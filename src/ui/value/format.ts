@@ -8,6 +8,6 @@ export function formatValueRange({ low, high }: ValueRange, money: MoneyFormat):
 }
 
 /** Formats a `YYYY-MM-DD` day as that same day in every time zone. */
-export function formatDay(date: string, options?: Intl.DateTimeFormatOptions): string {
+export function formatUtcDate(date: string, options?: Intl.DateTimeFormatOptions): string {
   return formatDate(parseLocalDate(date), options);
 }

@@ -46,14 +46,14 @@ export function useGradingQueue() {
     onError: showErrorToast,
   });
 
-  async function decide(grade: MediaGrade | null) {
+  async function saveDecision(grade: MediaGrade | null) {
     if (!record) return;
     if (grade) await repository.update(record, { media_grade: grade });
     playHaptic('selection');
     setDecisions([...decisions, { record, grade }]);
   }
 
-  async function undo() {
+  async function undoDecision() {
     const decision = decisions.at(-1);
     if (!decision) return;
     const savedRecord = recordsById.get(decision.record.id);
@@ -76,7 +76,7 @@ export function useGradingQueue() {
     skippedCount: decisions.length - gradedValues.length,
     addedAmount: gradedValues.reduce((sum, value) => sum + (value?.amount ?? 0), 0),
     /** Grades the record, or skips it if `grade` is null. Ignored while a step is being saved. */
-    decide: (grade: MediaGrade | null) => !isPending && runStep(() => decide(grade)),
-    undo: () => !isPending && runStep(undo),
+    gradeRecord: (grade: MediaGrade | null) => !isPending && runStep(() => saveDecision(grade)),
+    undoDecision: () => !isPending && runStep(undoDecision),
   };
 }

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform, RefreshControl } from 'react-native';
 
+import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
+import { selectOption } from '@/testing/selectOption';
 import * as coverModule from '@/ui/components/Cover';
 import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
@@ -37,11 +39,6 @@ function createApi() {
   });
 }
 
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function search(text) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
   await advanceTime();
@@ -53,11 +50,11 @@ async function openQuickActions(title) {
 }
 
 async function selectRockRecords() {
-  await press('Filter');
-  await press('Rock', 'checkbox');
-  await press('Show 2 records');
-  await press('Select');
-  await press('Select all');
+  await pressButton('Filter');
+  await selectOption('checkbox', 'Rock');
+  await pressButton('Show 2 records');
+  await pressButton('Select');
+  await pressButton('Select all');
 }
 
 /** The list recycles its cells, so their order in the tree is not their order on screen. */
@@ -76,7 +73,7 @@ describe('without records', () => {
     await renderApp('/');
     expect(screen.getByRole('heading', { name: 'No records yet' })).toBeOnTheScreen();
 
-    await press('Import');
+    await pressButton('Import');
 
     expect(screen).toHavePathname('/import');
   });
@@ -97,7 +94,7 @@ describe('without records', () => {
     await renderApp('/', api);
     api.isReachable = true;
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(getVisibleTitles()).toHaveLength(3);
   });
@@ -132,18 +129,18 @@ describe('browsing', () => {
   test('a filter shows the count and value of its result', async () => {
     await renderApp('/', createApi());
 
-    await press('Filter');
-    await press('Rock', 'checkbox');
-    await press('Show 2 records');
+    await pressButton('Filter');
+    await selectOption('checkbox', 'Rock');
+    await pressButton('Show 2 records');
 
     expect(screen.getByText('2 of 3 · $50')).toBeOnTheScreen();
   });
 
   test('the sort and the view survive a restart', async () => {
     const { api, services } = await renderApp('/', createApi());
-    await press('Show as list');
-    await press('Sort');
-    await press('Artist', 'radio');
+    await pressButton('Show as list');
+    await pressButton('Sort');
+    await selectOption('radio', 'Artist');
     screen.unmount();
 
     await renderApp('/', api, services);
@@ -155,8 +152,8 @@ describe('browsing', () => {
   test('sorting by spin count shows the counts', async () => {
     await renderApp('/', createApi());
 
-    await press('Sort');
-    await press('Spin count', 'radio');
+    await pressButton('Sort');
+    await selectOption('radio', 'Spin count');
 
     expect(screen.getByText('1 spin')).toBeOnTheScreen();
     expect(screen.getAllByText('Never played')).toHaveLength(2);
@@ -188,7 +185,7 @@ describe('quick actions', () => {
     const { api } = await renderApp('/', createApi());
     await openQuickActions('Homogenic');
 
-    await press('Log spin');
+    await pressButton('Log spin');
 
     expect(api.spins.getChanges().map((spin) => spin.record_id)).toContain('homogenic');
   });
@@ -198,7 +195,7 @@ describe('quick actions', () => {
     jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
     await openQuickActions('Homogenic');
 
-    await press('Delete');
+    await pressButton('Delete');
 
     expect(getVisibleTitles()).toHaveLength(3);
   });
@@ -209,8 +206,8 @@ describe('selection', () => {
     const { api } = await renderApp('/', createApi());
     await selectRockRecords();
 
-    await press('Media grade');
-    await press(/Steady noise/, 'radio');
+    await pressButton('Media grade');
+    await selectOption('radio', /Steady noise/);
 
     expect(api.records.getChanges().map((record) => record.media_grade)).toEqual([
       'NM',
@@ -224,8 +221,8 @@ describe('selection', () => {
     jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
     await selectRockRecords();
 
-    await press('Media grade');
-    await press(/Near Mint/, 'radio');
+    await pressButton('Media grade');
+    await selectOption('radio', /Near Mint/);
 
     expect(api.records.get('revolver')?.media_grade).toBe('VG');
   });
@@ -234,9 +231,9 @@ describe('selection', () => {
     const { api } = await renderApp('/', createApi());
     await selectRockRecords();
 
-    await press('Shelf');
+    await pressButton('Shelf');
     fireEvent.changeText(screen.getByLabelText('Where do they live?'), ' Attic ');
-    await press('Save');
+    await pressButton('Save');
 
     expect(api.records.get('powerage')?.shelf_location).toBe('Attic');
   });
@@ -246,8 +243,8 @@ describe('selection', () => {
     api.on('post', '/records/bulk-delete', () => createErrorResponse(503, 'unavailable'));
     await selectRockRecords();
 
-    await press('Delete');
-    await press('Clear filters');
+    await pressButton('Delete');
+    await pressButton('Clear filters');
 
     expect(getVisibleTitles()).toEqual(['Homogenic']);
   });
@@ -264,8 +261,8 @@ describe('selection', () => {
     test('grading does not count a reserved record', async () => {
       await selectWithRevolver('reserved');
 
-      await press('Media grade');
-      await press(/Near Mint/, 'radio');
+      await pressButton('Media grade');
+      await selectOption('radio', /Near Mint/);
 
       expect(screen.getByText(/^1 record graded NM. 1 record is held/)).toBeOnTheScreen();
     });
@@ -273,7 +270,7 @@ describe('selection', () => {
     test('deleting does not count a listed record', async () => {
       await selectWithRevolver('listed');
 
-      await press('Delete');
+      await pressButton('Delete');
 
       expect(screen.getByText(/^Record deleted. 1 record is listed/)).toBeOnTheScreen();
     });
@@ -281,7 +278,7 @@ describe('selection', () => {
     test('deleting leaves a listed record', async () => {
       const api = await selectWithRevolver('listed');
 
-      await press('Delete');
+      await pressButton('Delete');
 
       expect(api.records.get('revolver')?.deleted).toBe(false);
     });
@@ -289,11 +286,11 @@ describe('selection', () => {
 
   test('a selection survives a search that hides it', async () => {
     await renderApp('/', createApi());
-    await press('Select');
-    await press(/Revolver/, 'checkbox');
+    await pressButton('Select');
+    await selectOption('checkbox', /Revolver/);
 
     await search('bjork');
-    await press('Select all');
+    await pressButton('Select all');
 
     expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
   });
@@ -302,7 +299,7 @@ describe('selection', () => {
     test('the back button leaves selection', async () => {
       await renderApp('/', createApi());
       const addListener = jest.spyOn(BackHandler, 'addEventListener');
-      await press('Select');
+      await pressButton('Select');
 
       act(() => void addListener.mock.lastCall?.[1]({} as never));
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/testing/createFakeServices';
 import { openDevice } from '@/testing/openDevice';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { pressButton } from '@/testing/pressButton';
+import { renderApp } from '@/testing/renderApp';
 import { buildJob } from '@/ui/import/__tests__/buildJob';
 import type { ImportJob } from '@/ui/import/importJob';
 import { FakeApi } from '@dev/api/FakeApi';
@@ -10,12 +11,6 @@ import { createErrorResponse } from '@dev/api/FakeRouter';
 import { buildRecord } from '@dev/api/rows';
 
 const RECORD = buildRecord();
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
-}
 
 function createImportApi() {
   const api = new FakeApi();

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { pressButton } from '@/testing/pressButton';
+import { renderApp } from '@/testing/renderApp';
+import { selectOption } from '@/testing/selectOption';
 import { FakeApi } from '@dev/api/FakeApi';
 import { buildGear } from '@dev/api/rows';
 
@@ -9,11 +11,6 @@ const PHOTO = {
   url: 'https://api.test/a.jpg',
   thumbnail_url: 'https://api.test/b.jpg',
 };
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 function openTurntable() {
   const gear = [buildGear({ id: 'turntable', model: 'TD 160', photo: PHOTO })];
@@ -24,7 +21,7 @@ test('gear is listed in the order of the signal path', async () => {
   const gear = [buildGear({ type: 'speakers', brand: 'KEF' }), buildGear({ brand: 'Rega' })];
   await renderApp('/', new FakeApi({ gear }));
 
-  await press('Gear', 'tab');
+  await selectOption('tab', 'Gear');
 
   const names = screen.getAllByText(/KEF|Rega/).map((element) => element.props.children);
   expect(names).toEqual(['Rega', 'KEF']);
@@ -33,12 +30,12 @@ test('gear is listed in the order of the signal path', async () => {
 test('gear added offline appears in the list', async () => {
   const { api } = await renderApp('/');
   api.isReachable = false;
-  await press('Gear', 'tab');
-  await press('Add your first piece');
+  await selectOption('tab', 'Gear');
+  await pressButton('Add your first piece');
 
-  await press('Amp', 'radio');
+  await selectOption('radio', 'Amp');
   fireEvent.changeText(screen.getByLabelText('Brand'), 'Sansui');
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('button', { name: /Sansui/ })).toBeOnTheScreen();
 });
@@ -47,7 +44,7 @@ test('a blank brand is refused', async () => {
   await renderApp('/gear/new');
 
   fireEvent.changeText(screen.getByLabelText('Brand'), '  ');
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Enter the brand.')).toBeOnTheScreen();
 });
@@ -56,10 +53,10 @@ test('a failed save keeps what was typed', async () => {
   const { services } = await renderApp('/gear/new');
   jest.spyOn(services.photoFiles, 'save').mockRejectedValue(new Error('ENOSPC'));
   fireEvent.changeText(screen.getByLabelText('Brand'), 'Rega');
-  await press('Add a photo');
-  await press('Choose from library');
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Rega');
@@ -69,7 +66,7 @@ test('an edit sends only the changed field', async () => {
   const { api } = await openTurntable();
 
   fireEvent.changeText(screen.getByLabelText('Notes'), 'New belt');
-  await press('Save');
+  await pressButton('Save');
 
   const request = api.requests.find(({ method }) => method === 'patch');
   expect(request?.body).toEqual({ notes: 'New belt', edited_at: expect.any(String) });
@@ -78,8 +75,8 @@ test('an edit sends only the changed field', async () => {
 test('the photo can be removed', async () => {
   const { api } = await openTurntable();
 
-  await press('Remove photo');
-  await press('Save');
+  await pressButton('Remove photo');
+  await pressButton('Save');
 
   expect(api.gear.get('turntable')?.photo).toBeNull();
 });
@@ -88,7 +85,7 @@ test.each([true, false])('deletion follows its confirmation: %s', async (isConfi
   const { api, services } = await openTurntable();
   jest.mocked(services.dialogs.confirm).mockResolvedValue(isConfirmed);
 
-  await press('Delete gear');
+  await pressButton('Delete gear');
 
   expect(api.gear.get('turntable')?.deleted).toBe(isConfirmed);
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import type { Account } from '@/core/types';
 import type { Services } from '@/services/device/services';
+import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { buildJob } from '@/ui/import/__tests__/buildJob';
 import type { ImportJob, SkippedItem } from '@/ui/import/importJob';
@@ -69,12 +70,6 @@ class FakeImportApi extends FakeApi {
       .filter(({ method, path }) => method === 'post' && path.endsWith(pathEnd))
       .map(({ body }) => body);
   }
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
 }
 
 function authorizeInBrowser({ browser }: Services) {

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { openDevice } from '@/testing/openDevice';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { pressButton } from '@/testing/pressButton';
+import { renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
 import { buildRecord } from '@dev/api/rows';
@@ -42,8 +43,7 @@ test('a refused edit shows the reason and what was typed', async () => {
 test('Try again sends a refused edit again', async () => {
   await renderWithStoredEdit(refuseEdits);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime();
+  await pressButton('Try again');
 
   expect(api.requests.filter(({ method }) => method === 'patch')).toHaveLength(2);
 });
@@ -51,8 +51,7 @@ test('Try again sends a refused edit again', async () => {
 test('Discard removes a refused edit', async () => {
   await renderWithStoredEdit(refuseEdits);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
-  await advanceTime();
+  await pressButton('Discard');
 
   expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
 });

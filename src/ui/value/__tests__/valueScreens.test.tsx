@@ -1,8 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { addLocalDays } from '@/core/localDate';
 import { getUtcDate } from '@/core/valueHistory';
+import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
+import { selectOption } from '@/testing/selectOption';
 import { FakeApi } from '@dev/api/FakeApi';
 import { buildAccount, buildRecord, buildValuation } from '@dev/api/rows';
 
@@ -36,11 +38,6 @@ function createApi(records, data = {}) {
     ],
   }));
   return api;
-}
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 function getGrade(api, record) {
@@ -124,8 +121,8 @@ describe('the Value screen', () => {
     const record = buildRecord({ title: 'Acetate' });
     await renderApp('/value', createApi([record]));
 
-    await press(/Needs a catalog match/);
-    await press('Match Acetate to the catalog');
+    await pressButton(/Needs a catalog match/);
+    await pressButton('Match Acetate to the catalog');
 
     expect(screen).toHavePathname(`/record/${record.id}/match`);
   });
@@ -134,8 +131,8 @@ describe('the Value screen', () => {
 describe('grading all records', () => {
   async function gradeAll() {
     const { api } = await renderApp('/value', createApi([GRADED, COMMON, RARE]));
-    await press('Grade all 2 ungraded records');
-    await press(/Very Good Plus/, 'radio');
+    await pressButton('Grade all 2 ungraded records');
+    await selectOption('radio', /Very Good Plus/);
     return api;
   }
 
@@ -158,7 +155,7 @@ describe('grading all records', () => {
   test('can be undone', async () => {
     const api = await gradeAll();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect([GRADED, COMMON, RARE].map((record) => getGrade(api, record))).toEqual([
       'NM',
@@ -172,7 +169,7 @@ describe('the grading queue', () => {
   test('grades the most valuable record with one tap and moves on', async () => {
     const { api } = await renderApp('/value/grading', createApi([COMMON, RARE]));
 
-    await press(/Near Mint/);
+    await pressButton(/Near Mint/);
 
     expect(getGrade(api, RARE)).toBe('NM');
     expect(screen.getByRole('heading', { name: 'Common' })).toBeOnTheScreen();
@@ -180,9 +177,9 @@ describe('the grading queue', () => {
 
   test('undo removes the grade and returns to its record', async () => {
     const { api } = await renderApp('/value/grading', createApi([COMMON, RARE]));
-    await press(/Near Mint/);
+    await pressButton(/Near Mint/);
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(getGrade(api, RARE)).toBeNull();
     expect(screen.getByRole('heading', { name: 'Rare' })).toBeOnTheScreen();
@@ -191,7 +188,7 @@ describe('the grading queue', () => {
   test('a skipped record stays ungraded', async () => {
     const { api } = await renderApp('/value/grading', createApi([RARE]));
 
-    await press('Skip');
+    await pressButton('Skip');
 
     expect(getGrade(api, RARE)).toBeNull();
     expect(screen.getByText(/You skipped 1/)).toBeOnTheScreen();
@@ -244,8 +241,8 @@ describe("a record's value panel", () => {
   test('values an ungraded record once a grade is picked', async () => {
     await renderApp(`/record/${COMMON.id}`, createApi([COMMON]));
 
-    await press('Grade this record');
-    await press(/Very Good Plus/, 'radio');
+    await pressButton('Grade this record');
+    await selectOption('radio', /Very Good Plus/);
 
     expect(screen.getByLabelText('Estimated at $60')).toBeOnTheScreen();
   });

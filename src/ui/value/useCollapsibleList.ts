@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /** Returns the first `length` items, and the Section action that shows or hides the rest. */
-export function useShortList<Item>(items: readonly Item[], length: number) {
+export function useCollapsibleList<Item>(items: readonly Item[], length: number) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const action = {
