@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   checkThreeGenres,
   chooseAvatar,
@@ -12,23 +10,8 @@ import {
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
 import { readSignInCode } from './support/mail';
+import { listStoredKeys } from './support/storage';
 import { addRecord, createUser, generateEmail, generateHandle } from './support/users';
-
-/** Returns the keys in the stores of dev/browser/fakeStorage.ts. */
-async function listStoredKeys(page: Page): Promise<string[]> {
-  const keys = await page.evaluate(
-    () =>
-      new Promise<string[]>((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onsuccess = () => {
-          const request = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
-          request.onsuccess = () =>
-            resolve([...request.result.map(String), ...Object.keys(localStorage)]);
-        };
-      }),
-  );
-  return keys.filter((key) => key.startsWith('v1/') || key === 'ringwear.tokens');
-}
 
 test('acceptance check 1: new account finishes setup', async ({ app, page }) => {
   const email = generateEmail();
@@ -135,6 +118,24 @@ test('sign-out clears the phone and revokes the session', async ({ app, page, us
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   await expect.poll(() => listStoredKeys(page)).toEqual([]);
   await revocation;
+  const body = { refresh: user.tokens.refresh };
+  await expect(user.api.POST('/auth/refresh', { body })).rejects.toThrow('refresh_refused');
+});
+
+test('an offline sign-out revokes the session once the phone is online', async ({
+  app,
+  page,
+  user,
+}) => {
+  await app.openAs(user, '/settings');
+  await page.getByText('Linked account').waitFor();
+  await app.goOffline();
+  await pressButton(page, 'Sign out');
+  await expect.poll(() => listStoredKeys(page)).toEqual(['ringwear.revocations']);
+
+  await app.goOnline();
+
+  await expect.poll(() => listStoredKeys(page)).toEqual([]);
   const body = { refresh: user.tokens.refresh };
   await expect(user.api.POST('/auth/refresh', { body })).rejects.toThrow('refresh_refused');
 });

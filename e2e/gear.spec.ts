@@ -1,3 +1,4 @@
+import { pickLibraryPhoto } from './support/account';
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
 
@@ -15,9 +16,7 @@ test('gear added offline with a photo survives a restart and syncs', async ({
   await page.getByLabel('Brand').fill('Rega');
   await page.getByLabel('Model').fill('Planar 3');
   await page.getByRole('button', { name: 'Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await pickLibraryPhoto(page);
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: /Rega Planar 3/ })).toBeVisible();

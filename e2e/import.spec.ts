@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton, pressDialogButton } from './support/account';
 import { getData } from './support/api';
 import { expect, test } from './support/fixtures';
 import type { TestUser } from './support/users';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openConsentPage(page: Page, buttonName: string): Promise<Page> {
   const consentPage = page.waitForEvent('popup');
@@ -77,7 +74,7 @@ test('disconnecting unlinks the account', async ({ app, discogs, page, user }) =
   await app.openAs(user, '/import');
 
   await pressButton(page, 'Disconnect');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Disconnect' }).click();
+  await pressDialogButton(page, 'Disconnect');
 
   await expect(page.getByRole('button', { name: 'Connect Discogs' })).toBeVisible();
   expect((await getData(user.api.GET('/account'))).catalog_linked).toBe(false);
@@ -99,6 +96,30 @@ test('reconnecting continues an import whose token was revoked', async ({
   await expect(page.getByLabel('250 of 250')).toBeVisible();
 });
 
+test('a cancelled import keeps its records, and the next adds the rest', async ({
+  app,
+  discogs,
+  page,
+  user,
+}) => {
+  const username = await discogs.linkAccount(user, 'collector_250');
+  const faultId = await discogs.addFault({ username, page: 2, status: 500 });
+  await app.openAs(user, '/import');
+  await pressButton(page, 'Import collection');
+  await page.getByRole('button', { name: 'Resume' }).waitFor();
+  await pressButton(page, 'Cancel import');
+  await pressDialogButton(page, 'Cancel import');
+  await page.getByText('Cancelled.').waitFor();
+  expect(await getReleaseIds(user)).toHaveLength(100);
+  await discogs.removeFault(faultId);
+
+  await pressButton(page, 'New import');
+  await pressButton(page, 'Import collection');
+
+  await expect(page.getByLabel('250 of 250')).toBeVisible();
+  expect(await getReleaseIds(user)).toHaveLength(250);
+});
+
 test('skipped extra copies can be added', async ({ app, discogs, page, user }) => {
   await discogs.linkAccount(user, 'collector_450');
   await app.openAs(user, '/import');
@@ -106,7 +127,7 @@ test('skipped extra copies can be added', async ({ app, discogs, page, user }) =
 
   await pressButton(page, /Extra copies/);
   await pressButton(page, 'Add all 11');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Add' }).click();
+  await pressDialogButton(page, 'Add');
 
   await expect(page.getByText('11 records added to your collection')).toBeVisible();
   expect(await getReleaseIds(user)).toHaveLength(443);

@@ -1,3 +1,4 @@
+import { pressDialogButton } from './support/account';
 import { expect, test } from './support/fixtures';
 import {
   addBlueHours,
@@ -11,7 +12,7 @@ import { addRecord } from './support/users';
 
 const MANUAL_RECORD = { artist: 'Ada Marlowe', title: 'Blue Hours' };
 
-test('check 2: manual add and total value', async ({ app, page, user }) => {
+test('acceptance check 2: manual add and total value', async ({ app, page, user }) => {
   await app.openAs(user);
   await expect(page.getByText('No records yet')).toBeVisible();
 
@@ -30,7 +31,7 @@ test('check 2: manual add and total value', async ({ app, page, user }) => {
   await expect.poll(() => listRecords(user)).toMatchObject([{ media_grade: 'VG+' }]);
 });
 
-test('check 11: offline behaviour', async ({ app, page, user }) => {
+test('acceptance check 11: offline behaviour', async ({ app, page, user }) => {
   await addRecord(user, MANUAL_RECORD);
   await app.openAs(user);
   await page.getByRole('button', { name: /Blue Hours/ }).click();
@@ -75,7 +76,7 @@ test('a second copy is added after a prompt', async ({ app, page, user }) => {
 
   await page.getByRole('searchbox').last().fill('marlowe blue hours');
   await page.getByRole('button', { name: /You own this/ }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Add a copy' }).click();
+  await pressDialogButton(page, 'Add a copy');
   await page.getByRole('button', { name: 'Add to collection' }).click();
 
   await expect(page.getByText('You own 2 copies')).toBeVisible();
@@ -95,7 +96,7 @@ test('matching keeps notes, grades, photos and spins', async ({ app, page, user 
     .getByRole('button', { name: /^Match to catalog/ })
     .click();
   await page.getByRole('button', { name: /1961 · US/ }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Use pressing' }).click();
+  await pressDialogButton(page, 'Use pressing');
 
   await expect(page.getByRole('heading', { name: 'Tracklist' })).toBeVisible();
   await expect
@@ -113,7 +114,7 @@ test('a photo is uploaded, viewed and removed', async ({ app, page, user }) => {
   await expect.poll(() => listRecords(user)).toMatchObject([{ photos: [{}] }]);
   await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
   await page.getByRole('button', { name: 'Remove photo' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+  await pressDialogButton(page, 'Remove');
 
   await expect(page.getByRole('button', { name: 'Log spin' })).toBeVisible();
   await expect.poll(() => listRecords(user)).toMatchObject([{ photos: [] }]);

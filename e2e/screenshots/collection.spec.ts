@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshots } from '../support/screenshots';
 import { addRecord } from '../support/users';
 
 const LONG_PRESS_MS = 700;
 
-function press(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function sortBy(page: Page, name: string) {
-  await press(page, 'Sort');
+  await pressButton(page, 'Sort');
   await page.getByRole('radio', { name }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -31,7 +28,7 @@ test('finding a record', async ({ app, page, mara }) => {
   await page.getByRole('slider').getByText('M', { exact: true }).click({ force: true });
   await saveScreenshots(page, 'collection-index');
 
-  await press(page, 'Search your collection');
+  await pressButton(page, 'Search your collection');
   await page.keyboard.type('blue');
   await saveScreenshots(page, 'collection-search');
   await page.keyboard.type(' xylophone');
@@ -40,34 +37,34 @@ test('finding a record', async ({ app, page, mara }) => {
 
 test('the list and the menus', async ({ app, page, mara }) => {
   await app.openAs(mara);
-  await press(page, 'Show as list');
+  await pressButton(page, 'Show as list');
   await sortBy(page, 'Spin count');
   await saveScreenshots(page, 'collection-list');
 
-  await press(page, 'Sort');
+  await pressButton(page, 'Sort');
   await saveScreenshots(page, 'collection-sort');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
 
-  await press(page, 'Add records');
+  await pressButton(page, 'Add records');
   await saveScreenshots(page, 'collection-add');
 });
 
 test('filtering and selecting', async ({ app, page, mara }) => {
   await app.openAs(mara);
-  await press(page, 'Filter');
+  await pressButton(page, 'Filter');
   await page.getByRole('checkbox', { name: 'Jazz' }).click();
   await page.getByRole('checkbox', { name: '1960s' }).click();
   await saveScreenshots(page, 'collection-filter');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
 
-  await press(page, 'Select');
+  await pressButton(page, 'Select');
   await page
     .getByRole('checkbox', { name: /Blue Hours/ })
     .first()
     .click();
   await saveScreenshots(page, 'collection-selection');
 
-  await press(page, 'Shelf');
+  await pressButton(page, 'Shelf');
   await saveScreenshots(page, 'collection-shelf');
 });
 
@@ -101,8 +98,8 @@ test('long names on a narrow phone', async ({ app, page, user }) => {
   await expect(page.getByRole('searchbox')).toBeVisible();
   await saveScreenshots(page, 'collection-narrow-grid');
 
-  await press(page, 'Show as list');
-  await press(page, 'Select');
-  await press(page, 'Select all');
+  await pressButton(page, 'Show as list');
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
   await saveScreenshots(page, 'collection-narrow-selection');
 });

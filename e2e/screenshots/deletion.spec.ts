@@ -24,6 +24,10 @@ test('account deletion', async ({ app, page, user }) => {
 
   await cancelOrder();
   await user.api.DELETE('/account');
+  await app.open();
+  await page.getByText('Your account has been deleted.').waitFor();
+  await saveScreenshots(page, 'delete-account-done');
+
   await app.openAs(buyer, `/order/${order.id}`);
   await page.getByText('Slow Burn').first().waitFor();
   await saveScreenshots(page, 'order-deleted-seller');

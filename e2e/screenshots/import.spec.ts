@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { components } from '../../src/services/api/schema';
+import { pressDialogButton } from '../support/account';
 import { getData } from '../support/api';
 import { addresses } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -86,7 +87,7 @@ test('running and interrupted', async ({ app, discogs, page, user }) => {
 
   await app.goOnline();
   await page.getByRole('button', { name: 'Cancel import' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel import' }).click();
+  await pressDialogButton(page, 'Cancel import');
   await captureWhenVisible(page, 'Cancelled.', 'cancelled');
 });
 
@@ -105,6 +106,6 @@ test('summary and skipped items', async ({ app, discogs, page, user }) => {
   await saveScreenshots(page, 'import-skipped');
 
   await page.getByRole('button', { name: 'Add all 11' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Add' }).click();
+  await pressDialogButton(page, 'Add');
   await captureWhenVisible(page, 'Nothing left here', 'skipped-empty');
 });

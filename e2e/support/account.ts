@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string): Promise<void> {
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function pressDialogButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('alertdialog').getByRole('button', { name }).click();
+}
+
+export async function pickLibraryPhoto(page: Page, filePath = 'assets/icon.png'): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(filePath);
 }
 
 /** Goes from the welcome screen to the code screen. */
@@ -28,11 +38,9 @@ export async function checkThreeGenres(page: Page): Promise<void> {
   }
 }
 
-export async function chooseAvatar(page: Page, filePath = 'assets/icon.png'): Promise<void> {
+export async function chooseAvatar(page: Page, filePath?: string): Promise<void> {
   await pressButton(page, 'Add a photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(filePath);
+  await pickLibraryPhoto(page, filePath);
   await page.getByRole('button', { name: 'Change photo' }).waitFor();
 }
 

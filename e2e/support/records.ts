@@ -1,10 +1,8 @@
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
+import { pickLibraryPhoto } from './account';
 import { getData } from './api';
 import { addRecord, type TestUser } from './users';
-import { ROOT_DIRECTORY } from '../../dev/scripts/server';
 import type { components } from '../../src/services/api/schema';
 
 type RecordFields = Omit<components['schemas']['RecordCreateRequest'], 'id'>;
@@ -39,8 +37,6 @@ export async function scanBarcode(page: Page, barcode: string | undefined): Prom
 /** Adds a photo from the library to the record whose Record Detail is open. */
 export async function addPhotoFromLibrary(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Add a photo/ }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+  await pickLibraryPhoto(page);
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
