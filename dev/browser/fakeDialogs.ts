@@ -1,7 +1,7 @@
 import type { Dialogs } from '@/services/device/dialogs';
 
 const DIALOG_STYLE =
-  'color-scheme: light dark; width: 240px; padding: 20px; border: 0; border-radius: 16px;' +
+  'color-scheme: light dark; width: 240px; padding: 20px; border: 1px solid #8886; border-radius: 16px;' +
   'font: 14px system-ui; text-align: center';
 const BUTTON_STYLE = 'margin: 8px 4px 0; padding: 10px 14px; border: 0; border-radius: 8px';
 

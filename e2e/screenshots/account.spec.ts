@@ -75,7 +75,9 @@ for (const { suffix, viewport } of DEVICES) {
       await app.openAs(mara, '/profile');
       await expect(page.getByLabel('412 records').last()).toBeVisible();
       await captureScreen(page, 'profile', '@mara_spins');
-      await page.getByRole('button', { name: / by / }).last().scrollIntoViewIfNeeded();
+      await page
+        .getByRole('heading', { name: 'Recently added' })
+        .evaluate((heading) => heading.scrollIntoView());
       await saveScreenshots(page, `profile-recently-added${suffix}`);
       await pressButton(page, 'Settings');
       await captureScreen(page, 'settings', 'Your collection');

@@ -26,7 +26,7 @@ async function saveScreen(page: Page, name: string, text: string | RegExp): Prom
 
 test('a collector’s screens at 320 pt', async ({ app, page, mara }) => {
   await app.openAs(mara);
-  await saveScreen(page, 'collection', 'Total value');
+  await saveScreen(page, 'collection', 'records valued');
   await openTab(page, 'Profile');
   await saveScreen(page, 'profile', 'followers');
 

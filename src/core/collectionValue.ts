@@ -1,5 +1,5 @@
 import { roundParts } from '@/core/money';
-import { getRecordValue, getValueAtGrade } from '@/core/recordValue';
+import { findValuation, getRecordValue, getValueAtGrade } from '@/core/recordValue';
 import type { CollectionRecord, Valuation, ValuationsByReleaseId } from '@/core/types';
 
 export const UNVALUED_CAUSES = ['needsGrade', 'needsMatch', 'pricePending', 'noPrice'] as const;
@@ -29,13 +29,6 @@ export interface CollectionValue {
   ungradedRange: ValueRange | null;
   /** The records, graded or not, whose release has no valuation yet. */
   unpricedCount: number;
-}
-
-export function findValuation(
-  { release_id: releaseId }: Pick<CollectionRecord, 'release_id'>,
-  valuations: ValuationsByReleaseId,
-): Valuation | undefined {
-  return releaseId === null ? undefined : valuations.get(releaseId);
 }
 
 /** Returns the first obstacle to valuing a record that has no value. */

@@ -8,6 +8,13 @@ export interface RecordValue {
   isEstimate: boolean;
 }
 
+export function findValuation(
+  { release_id: releaseId }: Pick<CollectionRecord, 'release_id'>,
+  valuations: ValuationsByReleaseId,
+): Valuation | undefined {
+  return releaseId === null ? undefined : valuations.get(releaseId);
+}
+
 export function getValueAtGrade(valuation: Valuation, grade: MediaGrade): RecordValue | null {
   const gradeIndex = MEDIA_GRADES.indexOf(grade);
   const amount = valuation.prices[gradeIndex] ?? null;
@@ -18,6 +25,6 @@ export function getRecordValue(
   record: Pick<CollectionRecord, 'release_id' | 'media_grade'>,
   valuations: ValuationsByReleaseId,
 ): RecordValue | null {
-  const valuation = record.release_id === null ? undefined : valuations.get(record.release_id);
+  const valuation = findValuation(record, valuations);
   return valuation && record.media_grade ? getValueAtGrade(valuation, record.media_grade) : null;
 }

@@ -153,7 +153,7 @@ export const value = {
   record: {
     median_one: 'Median of {{count, number}} sale at {{grade}}\nlast 90 days',
     median_other: 'Median of {{count, number}} sales at {{grade}}\nlast 90 days',
-    estimate: 'Discogs estimate at {{grade}}\nunder 3 recent sales here',
+    estimate: 'Discogs estimate\ntoo few {{grade}} sales',
     updated: 'Updated {{date}}',
     fetching: 'Getting the price…',
     pendingOffline: 'It will appear when you’re back online.',

@@ -31,7 +31,10 @@ export function ReleaseRow({ release, currentReleaseId, onPress }: ReleaseRowPro
   const { copies, otherPressings } = getOwnership(useOwnedRecords(), release);
   const isCurrentMatch = release.release_id === currentReleaseId;
   const ownsOtherPressing = otherPressings.some((record) => record.release_id !== currentReleaseId);
-  const origin = joinDetails([release.year, release.country, release.label, release.catno]);
+  const detailLines = [
+    joinDetails([release.label, release.catno]),
+    joinDetails([release.year, release.country, release.format]),
+  ];
 
   const row = (
     <Row gap="md" style={styles.row}>
@@ -45,7 +48,7 @@ export function ReleaseRow({ release, currentReleaseId, onPress }: ReleaseRowPro
         <AppText variant="detail" numberOfLines={1} style={styles.artist}>
           {release.artist}
         </AppText>
-        {[origin, release.format].filter(Boolean).map((line) => (
+        {detailLines.filter(Boolean).map((line) => (
           <AppText key={line} variant="detail" color="textMuted" numberOfLines={3}>
             {line}
           </AppText>

@@ -111,7 +111,7 @@ export function RecordToolbar({
           {hasFilter || query.hasSearchText ? (
             <ResultSummary query={query} />
           ) : (
-            <AppText variant="detail" color="textMuted">
+            <AppText variant="detail" color="textMuted" numberOfLines={1}>
               {t(`collection.sort.${sort.field}.${sort.direction}`)}
             </AppText>
           )}

@@ -14,7 +14,7 @@ import { Icon } from '@/ui/components/Icon';
 import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
 import { createThemedStyles } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
+import { SPACING, TOUCH_TARGET } from '@/ui/tokens';
 
 /** The bulk actions. It stays mounted outside selection mode, so that its sheets can slide away. */
 export function SelectionBar({ selection }: { selection: Selection }) {
@@ -80,6 +80,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },
-  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm + 2 },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm + 2,
+  },
   label: { textAlign: 'center' },
 }));

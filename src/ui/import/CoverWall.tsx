@@ -6,7 +6,7 @@ import { GUTTER } from '@/ui/tokens';
 
 const COLUMN_COUNT = 5;
 const SLOT_COUNT = 15;
-const GAP = 6;
+const MIN_GAP = 6;
 const MAX_WIDTH = 520;
 
 interface CoverWallProps {
@@ -18,11 +18,12 @@ interface CoverWallProps {
 /** A decorative grid that fills with covers as the import proceeds. */
 export function CoverWall({ covers, hasEmptySlots }: CoverWallProps) {
   const width = Math.min(useWindowDimensions().width - 2 * GUTTER, MAX_WIDTH);
-  const size = Math.floor((width - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT);
+  const size = Math.floor((width - MIN_GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT);
+  const gap = Math.floor((width - size * COLUMN_COUNT) / (COLUMN_COUNT - 1));
   const slotCount = hasEmptySlots ? SLOT_COUNT : covers.length;
   if (slotCount === 0) return null;
   return (
-    <View aria-hidden style={{ width, flexDirection: 'row', flexWrap: 'wrap', gap: GAP }}>
+    <View aria-hidden style={{ width, flexDirection: 'row', flexWrap: 'wrap', gap }}>
       {Array.from({ length: slotCount }, (_, index) => {
         const cover = covers[index];
         return cover ? (

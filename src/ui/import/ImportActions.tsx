@@ -90,4 +90,4 @@ function ResumeButton({ job }: { job: ImportJob }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

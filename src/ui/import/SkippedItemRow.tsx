@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/i18n/format';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { Button } from '@/ui/components/Button';
-import { GradeChip } from '@/ui/components/GradeChip';
-import { Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { RecordRow } from '@/ui/components/RecordRow';
 import { playHaptic } from '@/ui/haptics';
@@ -27,20 +25,17 @@ export function SkippedItemRow({ jobId, item }: { jobId: string; item: SkippedIt
   return (
     <RecordRow
       record={item}
-      detail={item.format ?? undefined}
+      detail={joinDetails([item.media_grade, item.format])}
       trailing={
-        <Row>
-          {item.media_grade && <GradeChip label={item.media_grade} />}
-          <Button
-            label={t('imports.skipped.add')}
-            accessibilityLabel={t('imports.skipped.addLabel', { title: item.title })}
-            variant="secondary"
-            isCompact
-            isBusy={addItems.isPending && addItems.variables.item_ids?.[0] === item.id}
-            isDisabled={!isOnline}
-            onPress={() => addItem().catch(showErrorToast)}
-          />
-        </Row>
+        <Button
+          label={t('imports.skipped.add')}
+          accessibilityLabel={t('imports.skipped.addLabel', { title: item.title })}
+          variant="secondary"
+          isCompact
+          isBusy={addItems.isPending && addItems.variables.item_ids?.[0] === item.id}
+          isDisabled={!isOnline}
+          onPress={() => addItem().catch(showErrorToast)}
+        />
       }
     />
   );

@@ -29,13 +29,19 @@ export function RecordStatistics({ record, spinStatistics }: RecordStatisticsPro
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <GradeCell record={record} kind="media" />
-      <GradeCell record={record} kind="sleeve" />
-      <SpinCell label={t('record.spins')} value={formatNumber(spinStatistics?.spinCount ?? 0)} />
-      <SpinCell
-        label={t('record.lastPlayed')}
-        value={spinStatistics ? formatLastPlayed(spinStatistics.lastSpin) : t('record.neverPlayed')}
-      />
+      <Row style={styles.cellPair}>
+        <GradeCell record={record} kind="media" />
+        <GradeCell record={record} kind="sleeve" />
+      </Row>
+      <Row style={styles.cellPair}>
+        <SpinCell label={t('record.spins')} value={formatNumber(spinStatistics?.spinCount ?? 0)} />
+        <SpinCell
+          label={t('record.lastPlayed')}
+          value={
+            spinStatistics ? formatLastPlayed(spinStatistics.lastSpin) : t('record.neverPlayed')
+          }
+        />
+      </Row>
     </Card>
   );
 }
@@ -93,6 +99,7 @@ function SpinCell({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  cellPair: { flexGrow: 1, maxWidth: '100%' },
   cell: { flexGrow: 1, minWidth: 44, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   grade: { gap: 2 },
 });

@@ -4,7 +4,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useServices } from '@/providers/ServicesProvider';
@@ -18,7 +18,9 @@ import { FixedScheme } from '@/ui/theme';
 import { showErrorToast } from '@/ui/toast';
 import { DARK_COLORS, RADIUS, SPACING } from '@/ui/tokens';
 
-const WINDOW_HEIGHT_RATIO = 0.25;
+const CAMERA_HEIGHT_RATIO = 0.25;
+/** With large text the notice scrolls, so that the field and the result below it stay in view. */
+const MAX_NOTICE_HEIGHT_RATIO = 0.33;
 const CORNERS_PATH =
   'M2 24V10a8 8 0 0 1 8-8h14M176 2h14a8 8 0 0 1 8 8v14M198 76v14a8 8 0 0 1-8 8h-14M24 98H10a8 8 0 0 1-8-8V76';
 
@@ -26,7 +28,7 @@ const CORNERS_PATH =
 export function Viewfinder({ hint, onScan }: { hint: string; onScan: (text: string) => void }) {
   const { t } = useTranslation();
   const { barcodeScanner } = useServices();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
   const isFocused = useIsFocused();
   const [isPermitted, setIsPermitted] = useState<boolean | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -36,10 +38,16 @@ export function Viewfinder({ hint, onScan }: { hint: string; onScan: (text: stri
   }, [barcodeScanner]);
   useEffect(requestPermission, [requestPermission]);
 
-  if (isPermitted === false) return <PermissionDenied onRetry={requestPermission} />;
+  if (isPermitted === false) {
+    return (
+      <ScrollView style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_RATIO }}>
+        <PermissionDenied onRetry={requestPermission} />
+      </ScrollView>
+    );
+  }
   return (
     <FixedScheme scheme="dark">
-      <View style={[styles.frame, { height }]}>
+      <View style={[styles.frame, { height: windowHeight * CAMERA_HEIGHT_RATIO }]}>
         {isPermitted && isFocused && (
           <barcodeScanner.Preview onScan={onScan} isTorchOn={isTorchOn} />
         )}

@@ -5,6 +5,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -62,10 +63,12 @@ export function SettingsScreen() {
       <Section title={t('account.settings.listening')}>
         <ReminderSettings />
       </Section>
-      <AboutLinks />
+      <Section title={t('common.appName')}>
+        <AboutLinks />
+      </Section>
       <Section title={t('account.settings.account')}>
         <ListCard>
-          <ListRow title={t('account.email.label')} subtitle={account.email} />
+          <ListRow icon={Mail} title={t('account.email.label')} subtitle={account.email} />
           <ListRow
             icon={LogOut}
             title={t('account.signOut.action')}

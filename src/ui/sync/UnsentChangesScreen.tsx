@@ -35,7 +35,11 @@ export function UnsentChangesScreen() {
       <FlashList
         data={[...failedEntries, ...pendingEntries]}
         keyExtractor={({ sequence }) => String(sequence)}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + SPACING.lg }}
+        contentContainerStyle={{
+          paddingTop: SPACING.sm,
+          paddingHorizontal: GUTTER,
+          paddingBottom: bottom + SPACING.lg,
+        }}
         ListHeaderComponent={
           isOnline ? <ErrorBanner error={syncError} /> : <OfflineBanner areEditsSaved />
         }

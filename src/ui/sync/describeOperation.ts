@@ -21,6 +21,10 @@ function describeValues(fields: object): OperationDescription['enteredValues'] {
     .map(({ name, value }) => ({ label: i18n.t(`sync.fields.${name as FieldName}`), value }));
 }
 
+function describeRecord(record: CoverSource | undefined) {
+  return { subject: record?.title ?? i18n.t('sync.unknownRecord'), cover: record };
+}
+
 function describeSubject(
   operation: Operation,
   { records, gear }: Pick<Tables, 'records' | 'gear'>,
@@ -32,12 +36,11 @@ function describeSubject(
     };
   }
   if ('recordIds' in operation) {
+    const [firstId = '', ...otherIds] = operation.recordIds;
+    if (otherIds.length === 0) return describeRecord(records.get(firstId));
     return { subject: i18n.t('common.recordCount', { count: operation.recordIds.length }) };
   }
-  if ('recordId' in operation) {
-    const record = records.get(operation.recordId);
-    return { subject: record?.title ?? i18n.t('sync.unknownRecord'), cover: record };
-  }
+  if ('recordId' in operation) return describeRecord(records.get(operation.recordId));
   if ('gearId' in operation) {
     const item = 'fields' in operation ? operation.fields : gear.get(operation.gearId);
     return { subject: item ? getGearName(item) : i18n.t('sync.unknownGear') };

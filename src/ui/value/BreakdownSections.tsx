@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { roundParts } from '@/core/money';
 import { sumByDecade, sumByGenre, sumPurchases, type ValuedRecord } from '@/core/valueBreakdown';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { AppText } from '@/ui/components/AppText';
 import { Card, ListCard, Separator } from '@/ui/components/Card';
-import { Column, Row } from '@/ui/components/Layout';
+import { Column } from '@/ui/components/Layout';
 import { GradeAndValue, RecordRow } from '@/ui/components/RecordRow';
 import { Section } from '@/ui/components/Section';
-import { createThemedStyles } from '@/ui/theme';
-import { RADIUS } from '@/ui/tokens';
+import { AmountBars } from '@/ui/value/AmountBars';
 import { AmountRow } from '@/ui/value/AmountRow';
 import { ChangeText } from '@/ui/value/ChangeText';
 import { useCollapsibleList } from '@/ui/value/useCollapsibleList';
@@ -119,28 +117,3 @@ export function PurchaseSection({ valuedRecords }: BreakdownProps) {
     </Section>
   );
 }
-
-function AmountBars({ bars }: { bars: readonly { label: string; amount: number }[] }) {
-  const styles = useStyles();
-  const { formatRounded } = useMoneyFormat();
-  const maxAmount = Math.max(1, ...bars.map(({ amount }) => amount));
-  return bars.map(({ label, amount }) => (
-    <Row key={label} accessible>
-      <AppText variant="detail" style={styles.label}>
-        {label}
-      </AppText>
-      <Column isFlexible>
-        <View style={[styles.bar, { width: `${(amount / maxAmount) * 100}%` }]} />
-      </Column>
-      <AppText variant="detailStrong" style={styles.amount}>
-        {formatRounded(amount)}
-      </AppText>
-    </Row>
-  ));
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  label: { width: '32%' },
-  bar: { height: 10, minWidth: 3, borderRadius: RADIUS.cover, backgroundColor: colors.text },
-  amount: { minWidth: 60, textAlign: 'right' },
-}));

@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { findValuation } from '@/core/collectionValue';
+import { findValuation } from '@/core/recordValue';
 import type { CollectionRecord } from '@/core/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useValuations } from '@/hooks/useCollection';

@@ -23,7 +23,7 @@ interface MoverSectionProps {
 /** The records whose price moved most in `period`. Renders nothing while there is none. */
 export function MoverSection({ direction, period }: MoverSectionProps) {
   const { t } = useTranslation();
-  const { formatRounded } = useMoneyFormat();
+  const { formatExact } = useMoneyFormat();
   const records = useCollection((state) => state.records);
   const movers = (useMovers(period).data?.[direction] ?? []).flatMap((mover) => {
     const record = records.get(mover.record_id);
@@ -45,8 +45,8 @@ export function MoverSection({ direction, period }: MoverSectionProps) {
             subtitle={record.artist}
             detail={joinDetails([
               t('value.movers.prices', {
-                previous: formatRounded(previous),
-                current: formatRounded(current),
+                previous: formatExact(previous),
+                current: formatExact(current),
               }),
               t(`value.periods.names.${period}`),
             ])}

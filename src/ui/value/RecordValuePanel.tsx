@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { findValuation } from '@/core/collectionValue';
 import { MEDIA_GRADES } from '@/core/grades';
 import { toMinorUnits } from '@/core/money';
-import type { RecordValue } from '@/core/recordValue';
+import { findValuation, type RecordValue } from '@/core/recordValue';
 import type { CollectionRecord, MediaGrade, Valuation } from '@/core/types';
 import { useCollection, useRecordValue } from '@/hooks/useCollection';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';

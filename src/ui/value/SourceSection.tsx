@@ -5,7 +5,7 @@ import { roundSubtotals } from '@/core/collectionValue';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
-import { Row } from '@/ui/components/Layout';
+import { Column, Row } from '@/ui/components/Layout';
 import { Section } from '@/ui/components/Section';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
@@ -42,13 +42,13 @@ export function SourceSection() {
         {presentSources.map(({ name, color, amount, recordCount: count }) => (
           <Row key={name} accessible>
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <AppText variant="detail" style={styles.label}>
-              {t(`value.sources.${name}`)}
-            </AppText>
-            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-              {t('common.recordCount', { count })}
-            </AppText>
-            <AppText variant="detailStrong" style={styles.amount}>
+            <Column isFlexible>
+              <AppText variant="detail">{t(`value.sources.${name}`)}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {t('common.recordCount', { count })}
+              </AppText>
+            </Column>
+            <AppText variant="detailStrong">
               {amount === null ? '—' : formatRounded(amount)}
             </AppText>
           </Row>
@@ -65,6 +65,4 @@ const styles = StyleSheet.create({
   bar: { height: 14, flexDirection: 'row', gap: 2, borderRadius: RADIUS.cover, overflow: 'hidden' },
   segment: { minWidth: 4 },
   swatch: { width: 12, height: 12, borderRadius: 3 },
-  label: { flex: 1 },
-  amount: { minWidth: 56, textAlign: 'right' },
 });

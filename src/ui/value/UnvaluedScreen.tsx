@@ -6,12 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  findValuation,
-  getUngradedRange,
-  listGradingQueue,
-  type UnvaluedCause,
-} from '@/core/collectionValue';
+import { getUngradedRange, listGradingQueue, type UnvaluedCause } from '@/core/collectionValue';
+import { findValuation } from '@/core/recordValue';
 import type { CollectionRecord } from '@/core/types';
 import { useCollection, useValuations } from '@/hooks/useCollection';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
