@@ -45,6 +45,12 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+/** Replaces the spaces of `text` with non-breaking ones. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+/** The result stays on one line, unless `options` spell out the month. */
 export function formatDate(
   date: Date,
   options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' },
@@ -53,7 +59,8 @@ export function formatDate(
   const key = JSON.stringify([options, new Date().getTimezoneOffset()]);
   const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
   dateFormats.set(key, format);
-  return format.format(date);
+  const text = format.format(date);
+  return options.month === 'long' ? text : preventLineBreaks(text);
 }
 
 /** Joins the parts that are present with middle dots. */
