@@ -17,6 +17,7 @@ export const profiles = {
   unavailable: {
     title: 'This profile isn’t available',
     message: 'The collector may have changed their handle or left Ringwear.',
+    report: 'Report collector',
   },
   findCollectors: 'Find collectors',
   followers: {

@@ -12,22 +12,29 @@ export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting' | 're
 export interface UnsentMessage {
   id: string;
   text: string;
-  /** Null while it is being sent. Otherwise the server's code, or `timeout`. */
+  /** Null while it is being sent. Otherwise the server's code, `timeout` or `interrupted`. */
   errorCode: string | null;
 }
 
-interface ConversationState {
-  status: ConnectionStatus;
-  /** Null while not connected. */
-  hereCount: number | null;
+/** The text that the server does not have yet, which is stored on the phone. */
+export interface PendingInput {
   draft: string;
   /** Oldest first. */
   unsentMessages: UnsentMessage[];
 }
 
+interface ConversationState extends PendingInput {
+  status: ConnectionStatus;
+  /** Null while not connected. */
+  hereCount: number | null;
+}
+
 interface ConversationOptions extends ChatSocketOptions {
   api: ApiClient;
   createId: () => string;
+  /** The last argument of `saveInput` before the app restarted. */
+  savedInput?: PendingInput;
+  saveInput: (input: PendingInput) => void;
 }
 
 /** One room or thread: its history, its live connection, and what the user has yet to send. */
@@ -50,6 +57,7 @@ export class Conversation {
     private readonly id: string,
     private readonly options: ConversationOptions,
   ) {
+    if (options.savedInput) this.restoreInput(options.savedInput);
     this.history = new MessageHistory(options.api, id);
     this.socket = new ChatSocket(options, {
       onOpen: () => this.socket.send({ type: 'join', conversation_id: id }),
@@ -77,13 +85,13 @@ export class Conversation {
     this.setDisconnected('connecting');
   }
 
-  setDraft = (draft: string): void => this.store.setState({ draft });
+  setDraft = (draft: string): void => this.updateInput({ draft });
 
   sendDraft = (): void => {
     const { draft, unsentMessages } = this.store.getState();
     const message = { id: this.options.createId(), text: draft.trim(), errorCode: null };
     if (!message.text) return;
-    this.store.setState({ draft: '', unsentMessages: [...unsentMessages, message] });
+    this.updateInput({ draft: '', unsentMessages: [...unsentMessages, message] });
     this.transmit(message);
   };
 
@@ -97,10 +105,23 @@ export class Conversation {
 
   discard = (id: string): void => {
     this.clearConfirmationTimer(id);
-    this.store.setState(({ unsentMessages }) => ({
-      unsentMessages: unsentMessages.filter((message) => message.id !== id),
-    }));
+    const { unsentMessages } = this.store.getState();
+    this.updateInput({ unsentMessages: unsentMessages.filter((message) => message.id !== id) });
   };
+
+  /** A restored message may be days old, so it waits for the user to send it again. */
+  private restoreInput({ draft, unsentMessages }: PendingInput): void {
+    this.store.setState({
+      draft,
+      unsentMessages: unsentMessages.map((message) => ({ ...message, errorCode: 'interrupted' })),
+    });
+  }
+
+  private updateInput(changes: Partial<PendingInput>): void {
+    this.store.setState(changes);
+    const { draft, unsentMessages } = this.store.getState();
+    this.options.saveInput({ draft, unsentMessages });
+  }
 
   private handleEvent(event: Schemas['ChatServerEvent']): void {
     switch (event.type) {

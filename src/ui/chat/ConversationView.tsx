@@ -21,8 +21,8 @@ interface ConversationViewProps {
   header: ReactNode;
   emptyState: ReactNode;
   showsAuthors?: boolean;
-  /** Replaces the composer, for a user who is not a member. */
-  joinPrompt?: ReactNode;
+  /** Replaces the composer, for a user who cannot write here. No socket is opened. */
+  readOnlyFooter?: ReactNode;
   /** Called when the server no longer counts the user as a member. */
   onRefused: () => unknown;
 }
@@ -33,7 +33,7 @@ export function ConversationView({
   header,
   emptyState,
   showsAuthors = false,
-  joinPrompt,
+  readOnlyFooter,
   onRefused,
 }: ConversationViewProps) {
   const styles = useStyles();
@@ -45,7 +45,7 @@ export function ConversationView({
     setMenu({ message, isOpen: true });
   }, []);
 
-  useLiveUpdates(conversation, !joinPrompt);
+  useLiveUpdates(conversation, !readOnlyFooter);
   useEffect(() => {
     if (isRefused) onRefused();
   }, [isRefused, onRefused]);
@@ -68,7 +68,7 @@ export function ConversationView({
         onSelect={openMenu}
       />
       <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>
-        {joinPrompt || <Composer conversation={conversation} />}
+        {readOnlyFooter || <Composer conversation={conversation} />}
       </View>
       {menu && (
         <MessageMenu

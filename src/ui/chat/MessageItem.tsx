@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { AppText } from '@/ui/components/AppText';
 import { Avatar } from '@/ui/components/Avatar';
 import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
+import { openProfile } from '@/ui/profile/openProfile';
 import { createThemedStyles } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 
@@ -45,7 +45,7 @@ function AuthorLink({ author }: Pick<ChatMessage, 'author'>) {
       role="link"
       aria-label={author.handle}
       hitSlop={SPACING.sm}
-      onPress={() => router.push(`/user/${author.handle}`)}
+      onPress={() => openProfile(author)}
     >
       <Avatar handle={author.handle} url={author.avatar_url} size={AVATAR_SIZE} />
     </Touchable>

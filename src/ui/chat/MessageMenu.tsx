@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -10,6 +9,7 @@ import { useAccount } from '@/providers/UserProvider';
 import type { ChatMessage, MessageHistory } from '@/services/chat/MessageHistory';
 import { ActionSheet, type SheetAction } from '@/ui/components/ActionSheet';
 import { ReportSheet } from '@/ui/moderation/ReportSheet';
+import { openProfile } from '@/ui/profile/openProfile';
 import { showErrorToast } from '@/ui/toast';
 
 interface MessageMenuProps {
@@ -39,7 +39,7 @@ export function MessageMenu({ history, message, isOpen, onClose }: MessageMenuPr
     {
       title: t('chat.thread.viewProfile'),
       icon: UserRound,
-      onPress: () => router.push(`/user/${message.author.handle}`),
+      onPress: () => openProfile(message.author),
     },
     {
       title: t('chat.message.report'),

@@ -83,7 +83,7 @@ export function RoomScreen({ roomId }: { roomId: string }) {
             message={t('chat.room.emptyMessage')}
           />
         }
-        joinPrompt={!room.is_member && <JoinPrompt roomId={roomId} />}
+        readOnlyFooter={!room.is_member && <JoinPrompt roomId={roomId} />}
         onRefused={query.refetch}
       />
     </>

@@ -1,4 +1,5 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +12,34 @@ import { ConversationView } from '@/ui/chat/ConversationView';
 import { ThreadListing } from '@/ui/chat/ThreadListing';
 import { useCounterparty, useReadMarker, useThread } from '@/ui/chat/threadQueries';
 import { useConversation } from '@/ui/chat/useConversation';
+import { Banner } from '@/ui/components/Banner';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { IconButton } from '@/ui/components/IconButton';
+import { ScrollScreen } from '@/ui/components/Screen';
+import { openProfile } from '@/ui/profile/openProfile';
+import { ReportUserButton } from '@/ui/profile/ReportUserButton';
 
-function LoadedThread({ thread, refetch }: { thread: Schemas['Thread']; refetch: () => unknown }) {
+/** Gives no cause, so that it does not reveal a block. */
+function UnavailableNotice({ counterpartyId }: { counterpartyId: string }) {
   const { t } = useTranslation();
-  const { handle } = useCounterparty(thread);
+  return (
+    <>
+      <Banner icon={MessageSquareOff} message={t('chat.thread.readOnly')} />
+      <ReportUserButton userId={counterpartyId} />
+    </>
+  );
+}
+
+interface LoadedThreadProps {
+  thread: Schemas['Thread'];
+  /** The loaded messages of an unavailable thread stay on screen, where they can be reported. */
+  isUnavailable: boolean;
+  refetch: () => unknown;
+}
+
+function LoadedThread({ thread, isUnavailable, refetch }: LoadedThreadProps) {
+  const { t } = useTranslation();
+  const counterparty = useCounterparty(thread);
   const conversation = useConversation(thread.id);
   const lastNumber = useStore(conversation.history.store, (state) => state.lastNumber);
   useReadMarker(thread.id, lastNumber);
@@ -24,12 +47,12 @@ function LoadedThread({ thread, refetch }: { thread: Schemas['Thread']; refetch:
     <>
       <Stack.Screen
         options={{
-          title: handle,
+          title: counterparty.handle,
           headerRight: () => (
             <IconButton
               icon={UserRound}
               accessibilityLabel={t('chat.thread.viewProfile')}
-              onPress={() => router.push(`/user/${handle}`)}
+              onPress={() => openProfile(counterparty)}
             />
           ),
         }}
@@ -44,6 +67,7 @@ function LoadedThread({ thread, refetch }: { thread: Schemas['Thread']; refetch:
             message={t('chat.thread.emptyMessage')}
           />
         }
+        readOnlyFooter={isUnavailable && <UnavailableNotice counterpartyId={counterparty.id} />}
         onRefused={refetch}
       />
     </>
@@ -51,9 +75,22 @@ function LoadedThread({ thread, refetch }: { thread: Schemas['Thread']; refetch:
 }
 
 export function ThreadScreen({ threadId }: { threadId: string }) {
+  const { t } = useTranslation();
   const query = useThread(threadId);
-  if (!query.data || hasErrorCode(query.error, 'not_found')) {
-    return <ConversationPlaceholder query={query} />;
+  const isUnavailable = hasErrorCode(query.error, 'not_found');
+  if (query.data) {
+    return (
+      <LoadedThread thread={query.data} isUnavailable={isUnavailable} refetch={query.refetch} />
+    );
   }
-  return <LoadedThread thread={query.data} refetch={query.refetch} />;
+  if (!isUnavailable) return <ConversationPlaceholder query={query} />;
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon={MessageSquareOff}
+        title={t('chat.thread.unavailableTitle')}
+        message={t('chat.thread.unavailableMessage')}
+      />
+    </ScrollScreen>
+  );
 }

@@ -7,13 +7,15 @@ import type { Conversation } from '@/services/chat/Conversation';
 import { Bubble } from '@/ui/chat/Bubble';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
+import { FieldError } from '@/ui/components/FieldError';
 import { Column, Row } from '@/ui/components/Layout';
 import { getErrorCodeText } from '@/ui/errors';
 import { SPACING } from '@/ui/tokens';
 
-function getFailureText(errorCode: string): string {
-  if (errorCode === 'timeout') return i18n.t('chat.message.notConfirmed');
-  return errorCode === 'throttled' ? i18n.t('chat.message.throttled') : getErrorCodeText(errorCode);
+function getFailureCause(errorCode: string): string {
+  const hasOwnText =
+    errorCode === 'timeout' || errorCode === 'interrupted' || errorCode === 'throttled';
+  return hasOwnText ? i18n.t(`chat.message.failures.${errorCode}`) : getErrorCodeText(errorCode);
 }
 
 /** The messages that the server has not confirmed. A failed one keeps its text. */
@@ -26,9 +28,9 @@ export function UnsentMessages({ conversation }: { conversation: Conversation })
       <Bubble text={message.text} tone={message.errorCode ? 'failed' : 'sending'} />
       {message.errorCode ? (
         <>
-          <AppText role="alert" variant="caption" color="danger" style={styles.failure}>
-            {t('chat.message.notSent')} {getFailureText(message.errorCode)}
-          </AppText>
+          <FieldError
+            message={t('chat.message.notSent', { cause: getFailureCause(message.errorCode) })}
+          />
           <Row isWrapping>
             <Button
               label={t('chat.message.discard')}
@@ -56,5 +58,4 @@ export function UnsentMessages({ conversation }: { conversation: Conversation })
 
 const styles = StyleSheet.create({
   message: { alignItems: 'flex-end', paddingLeft: SPACING.xxl * 2, paddingBottom: SPACING.md },
-  failure: { textAlign: 'right' },
 });

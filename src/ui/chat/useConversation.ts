@@ -8,9 +8,9 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useIsOnline, useSession } from '@/providers/SessionProvider';
 import { useUserData } from '@/providers/UserProvider';
 import type { UserData } from '@/repositories/openUserData';
-import { Conversation } from '@/services/chat/Conversation';
+import { Conversation, type PendingInput } from '@/services/chat/Conversation';
 
-/** A conversation outlives its screen, so its messages, draft and failed sends are not lost. */
+/** A conversation outlives its screen, so it reopens with its messages already loaded. */
 const getOpenedConversations = memoizeByIdentity(
   (_userData: UserData) => new Map<string, Conversation>(),
 );
@@ -21,6 +21,8 @@ export function useConversation(id: string): Conversation {
   const userData = useUserData();
   return useMemo(() => {
     const conversations = getOpenedConversations(userData);
+    const { preferences } = userData;
+    const preferenceName = `chatInput.${id}`;
     const conversation =
       conversations.get(id) ??
       new Conversation(id, {
@@ -29,6 +31,8 @@ export function useConversation(id: string): Conversation {
         readAccessToken: async () => (await services.tokenStore.read())?.access,
         // Any request that meets an expired token refreshes it.
         refreshAccessToken: () => session.reloadAccount(),
+        savedInput: preferences.store.getState()[preferenceName] as PendingInput | undefined,
+        saveInput: (input) => preferences.set(preferenceName, input),
       });
     conversations.set(id, conversation);
     return conversation;

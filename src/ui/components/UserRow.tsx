@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,10 +5,11 @@ import { AppText } from '@/ui/components/AppText';
 import { Avatar } from '@/ui/components/Avatar';
 import { Column, Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
+import { openProfile } from '@/ui/profile/openProfile';
 import { SPACING, TOUCH_TARGET } from '@/ui/tokens';
 
 interface UserRowProps {
-  user: { handle: string; avatar_url: string | null };
+  user: { id: string; handle: string; avatar_url: string | null };
   subtitle?: string;
   trailing?: ReactNode;
   /** Leaves out the vertical padding, for the head of a card. */
@@ -20,11 +20,7 @@ interface UserRowProps {
 export function UserRow({ user, subtitle, trailing, isCompact }: UserRowProps) {
   return (
     <Row style={!isCompact && styles.padded}>
-      <Touchable
-        role="link"
-        onPress={() => router.push(`/user/${user.handle}`)}
-        style={styles.link}
-      >
+      <Touchable role="link" onPress={() => openProfile(user)} style={styles.link}>
         <Avatar handle={user.handle} url={user.avatar_url} size={isCompact ? 40 : 44} />
         <Column isFlexible>
           <AppText variant="bodyStrong" numberOfLines={1}>

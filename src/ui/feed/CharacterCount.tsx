@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/ui/components/AppText';
+import { FieldError } from '@/ui/components/FieldError';
 
 const WARNING_COUNT = 100;
 
@@ -8,12 +9,12 @@ const WARNING_COUNT = 100;
 export function CharacterCount({ remainingCount }: { remainingCount: number }) {
   const { t } = useTranslation();
   if (remainingCount > WARNING_COUNT) return null;
-  const isOver = remainingCount < 0;
+  if (remainingCount < 0) {
+    return <FieldError message={t('feed.charactersOver', { count: -remainingCount })} />;
+  }
   return (
-    <AppText aria-live="polite" variant="caption" color={isOver ? 'danger' : 'textMuted'}>
-      {t(isOver ? 'feed.charactersOver' : 'feed.charactersLeft', {
-        count: Math.abs(remainingCount),
-      })}
+    <AppText variant="detail" color="textMuted">
+      {t('feed.charactersLeft', { count: remainingCount })}
     </AppText>
   );
 }

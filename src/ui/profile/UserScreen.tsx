@@ -30,10 +30,17 @@ import { getFollowStatistics } from '@/ui/profile/getFollowStatistics';
 import { ProfileHeader } from '@/ui/profile/ProfileHeader';
 import { ProfileMenu } from '@/ui/profile/ProfileMenu';
 import { useProfile } from '@/ui/profile/queries';
+import { ReportUserButton } from '@/ui/profile/ReportUserButton';
 import { RADIUS } from '@/ui/tokens';
 
+interface UserScreenProps {
+  handle: string;
+  /** With it, an unavailable profile can still be reported. */
+  userId?: string;
+}
+
 /** A collector's profile as other users see it. */
-export function UserScreen({ handle }: { handle: string }) {
+export function UserScreen({ handle, userId }: UserScreenProps) {
   const { t } = useTranslation();
   const query = useProfile(handle);
   const isOwn = useAccount().handle === handle;
@@ -75,6 +82,7 @@ export function UserScreen({ handle }: { handle: string }) {
               message={t('profiles.unavailable.message')}
             >
               <FindCollectorsButton />
+              {!!userId && !isOwn && <ReportUserButton userId={userId} />}
             </EmptyState>
           ) : (
             <QueryContent query={query} skeleton={<ProfileSkeleton />}>

@@ -18,6 +18,7 @@ async function openConversation({ messageCount = 1, pageSize = 50 } = {}) {
     api: createApiClient('https://api.test', router.fetch),
     openSocket: server.openSocket,
     createId: randomUUID,
+    saveInput: jest.fn(),
     readAccessToken: async () => token,
     refreshAccessToken: async () => {
       token = 'refreshed';

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Schemas } from '@/core/types';
 import { createFakeServices } from '@/testing/createFakeServices';
@@ -11,6 +12,7 @@ import {
   FakeChatServer,
   OTHER_AUTHOR,
 } from '@dev/api/FakeChatServer';
+import { createErrorResponse } from '@dev/api/FakeRouter';
 
 const ROOM: Schemas['Room'] = {
   id: CONVERSATION_ID,
@@ -63,10 +65,26 @@ async function openChat(path = `/room/${CONVERSATION_ID}`, { isMember = true } =
   api.on('delete', '/rooms/{room_id}/membership', () => (room = { ...ROOM, is_member: false }));
   api.on('get', '/threads', () => ({ results: [thread], next_cursor: null }));
   api.on('get', '/threads/{thread_id}', () => thread);
-  await renderApp(path, api, { ...createFakeServices(api), openSocket: server.openSocket });
-  await advanceTime();
-  await advanceTime();
-  return { api, server };
+  const services = { ...createFakeServices(api), openSocket: server.openSocket };
+
+  async function startApp() {
+    await renderApp(path, api, services);
+    await advanceTime();
+    await advanceTime();
+  }
+  async function restartApp() {
+    await advanceTime();
+    screen.unmount();
+    await startApp();
+  }
+  await startApp();
+  return { api, server, restartApp };
+}
+
+async function sendSpamReport() {
+  await pressButton('Report collector');
+  fireEvent.press(screen.getByRole('radio', { name: /Spam/ }));
+  await pressButton('Send report');
 }
 
 function typeMessage(text: string) {
@@ -103,10 +121,40 @@ it('keeps a refused message and sends it again with the same id', async () => {
   expect(server.sentMessages[1]).toMatchObject({ id, text: 'Side B' });
 });
 
-it('says by how much a message is too long', async () => {
+it('announces why a message was not sent', async () => {
+  const { server } = await openChat();
+  typeMessage('Side B');
+  await pressButton('Send');
+  const { id } = server.sentMessages[0]!;
+  act(() => server.emit({ type: 'error', code: 'throttled', message_id: id }));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Not sent. You’re writing very fast. Wait a few seconds.',
+  );
+});
+
+it('keeps the draft across a restart', async () => {
+  const { restartApp } = await openChat();
+  typeMessage('Side B');
+  await restartApp();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Side B');
+});
+
+it('offers an unconfirmed message again after a restart, without sending it', async () => {
+  const { server, restartApp } = await openChat();
+  typeMessage('Side B');
+  await pressButton('Send');
+  await restartApp();
+  expect(screen.getByText('Side B')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  expect(server.sentMessages).toHaveLength(1);
+});
+
+it('announces by how much a message is too long', async () => {
   await openChat();
   typeMessage('x'.repeat(2003));
-  expect(screen.getByText('3 characters too long')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '3 characters too many',
+  );
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
@@ -143,4 +191,40 @@ it('shows a thread’s listing and marks arriving messages as read', async () =>
   await advanceTime();
   expect(screen.getByRole('link', { name: /Slow Burn/ })).toBeOnTheScreen();
   expect(api.requests.findLast(({ path }) => path.endsWith('/read'))?.body).toEqual({ number: 2 });
+});
+
+describe('after the counterparty has blocked the user', () => {
+  const EXPECTED_REPORT = {
+    path: '/reports',
+    body: { target_type: 'user', target_id: OTHER_AUTHOR.id },
+  };
+
+  it('reports them from the profile that the thread links to', async () => {
+    const { api } = await openChat(`/messages/${CONVERSATION_ID}`);
+    api.on('get', '/users/{handle}', () => createErrorResponse(404, 'not_found'));
+    await pressButton('View profile');
+    await sendSpamReport();
+    expect(api.requests.at(-1)).toMatchObject(EXPECTED_REPORT);
+  });
+
+  async function openUnavailableThread() {
+    const { api, server } = await openChat(`/messages/${CONVERSATION_ID}`);
+    api.on('get', '/threads/{thread_id}', () => createErrorResponse(404, 'not_found'));
+    act(() => server.emit({ type: 'error', code: 'not_a_member', message_id: null }));
+    await advanceTime();
+    return api;
+  }
+
+  it('reports them from the thread that has become unavailable', async () => {
+    const api = await openUnavailableThread();
+    await sendSpamReport();
+    expect(api.requests.at(-1)).toMatchObject(EXPECTED_REPORT);
+  });
+
+  it('keeps the loaded messages reportable, without a composer', async () => {
+    await openUnavailableThread();
+    fireEvent(screen.getByRole('button', { name: /Message 1/ }), 'longPress');
+    expect(screen.getByRole('button', { name: 'Report message' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
 });

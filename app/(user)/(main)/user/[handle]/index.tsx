@@ -3,6 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { UserScreen } from '@/ui/profile/UserScreen';
 
 export default function UserRoute() {
-  const { handle } = useLocalSearchParams<{ handle: string }>();
-  return <UserScreen handle={handle} />;
+  const { handle, userId } = useLocalSearchParams<{ handle: string; userId?: string }>();
+  return <UserScreen handle={handle} userId={userId} />;
 }
