@@ -1,8 +1,9 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 import { getData } from './support/api';
 import { AppDriver } from './support/appDriver';
 import {
+  createThread,
   findRoom,
   getBubble,
   openMessageMenu,
@@ -10,14 +11,28 @@ import {
   SocketProxy,
 } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { createListing } from './support/listings';
 import { createModerator } from './support/moderation';
+import { getUserParams } from './support/profiles';
 import { createUser, type TestUser } from './support/users';
 
 async function openSecondBrowser(browser: Browser, user: TestUser, path: string) {
   const page = await browser.newPage();
   await new AppDriver(page).openAs(user, path);
   return page;
+}
+
+async function reportMessage(page: Page, text: string) {
+  await openMessageMenu(page, text);
+  await page.getByRole('button', { name: 'Report message' }).click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+}
+
+async function expectOpenCase(text: string) {
+  const moderator = await createModerator();
+  await expect
+    .poll(async () => (await getData(moderator.api.GET('/moderation/cases'))).results)
+    .toContainEqual(expect.objectContaining({ target_type: 'message', text }));
 }
 
 test('two browsers chat in a room across a dropped connection', async ({
@@ -28,7 +43,7 @@ test('two browsers chat in a room across a dropped connection', async ({
 }) => {
   test.slow();
   // The room keeps the messages of earlier runs.
-  const sign = (text: string) => `${text} (${user.account.handle})`;
+  const addHandle = (text: string) => `${text} (${user.account.handle})`;
   const roomPath = `/room/${(await findRoom(user, 'Perfect Pop')).id}`;
   const proxy = new SocketProxy();
   await proxy.attach(page);
@@ -38,24 +53,24 @@ test('two browsers chat in a room across a dropped connection', async ({
   await otherPage.getByRole('button', { name: 'Join room' }).click();
   await expect(page.getByText('2 here now')).toBeVisible();
 
-  await sendConfirmedMessage(otherPage, sign('Sent in error'));
-  await expect(getBubble(page, sign('Sent in error'))).toBeVisible();
+  await sendConfirmedMessage(otherPage, addHandle('Sent in error'));
+  await expect(getBubble(page, addHandle('Sent in error'))).toBeVisible();
 
   await proxy.drop();
-  await page.getByRole('textbox', { name: 'Message' }).fill(sign('Typed during the drop'));
+  await page.getByRole('textbox', { name: 'Message' }).fill(addHandle('Typed during the drop'));
   await expect(page.getByText('Reconnecting…')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
   await expect(otherPage.getByText('1 here now')).toBeVisible();
-  await sendConfirmedMessage(otherPage, sign('Missed'));
-  await openMessageMenu(otherPage, sign('Sent in error'));
+  await sendConfirmedMessage(otherPage, addHandle('Missed'));
+  await openMessageMenu(otherPage, addHandle('Sent in error'));
   await otherPage.getByRole('button', { name: 'Delete message' }).click();
-  await expect(getBubble(otherPage, sign('Sent in error'))).toBeHidden();
+  await expect(getBubble(otherPage, addHandle('Sent in error'))).toBeHidden();
 
   proxy.restore();
-  await expect(getBubble(page, sign('Missed'))).toHaveCount(1, { timeout: 40_000 });
-  await expect(getBubble(page, sign('Sent in error'))).toBeHidden();
+  await expect(getBubble(page, addHandle('Missed'))).toHaveCount(1, { timeout: 40_000 });
+  await expect(getBubble(page, addHandle('Sent in error'))).toBeHidden();
   await page.getByRole('button', { name: 'Send' }).click();
-  await expect(getBubble(otherPage, sign('Typed during the drop'))).toHaveCount(1);
+  await expect(getBubble(otherPage, addHandle('Typed during the drop'))).toHaveCount(1);
   await otherPage.close();
 });
 
@@ -67,9 +82,7 @@ test('a seller reads and answers a question about a listing', async ({
 }) => {
   test.slow();
   const seller = await createUser();
-  const listing = await createListing(seller);
-  const body = { listing_id: listing.id, counterparty_id: seller.account.id };
-  const thread = await getData(user.api.POST('/threads', { body }));
+  const thread = await createThread(user, seller);
   await app.openAs(user, `/messages/${thread.id}`);
   await expect(page.getByRole('link', { name: /Slow Burn/ })).toBeVisible();
   await sendConfirmedMessage(page, 'Any seam splits?');
@@ -95,13 +108,30 @@ test('a reported message reaches the moderators', async ({ app, browser, page, u
   await authorPage.close();
   await app.openAs(user, roomPath);
 
-  await openMessageMenu(page, text);
-  await page.getByRole('button', { name: 'Report message' }).click();
-  await page.getByRole('radio', { name: 'Spam' }).click();
-  await page.getByRole('button', { name: 'Send report' }).click();
+  await reportMessage(page, text);
 
-  const moderator = await createModerator();
-  await expect
-    .poll(async () => (await getData(moderator.api.GET('/moderation/cases'))).results)
-    .toContainEqual(expect.objectContaining({ target_type: 'message', text }));
+  await expectOpenCase(text);
+});
+
+test('a message is reported after its author has blocked the reader', async ({
+  app,
+  browser,
+  page,
+  user,
+}) => {
+  test.slow();
+  const seller = await createUser();
+  const text = `Pay me outside the app (${seller.account.handle})`;
+  const threadPath = `/messages/${(await createThread(user, seller)).id}`;
+  const sellerPage = await openSecondBrowser(browser, seller, threadPath);
+  await sendConfirmedMessage(sellerPage, text);
+  await sellerPage.close();
+  await app.openAs(user, threadPath);
+  await expect(getBubble(page, text)).toBeVisible();
+
+  await seller.api.PUT('/users/{handle}/block', getUserParams(user));
+  await expect(page.getByText('This conversation has ended.')).toBeVisible({ timeout: 40_000 });
+  await reportMessage(page, text);
+
+  await expectOpenCase(text);
 });

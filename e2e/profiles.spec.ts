@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { pressButton } from './support/account';
 import { getData } from './support/api';
+import { addPost, followUser } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { getUserParams } from './support/profiles';
 import { addRecord, createUser } from './support/users';
@@ -68,7 +67,7 @@ test('unblocking empties the list of blocked users', async ({ app, page, user })
 });
 
 test('opening the inbox clears the badge', async ({ app, page, user }) => {
-  await (await createUser()).api.PUT('/users/{handle}/follow', getUserParams(user));
+  await followUser(await createUser(), user);
   await app.openAs(user, '/profile');
 
   await pressButton(page, 'Inbox, 1 unread');
@@ -79,8 +78,7 @@ test('opening the inbox clears the badge', async ({ app, page, user }) => {
 });
 
 test('a like in the inbox opens the post', async ({ app, page, user }) => {
-  const id = randomUUID();
-  await user.api.POST('/posts', { body: { id, text: 'Side B on a rainy Sunday.' } });
+  const { id } = await addPost(user, { text: 'Side B on a rainy Sunday.' });
   const other = await createUser();
   await other.api.PUT('/posts/{post_id}/like', { params: { path: { post_id: id } } });
   await app.openAs(user, '/inbox');
@@ -96,7 +94,7 @@ test('a muted kind does not reach the inbox', async ({ app, page, user }) => {
   await expect
     .poll(async () => (await getData(user.api.GET('/notifications/settings'))).follows)
     .toBe(false);
-  await (await createUser()).api.PUT('/users/{handle}/follow', getUserParams(user));
+  await followUser(await createUser(), user);
 
   await app.open('/inbox');
 

@@ -1,9 +1,16 @@
 import type { Route } from '@playwright/test';
 
-import { getData } from '../support/api';
-import { findRoom, getBubble, openMessageMenu, sendMessage, SocketProxy } from '../support/chat';
+import {
+  createThread,
+  findRoom,
+  getBubble,
+  openMessageMenu,
+  sendConfirmedMessage,
+  sendMessage,
+  SocketProxy,
+} from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { createListing } from '../support/listings';
+import { getUserParams } from '../support/profiles';
 import { saveScreenshots } from '../support/screenshots';
 import { createUser } from '../support/users';
 
@@ -87,11 +94,27 @@ test('empty states', async ({ app, page, user }) => {
   await expect(page.getByText('Drop the needle')).toBeVisible();
   await saveScreenshots(page, 'chat-room-empty');
 
-  const seller = await createUser();
-  const body = { listing_id: (await createListing(seller)).id, counterparty_id: seller.account.id };
-  await app.open(`/messages/${(await getData(user.api.POST('/threads', { body }))).id}`);
+  await app.open(`/messages/${(await createThread(user, await createUser())).id}`);
   await expect(page.getByText('Start the conversation')).toBeVisible();
   await saveScreenshots(page, 'chat-thread-empty');
   await page.getByRole('textbox', { name: 'Message' }).fill('Is it still available? '.repeat(90));
   await saveScreenshots(page, 'chat-too-long');
+});
+
+test('a thread after a block', async ({ app, page, user }) => {
+  const seller = await createUser();
+  await app.openAs(user, `/messages/${(await createThread(user, seller)).id}`);
+  await sendConfirmedMessage(page, 'I’d rather pay in the app.');
+  await seller.api.PUT('/users/{handle}/block', getUserParams(user));
+  await expect(page.getByText('This conversation has ended.')).toBeVisible({ timeout: 40_000 });
+  await saveScreenshots(page, 'chat-thread-ended');
+
+  await page.getByRole('button', { name: 'View profile' }).click();
+  await expect(page.getByText('This profile isn’t available')).toBeVisible();
+  await saveScreenshots(page, 'chat-profile-unavailable');
+
+  await page.goBack();
+  await page.reload();
+  await expect(page.getByText('This conversation isn’t available')).toBeVisible();
+  await saveScreenshots(page, 'chat-thread-unavailable');
 });

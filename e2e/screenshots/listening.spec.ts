@@ -107,7 +107,9 @@ test('progress towards a milestone, then its celebration', async ({ app, page, u
 
 test('a year of days', async ({ app, mara, page, user }) => {
   test.slow();
-  const { results: records } = await getData(mara.api.GET('/records'));
+  const { results: records } = await getData(
+    mara.api.GET('/records', { params: { query: { limit: 100 } } }),
+  );
   const releaseIds = records.flatMap(({ release_id: releaseId }) => releaseId ?? []);
   for (const [index, releaseId] of releaseIds.slice(0, 46).entries()) {
     const record = await addRecord(user, { release_id: releaseId });

@@ -33,7 +33,7 @@ test('a collector’s screens at 320 pt', async ({ app, page, mara }) => {
   await openTab(page, 'Feed');
   await saveScreen(page, 'feed', 'Daily Prompt');
   await page.getByRole('link', { name: /\d+ answers/ }).click();
-  await saveScreen(page, 'prompt', 'Answered the prompt');
+  await saveScreen(page, 'prompt', 'Two colours and one typeface');
   await page.goBack();
 
   await openTab(page, 'Discover');

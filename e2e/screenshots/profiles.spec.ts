@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { buildNotification } from '../../dev/api/profileRows';
 import { inbox } from '../../src/i18n/en/inbox';
 import { pressButton } from '../support/account';
-import { test } from '../support/fixtures';
+import { addPost } from '../support/feed';
+import { expect, test } from '../support/fixtures';
 import { createListing } from '../support/listings';
 import { getUserParams } from '../support/profiles';
 import { saveScreenshots } from '../support/screenshots';
@@ -21,6 +20,11 @@ test.slow();
 test('other collectors', async ({ app, mara, page }) => {
   await app.openAs(mara, '/user/theo_digs');
   await captureText(page, 'user-public', 'records in common');
+  await page.getByRole('link', { name: /from \d+ rating/ }).click();
+  await page.waitForURL('**/ratings/*');
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await saveScreenshots(page, 'user-ratings');
+  await page.goBack();
   await page.mouse.move(195, 400);
   await page.mouse.wheel(0, 700);
   await captureText(page, 'user-posts', /^Posts$/);
@@ -50,7 +54,7 @@ test('a rated seller with a listing and a post', async ({ app, page, user }) => 
   const seller = await createUser();
   const text = 'Making room on the shelves. More going up this weekend.';
   await createListing(seller);
-  await seller.api.POST('/posts', { body: { id: randomUUID(), text } });
+  await addPost(seller, { text });
   await page.route(`**/users/${seller.account.handle}`, async (route) => {
     const response = await route.fetch();
     const profile = await response.json();

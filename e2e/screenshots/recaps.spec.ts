@@ -52,8 +52,8 @@ async function saveCardsByRecordCount(
 }
 
 test('cards by record count', async ({ app, page, user }) => {
-  const records = await Promise.all(TITLES.map((title) => addCatalogRecord(user, title)));
-  const recordIds = records.map(({ id }) => id);
+  const recordIds: string[] = [];
+  for (const title of TITLES) recordIds.push((await addCatalogRecord(user, title)).id);
   await saveCardsByRecordCount({ app, page, user }, 'records', recordIds, [1, 2, 3, 4, 5, 6, 9]);
 });
 
@@ -94,9 +94,21 @@ test('the details of a year', async ({ app, mara, page }) => {
     .getByText('days played')
     .evaluate((element) => element.parentElement?.scrollIntoView());
   await saveScreenshots(page, 'recaps-details');
+  await page.getByText('Top artists').evaluate((element) => element.scrollIntoView());
+  await saveScreenshots(page, 'recaps-artists');
   await page.getByText('First-time plays').evaluate((element) => element.scrollIntoView());
   await saveScreenshots(page, 'recaps-first-plays');
 });
+
+for (const kind of ['week', 'month']) {
+  test(`the cards and the chart of a ${kind}`, async ({ app, mara, page }) => {
+    await app.openAs(mara, `/recaps?kind=${kind}`);
+    await page.getByRole('button', { name: `Previous ${kind}` }).click();
+    await saveExportedCards(page, kind);
+    await page.getByText('Spins by day').evaluate((element) => element.scrollIntoView());
+    await saveScreenshots(page, `recaps-chart-${kind}`);
+  });
+}
 
 test('a month on a small phone, offline', async ({ app, mara, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });

@@ -1,6 +1,7 @@
 import { expect, type Page, type WebSocketRoute } from '@playwright/test';
 
 import { getData } from './api';
+import { createListing } from './listings';
 import type { TestUser } from './users';
 
 const LONG_PRESS_MS = 700;
@@ -10,6 +11,12 @@ export async function findRoom(user: TestUser, name: string) {
   const room = results.find((each) => each.name === name);
   if (!room) throw new Error(`No room is named ${name}.`);
   return room;
+}
+
+/** Lists a record for `seller`, and starts `buyer`'s thread about it. */
+export async function createThread(buyer: TestUser, seller: TestUser) {
+  const body = { listing_id: (await createListing(seller)).id, counterparty_id: seller.account.id };
+  return getData(buyer.api.POST('/threads', { body }));
 }
 
 export function getBubble(page: Page, text: string) {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { getData } from './api';
+import { getUserParams } from './profiles';
 import type { TestUser } from './users';
 import type { components } from '../../src/services/api/schema';
 
@@ -14,8 +15,7 @@ export function addPost(
 }
 
 export async function followUser(follower: TestUser, followee: TestUser): Promise<void> {
-  const handle = followee.account.handle ?? '';
-  await follower.api.PUT('/users/{handle}/follow', { params: { path: { handle } } });
+  await follower.api.PUT('/users/{handle}/follow', getUserParams(followee));
 }
 
 /** Picks a photo of the app's icon in the open composer. */

@@ -11,9 +11,11 @@ export function findPassedMilestone(previousDays: number, days: number): Milesto
   return MILESTONES.filter((milestone) => previousDays < milestone && milestone <= days).at(-1);
 }
 
-/** Returns the days with which `spins` first reached `milestone`, or none if they never did. */
+/** Returns the days with which `spins` last reached `milestone`, or none if they never did. */
 export function listMilestoneDates(spins: readonly Spin[], milestone: Milestone): LocalDate[] {
-  const run = listRuns(spins).find(({ dayCount }) => dayCount >= milestone);
+  const run = listRuns(spins)
+    .filter(({ dayCount }) => dayCount >= milestone)
+    .at(-1);
   if (!run) return [];
   const firstDate = addLocalDays(run.lastDate, 1 - run.dayCount);
   return Array.from({ length: milestone }, (_, index) => addLocalDays(firstDate, index));

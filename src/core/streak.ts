@@ -1,4 +1,4 @@
-import { getDayNumber, type LocalDate } from '@/core/localDate';
+import { addLocalDays, getDayNumber, type LocalDate } from '@/core/localDate';
 import { memoizeByIdentity } from '@/core/memoizeByIdentity';
 import { groupSpinsByDate } from '@/core/spinsByDate';
 import type { Spin } from '@/core/types';
@@ -48,4 +48,13 @@ export function calculateStreak(spins: readonly Spin[], today: LocalDate): Strea
     isAtRisk: daysSinceLastSpin === 1,
     lastSpinDate: lastRun.lastDate,
   };
+}
+
+/**
+ * Returns the length of the streak that a spin for yesterday would continue, or 0 unless yesterday
+ * has no spin and the day before has one.
+ */
+export function getRestorableStreakDays(spins: readonly Spin[], today: LocalDate): number {
+  const lastDate = addLocalDays(today, -2);
+  return listRuns(spins).find((run) => run.lastDate === lastDate)?.dayCount ?? 0;
 }

@@ -16,7 +16,7 @@ function formatDuration(minutes: number): string {
   return i18n.t('common.timeAgo.days', { days: Math.floor(minutes / MINUTES_PER_DAY) });
 }
 
-/** Returns "now", "4 min", "3 h" or "2 d", and the date after a week. */
+/** Returns "just now", "4 min", "3 h" or "2 d", and the date after a week. */
 export function formatTimeAgo(isoTime: string): string {
   const time = new Date(isoTime);
   const now = new Date();

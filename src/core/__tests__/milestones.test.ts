@@ -11,14 +11,14 @@ test.each([
   expect(findPassedMilestone(previousDays, days)).toBe(expected);
 });
 
-test('the dates of a milestone are those that first reached it', () => {
+test('the dates of a milestone are those that last reached it', () => {
   const spins = [
     ...buildDailySpins('a', '2026-03-09', 9),
     ...buildDailySpins('a', '2026-08-20', 20),
   ];
 
   expect(listMilestoneDates(spins, 7)).toEqual(
-    [1, 2, 3, 4, 5, 6, 7].map((day) => `2026-03-0${day}`),
+    [1, 2, 3, 4, 5, 6, 7].map((day) => `2026-08-0${day}`),
   );
 });
 

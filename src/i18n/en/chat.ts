@@ -2,7 +2,7 @@ export const chat = {
   room: {
     memberCount_one: '{{count, number}} member',
     memberCount_other: '{{count, number}} members',
-    hereCount: '{{count, number}} here now',
+    hereCount: '{{count, number}}\u00A0here\u00A0now',
     join: 'Join',
     joinLabel: 'Join {{name}}',
     joined: 'Joined',
@@ -64,7 +64,7 @@ export const chat = {
     sending: 'Sending…',
     notSent: 'Not sent. {{cause}}',
     failures: {
-      timeout: 'The connection was too slow.',
+      timeout: 'The connection is slow.',
       interrupted: 'The app closed first.',
       throttled: 'You’re writing very fast. Wait a few seconds.',
     },

@@ -1,6 +1,5 @@
 export const discover = {
   searchPlaceholder: 'Records, collectors and rooms',
-  seeAll: 'See all',
   reasons: {
     ownedArtist: 'You own {{count, number}} by {{artist}}',
     sharedArtists_one: '{{count, number}} artist in common',

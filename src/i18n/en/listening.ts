@@ -9,6 +9,11 @@ export const listening = {
     message: 'Play a record before midnight',
     action: 'Pick one',
   },
+  restore: {
+    title: 'Played something yesterday?',
+    message: 'Log it before midnight, and your {{dayCount, number}}-day streak carries on.',
+    action: 'Log yesterday’s spin',
+  },
   logged: {
     today: 'Spin logged',
     yesterday: 'Spin logged for yesterday',
@@ -21,14 +26,12 @@ export const listening = {
   spinCount_other: '{{count, number}} spins',
   dayCount_one: '{{count, number}} day',
   dayCount_other: '{{count, number}} days',
-  recaps: 'Recaps',
-  seeAll: 'See all',
   streak: {
     firstTitle: 'Start a streak',
     firstMessage: 'Play a record a day and log the spin.',
     atRisk: 'At risk until midnight',
     safe: 'Played today',
-    ended: 'Play a record to start again',
+    ended: 'Start again today',
     longest: 'longest\u00A0{{dayCount, number}}',
   },
   empty: {
@@ -61,13 +64,13 @@ export const listening = {
   },
   picker: {
     title: 'Log a spin',
-    subtitle: 'Any record, today or yesterday',
     search: 'Search your records',
     noMatchTitle: 'No matches',
     noMatchMessage: 'Try the artist, the title or the label.',
   },
   milestone: {
     section: 'Milestones',
+    screenTitle: 'Milestone',
     unit: 'days',
     title: '{{dayCount, number}} days in a row',
     reachedLabel: '{{dayCount, number}} days, reached',

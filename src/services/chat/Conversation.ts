@@ -51,7 +51,7 @@ export class Conversation {
   private readonly confirmationTimers = new Map<string, ReturnType<typeof setTimeout>>();
   /** Rises whenever a connection ends, so that its unfinished fetches change no status. */
   private dropCount = 0;
-  private screenCount = 0;
+  private consumerCount = 0;
 
   constructor(
     private readonly id: string,
@@ -66,20 +66,20 @@ export class Conversation {
     });
     this.history.store.subscribe(({ messages }) => {
       for (const unsent of this.store.getState().unsentMessages) {
-        if (messages?.some((message) => message.id === unsent.id)) this.discard(unsent.id);
+        if (messages?.some((message) => message.id === unsent.id)) this.discardMessage(unsent.id);
       }
     });
   }
 
   /** Call it once `history` has loaded. The socket stays open until each call has its `disconnect`. */
   connect(): void {
-    this.screenCount += 1;
-    if (this.screenCount === 1) this.socket.start();
+    this.consumerCount += 1;
+    if (this.consumerCount === 1) this.socket.start();
   }
 
   disconnect(): void {
-    this.screenCount -= 1;
-    if (this.screenCount > 0) return;
+    this.consumerCount -= 1;
+    if (this.consumerCount > 0) return;
     this.socket.send({ type: 'leave', conversation_id: this.id });
     this.socket.stop();
     this.setDisconnected('connecting');
@@ -92,18 +92,18 @@ export class Conversation {
     const message = { id: this.options.createId(), text: draft.trim(), errorCode: null };
     if (!message.text) return;
     this.updateInput({ draft: '', unsentMessages: [...unsentMessages, message] });
-    this.transmit(message);
+    this.sendMessage(message);
   };
 
   /** Sending a message again is safe, because the server saves each id once. */
-  transmit = ({ id, text }: UnsentMessage): void => {
+  sendMessage = ({ id, text }: UnsentMessage): void => {
     this.setErrorCode(id, null);
     const timer = setTimeout(() => this.setErrorCode(id, 'timeout'), CONFIRMATION_TIMEOUT_MS);
     this.confirmationTimers.set(id, timer);
     this.socket.send({ type: 'message', conversation_id: this.id, id, text });
   };
 
-  discard = (id: string): void => {
+  discardMessage = (id: string): void => {
     this.clearConfirmationTimer(id);
     const { unsentMessages } = this.store.getState();
     this.updateInput({ unsentMessages: unsentMessages.filter((message) => message.id !== id) });
@@ -127,7 +127,9 @@ export class Conversation {
     switch (event.type) {
       case 'joined':
         this.store.setState({ hereCount: event.here_count });
-        return this.watchCatchUp(this.history.catchUp(event.last_number), () => this.resume());
+        return this.watchCatchUp(this.history.catchUp(event.last_number), () =>
+          this.resumeSending(),
+        );
       case 'message':
         return this.watchCatchUp(this.history.receive(event.message));
       case 'presence':
@@ -146,11 +148,11 @@ export class Conversation {
     );
   }
 
-  private resume(): void {
+  private resumeSending(): void {
     this.socket.resetBackoff();
     this.store.setState({ status: 'connected' });
     const { unsentMessages } = this.store.getState();
-    unsentMessages.filter(({ errorCode }) => !errorCode).forEach(this.transmit);
+    unsentMessages.filter(({ errorCode }) => !errorCode).forEach(this.sendMessage);
   }
 
   private handleRefusal({ code, message_id: messageId }: Schemas['RefusalEvent']): void {

@@ -9,7 +9,7 @@ import type { ChatMessage } from '@/services/chat/MessageHistory';
 import { Composer } from '@/ui/chat/Composer';
 import { MessageList } from '@/ui/chat/MessageList';
 import { MessageMenu } from '@/ui/chat/MessageMenu';
-import { useLiveUpdates } from '@/ui/chat/useConversation';
+import { useLiveUpdates } from '@/ui/chat/useLiveUpdates';
 import { OfflineBanner } from '@/ui/components/Banner';
 import { playHaptic } from '@/ui/haptics';
 import { createThemedStyles } from '@/ui/theme';

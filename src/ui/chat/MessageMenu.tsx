@@ -10,6 +10,7 @@ import type { ChatMessage, MessageHistory } from '@/services/chat/MessageHistory
 import { ActionSheet, type SheetAction } from '@/ui/components/ActionSheet';
 import { ReportSheet } from '@/ui/moderation/ReportSheet';
 import { openProfile } from '@/ui/profile/openProfile';
+import { useBlockAction } from '@/ui/profile/useBlockAction';
 import { showErrorToast } from '@/ui/toast';
 
 interface MessageMenuProps {
@@ -23,6 +24,7 @@ export function MessageMenu({ history, message, isOpen, onClose }: MessageMenuPr
   const { t } = useTranslation();
   const isOwn = useAccount().id === message.author.id;
   const isDisabled = !useIsOnline();
+  const blockAction = useBlockAction(message.author.handle, history.loadNewest);
   const [isReporting, setIsReporting] = useState(false);
 
   const ownActions: SheetAction[] = [
@@ -47,6 +49,7 @@ export function MessageMenu({ history, message, isOpen, onClose }: MessageMenuPr
       isDisabled,
       onPress: () => setIsReporting(true),
     },
+    blockAction,
   ];
   return (
     <>

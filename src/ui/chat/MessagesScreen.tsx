@@ -49,7 +49,10 @@ function JoinedRoomList({ header }: { header: ReactNode }) {
           title={t('chat.inbox.noRoomsTitle')}
           message={t('chat.inbox.noRoomsMessage')}
         >
-          <Button label={t('chat.inbox.findRooms')} onPress={() => router.dismissTo('/discover')} />
+          <Button
+            label={t('chat.inbox.findRooms')}
+            onPress={() => router.push('/discover/rooms')}
+          />
         </EmptyState>
       }
     />

@@ -11,7 +11,8 @@ import { useIsOnline } from '@/providers/SessionProvider';
 import { formatRoomCounts } from '@/ui/chat/formatRoomCounts';
 import { RoomDisc } from '@/ui/chat/RoomDisc';
 import { useRoom, useRoomMembers, useSetMembership } from '@/ui/chat/roomQueries';
-import { useConversation, useLiveUpdates } from '@/ui/chat/useConversation';
+import { useConversation } from '@/ui/chat/useConversation';
+import { useLiveUpdates } from '@/ui/chat/useLiveUpdates';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
@@ -36,7 +37,7 @@ function RoomCard({ room }: { room: Schemas['Room'] }) {
     });
     if (isConfirmed) membership.mutate(false);
   };
-  const button = { isDisabled: !isOnline, isBusy: membership.isPending };
+  const buttonProps = { isDisabled: !isOnline, isBusy: membership.isPending };
   return (
     <Card>
       <Row gap="lg">
@@ -53,7 +54,7 @@ function RoomCard({ room }: { room: Schemas['Room'] }) {
       <AppText>{room.topic}</AppText>
       {room.is_member ? (
         <Button
-          {...button}
+          {...buttonProps}
           label={t('chat.room.leave')}
           icon={LogOut}
           variant="secondary"
@@ -61,7 +62,7 @@ function RoomCard({ room }: { room: Schemas['Room'] }) {
         />
       ) : (
         <Button
-          {...button}
+          {...buttonProps}
           label={t('chat.room.joinRoom')}
           onPress={() => membership.mutate(true)}
         />
@@ -76,7 +77,7 @@ export function RoomMembersScreen({ roomId }: { roomId: string }) {
   const isHere = tab === 'hereNow';
   const room = useRoom(roomId);
   const members = useRoomMembers(roomId, isHere);
-  // A member who looks at who is here stays one of them.
+  // Keeps the socket open, so that the viewer stays in the presence list.
   useLiveUpdates(useConversation(roomId), room.data?.is_member ?? false);
   return (
     <>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/core/types';
 import { useIsOnline } from '@/providers/SessionProvider';
@@ -9,6 +10,7 @@ import { RoomDisc } from '@/ui/chat/RoomDisc';
 import { useSetMembership } from '@/ui/chat/roomQueries';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
+import { Icon } from '@/ui/components/Icon';
 import { Column, Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
 import { SPACING } from '@/ui/tokens';
@@ -42,9 +44,9 @@ export function RoomRow({ room, detail }: RoomRowProps) {
           )}
         </Column>
         {room.is_member && (
-          <AppText variant="detailStrong" color="textMuted">
-            {t('chat.room.joined')}
-          </AppText>
+          <View role="img" aria-label={t('chat.room.joined')}>
+            <Icon icon={CircleCheck} color="success" />
+          </View>
         )}
       </Touchable>
       {!room.is_member && (

@@ -36,14 +36,14 @@ export function UnsentMessages({ conversation }: { conversation: Conversation })
               label={t('chat.message.discard')}
               variant="destructive"
               isCompact
-              onPress={() => conversation.discard(message.id)}
+              onPress={() => conversation.discardMessage(message.id)}
             />
             <Button
               label={t('common.tryAgain')}
               variant="secondary"
               isCompact
               isDisabled={!isConnected}
-              onPress={() => conversation.transmit(message)}
+              onPress={() => conversation.sendMessage(message)}
             />
           </Row>
         </>

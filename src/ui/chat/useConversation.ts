@@ -1,11 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-import { useStore } from 'zustand';
+import { useMemo } from 'react';
 
 import { memoizeByIdentity } from '@/core/memoizeByIdentity';
 import { useServices } from '@/providers/ServicesProvider';
-import { useIsOnline, useSession } from '@/providers/SessionProvider';
+import { useSession } from '@/providers/SessionProvider';
 import { useUserData } from '@/providers/UserProvider';
 import type { UserData } from '@/repositories/openUserData';
 import { Conversation, type PendingInput } from '@/services/chat/Conversation';
@@ -37,35 +34,4 @@ export function useConversation(id: string): Conversation {
     conversations.set(id, conversation);
     return conversation;
   }, [id, services, session, userData]);
-}
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-/** Loads `conversation`, and keeps a member connected while the screen is in view and online. */
-export function useLiveUpdates(conversation: Conversation, isMember: boolean): void {
-  const { history } = conversation;
-  const isOnline = useIsOnline();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
-  const hasLoaded = useStore(history.store, ({ messages }) => messages !== null);
-  const shouldConnect = isMember && isOnline && hasLoaded && !isInBackground;
-
-  useFocusEffect(useCallback(() => void history.loadNewest(), [history]));
-  useFocusEffect(
-    useCallback(() => {
-      if (isOnline && !hasLoaded) void history.loadNewest();
-    }, [hasLoaded, history, isOnline]),
-  );
-  useFocusEffect(
-    useCallback(() => {
-      if (!shouldConnect) return;
-      conversation.connect();
-      return () => conversation.disconnect();
-    }, [conversation, shouldConnect]),
-  );
 }

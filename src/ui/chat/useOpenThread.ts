@@ -14,7 +14,7 @@ interface ThreadParties {
 export function useOpenThread(): (parties: ThreadParties) => void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const opening = useMutation({
+  const threadCreation = useMutation({
     mutationFn: ({ listingId, counterpartyId }: ThreadParties) =>
       unwrap(
         api.POST('/threads', { body: { listing_id: listingId, counterparty_id: counterpartyId } }),
@@ -26,6 +26,6 @@ export function useOpenThread(): (parties: ThreadParties) => void {
     onError: showErrorToast,
   });
   return (parties) => {
-    if (!opening.isPending) opening.mutate(parties);
+    if (!threadCreation.isPending) threadCreation.mutate(parties);
   };
 }

@@ -1,9 +1,8 @@
 import type { Schemas } from '@/core/types';
 import { ListCard } from '@/ui/components/Card';
-import { UserRow } from '@/ui/components/UserRow';
 import { formatCollectorReason } from '@/ui/discover/formatReason';
 import { NoCollectors } from '@/ui/discover/NoSuggestions';
-import { FollowButton } from '@/ui/profile/FollowButton';
+import { CollectorRow } from '@/ui/profile/CollectorRow';
 
 interface CollectorSuggestionListProps {
   collectors: readonly Schemas['CollectorSuggestion'][];
@@ -14,11 +13,11 @@ export function CollectorSuggestionList({ collectors }: CollectorSuggestionListP
   return (
     <ListCard>
       {collectors.map(({ user, reason }) => (
-        <UserRow
+        <CollectorRow
           key={user.id}
           user={user}
           subtitle={formatCollectorReason(reason)}
-          trailing={<FollowButton handle={user.handle} isFollowing={false} />}
+          isFollowing={false}
         />
       ))}
     </ListCard>

@@ -34,5 +34,5 @@ export function DiscoverScreen() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+  toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
 });

@@ -32,7 +32,7 @@ export function ReleaseValueCard({ releaseId }: { releaseId: number }) {
   const storedValuation = useCollection(({ valuations }) => valuations.get(releaseId));
   const valuation = data ? toValuation(data) : storedValuation;
 
-  if (valuation) return <Values valuation={valuation} />;
+  if (valuation) return <ValuationCard valuation={valuation} />;
   if (isFetching) {
     return (
       <Skeleton>
@@ -49,7 +49,7 @@ export function ReleaseValueCard({ releaseId }: { releaseId: number }) {
   );
 }
 
-function Values({ valuation }: { valuation: Valuation }) {
+function ValuationCard({ valuation }: { valuation: Valuation }) {
   const { t } = useTranslation();
   const money = useMoneyFormat();
   const headlineValue = getValueAtGrade(valuation, HEADLINE_GRADE);

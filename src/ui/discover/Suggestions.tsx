@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/core/types';
 import { RoomRow } from '@/ui/chat/RoomRow';
@@ -18,9 +18,14 @@ import { PressingTile } from '@/ui/discover/PressingTile';
 import { useSuggestions } from '@/ui/discover/queries';
 import { GUTTER, SPACING } from '@/ui/tokens';
 
-const TILE_SIZE = 144;
-const SHELF_PRESSING_COUNT = 10;
+/** Leaves the edge of a third tile in view, at any width. */
+const TILE_WIDTH_RATIO = 0.37;
+const CAROUSEL_PRESSING_COUNT = 10;
 const PREVIEW_COLLECTOR_COUNT = 3;
+
+function useTileSize(): number {
+  return Math.round(useWindowDimensions().width * TILE_WIDTH_RATIO);
+}
 
 export function Suggestions() {
   const query = useSuggestions();
@@ -39,7 +44,7 @@ function SuggestionSections({ suggestions }: { suggestions: Schemas['Suggestions
   const { pressings, collectors, rooms, joined_rooms: joinedRooms } = suggestions;
 
   function createSeeAllAction(path: Href, isShown = true) {
-    return isShown ? { label: t('discover.seeAll'), onPress: () => router.push(path) } : undefined;
+    return isShown ? { label: t('common.seeAll'), onPress: () => router.push(path) } : undefined;
   }
 
   const roomSection = rooms.length > 0 && (
@@ -61,7 +66,7 @@ function SuggestionSections({ suggestions }: { suggestions: Schemas['Suggestions
         title={t('discover.pressings.title')}
         action={createSeeAllAction('/discover/pressings', pressings.length > 0)}
       >
-        {pressings.length > 0 ? <PressingShelf pressings={pressings} /> : <NoPressings />}
+        {pressings.length > 0 ? <PressingCarousel pressings={pressings} /> : <NoPressings />}
       </Section>
       <Section
         title={t('discover.collectors.title')}
@@ -89,30 +94,32 @@ function SuggestionSections({ suggestions }: { suggestions: Schemas['Suggestions
   );
 }
 
-function PressingShelf({ pressings }: { pressings: Schemas['PressingSuggestion'][] }) {
+function PressingCarousel({ pressings }: { pressings: Schemas['PressingSuggestion'][] }) {
+  const tileSize = useTileSize();
   return (
     <FlatList
       horizontal
-      data={pressings.slice(0, SHELF_PRESSING_COUNT)}
+      data={pressings.slice(0, CAROUSEL_PRESSING_COUNT)}
       keyExtractor={({ release }) => String(release.release_id)}
-      renderItem={({ item }) => <PressingTile suggestion={item} size={TILE_SIZE} />}
+      renderItem={({ item }) => <PressingTile suggestion={item} size={tileSize} />}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.shelf}
-      contentContainerStyle={styles.shelfContent}
+      style={styles.carousel}
+      contentContainerStyle={styles.carouselContent}
     />
   );
 }
 
 function SuggestionsSkeleton() {
+  const tileSize = useTileSize();
   return (
     <Column gap="md" style={styles.skeleton}>
       <Skeleton>
         <SkeletonBlock width={170} height={22} />
-        <Row gap="md" style={styles.skeletonShelf}>
+        <Row gap="md" style={styles.skeletonCarousel}>
           {[0, 1, 2].map((index) => (
             <Column key={index} gap="sm">
-              <SkeletonBlock width={TILE_SIZE} height={TILE_SIZE} />
+              <SkeletonBlock width={tileSize} height={tileSize} />
               <SkeletonBlock width="70%" />
               <SkeletonBlock width="50%" height={12} />
             </Column>
@@ -126,9 +133,9 @@ function SuggestionsSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  shelf: { marginHorizontal: -GUTTER },
-  shelfContent: { gap: SPACING.md, paddingHorizontal: GUTTER },
+  content: { gap: SPACING.sm, paddingTop: 0 },
+  carousel: { marginHorizontal: -GUTTER },
+  carouselContent: { gap: SPACING.md, paddingHorizontal: GUTTER },
   skeleton: { marginTop: SPACING.sm },
-  skeletonShelf: { marginRight: -GUTTER, marginBottom: SPACING.md, overflow: 'hidden' },
+  skeletonCarousel: { marginRight: -GUTTER, marginBottom: SPACING.md, overflow: 'hidden' },
 });

@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -58,10 +59,9 @@ function DiscardButton({ editor }: { editor: DraftEditor }) {
   }
 
   return (
-    <Button
-      isCompact
-      variant="destructive"
-      label={t('feed.compose.discard')}
+    <IconButton
+      icon={Trash}
+      accessibilityLabel={t('feed.compose.discardDraft')}
       onPress={() => confirmDiscard().catch(showErrorToast)}
     />
   );

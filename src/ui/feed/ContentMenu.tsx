@@ -12,6 +12,7 @@ import { useAccount } from '@/providers/UserProvider';
 import { ActionSheet, type SheetAction } from '@/ui/components/ActionSheet';
 import { IconButton } from '@/ui/components/IconButton';
 import { ReportSheet } from '@/ui/moderation/ReportSheet';
+import { useBlockAction } from '@/ui/profile/useBlockAction';
 import { showErrorToast } from '@/ui/toast';
 import { SPACING } from '@/ui/tokens';
 
@@ -22,12 +23,13 @@ interface ContentMenuProps {
   onDelete: () => Promise<unknown>;
 }
 
-/** Offers Delete on the user's own post or comment, and Report on anyone else's. */
+/** Offers Delete on the user's own post or comment, and Report and Block on anyone else's. */
 export function ContentMenu({ type, content: { id, author }, onDelete }: ContentMenuProps) {
   const { t } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
+  const blockAction = useBlockAction(author.handle);
   // The sheets and the report form are mounted at the first tap, which keeps list rows cheap.
   const [hasOpened, setHasOpened] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -70,7 +72,7 @@ export function ContentMenu({ type, content: { id, author }, onDelete }: Content
         <>
           <ActionSheet
             title={t(`feed.menu.${type}.title`, { handle: author.handle })}
-            actions={[author.id === account.id ? deleteAction : reportAction]}
+            actions={author.id === account.id ? [deleteAction] : [reportAction, blockAction]}
             isOpen={isMenuOpen}
             onClose={() => setIsMenuOpen(false)}
           />

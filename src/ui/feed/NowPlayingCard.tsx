@@ -11,10 +11,13 @@ import { Column, Row } from '@/ui/components/Layout';
 import { FixedScheme } from '@/ui/theme';
 import { DARK_COLORS, RADIUS, SPACING } from '@/ui/tokens';
 
-const COVER_WIDTH_RATIO = 0.27;
+/** The gutters, paddings and gap that a post leaves around the sleeve and the text. */
+const HORIZONTAL_INSET = 100;
+/** The sleeve's share of the remaining width, without its disc. */
+const COVER_WIDTH_RATIO = 0.36;
 const MAX_COVER_SIZE = 140;
 /** With less room than this beside the disc, the text goes below it. */
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH = 100;
 
 interface NowPlayingCardProps {
   record: Schemas['PostRecord'];
@@ -24,7 +27,10 @@ interface NowPlayingCardProps {
 /** The sleeve and its disc over the blurred cover. Dark in both schemes. */
 export function NowPlayingCard({ record, isSpinning }: NowPlayingCardProps) {
   const { width, fontScale } = useWindowDimensions();
-  const coverSize = Math.min(Math.round(width * COVER_WIDTH_RATIO), MAX_COVER_SIZE);
+  const coverSize = Math.min(
+    Math.round((width - HORIZONTAL_INSET) * COVER_WIDTH_RATIO),
+    MAX_COVER_SIZE,
+  );
   const [backdropUrl] = getCoverUrls(record, 0);
   const { background } = getArtworkPalette(record.artist + record.title);
   return (

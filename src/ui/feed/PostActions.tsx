@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   action: {
     minWidth: TOUCH_TARGET + SPACING.sm,
     minHeight: TOUCH_TARGET,
+    paddingRight: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs + 2,

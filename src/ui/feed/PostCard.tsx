@@ -31,11 +31,11 @@ interface PostCardProps {
   detail?: { onComment: () => void; onDeleted: () => void };
 }
 
-function describeKind(post: Post): string | null {
+function getKindText(post: Post, isPromptShown: boolean): string | null {
   if (post.is_now_playing) {
     return i18n.t(isStillPlaying(post.created_at) ? 'feed.post.nowPlaying' : 'feed.post.played');
   }
-  return post.prompt && i18n.t('feed.post.answered');
+  return isPromptShown ? i18n.t('feed.post.answered') : null;
 }
 
 function PostBody({ post, isPreview }: { post: Post; isPreview: boolean }) {
@@ -61,7 +61,7 @@ function PostBody({ post, isPreview }: { post: Post; isPreview: boolean }) {
 export function PostCard({ post, isPromptHidden, detail }: PostCardProps) {
   const { t } = useTranslation();
   const deletePost = useDeletePost();
-  const { prompt } = post;
+  const prompt = isPromptHidden ? null : post.prompt;
   const openPost = () => router.push(`/post/${post.id}`);
   const record = post.record && <PostRecord post={post} record={post.record} />;
   const body = detail ? (
@@ -78,7 +78,10 @@ export function PostCard({ post, isPromptHidden, detail }: PostCardProps) {
         <UserRow
           isCompact
           user={post.author}
-          subtitle={joinDetails([describeKind(post), formatTimeAgo(post.created_at)])}
+          subtitle={joinDetails([
+            getKindText(post, prompt !== null),
+            formatTimeAgo(post.created_at),
+          ])}
           trailing={
             <ContentMenu
               key={post.id}
@@ -95,7 +98,7 @@ export function PostCard({ post, isPromptHidden, detail }: PostCardProps) {
             message={t('feed.post.underReviewMessage')}
           />
         )}
-        {prompt && !isPromptHidden && (
+        {prompt && (
           <Touchable
             role="link"
             hitSlop={SPACING.sm}

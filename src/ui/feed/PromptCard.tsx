@@ -91,6 +91,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   question: { fontSize: 22, lineHeight: 26 },
-  footer: { minHeight: TOUCH_TARGET, justifyContent: 'space-between', marginBottom: -SPACING.xs },
+  footer: {
+    minHeight: TOUCH_TARGET,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -SPACING.xs,
+  },
   answers: { flexGrow: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
 }));

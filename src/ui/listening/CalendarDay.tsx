@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type LocalDate, parseLocalDate } from '@/core/localDate';
@@ -7,6 +6,7 @@ import { formatDay } from '@/i18n/formatDay';
 import { AppText } from '@/ui/components/AppText';
 import { Cover } from '@/ui/components/Cover';
 import { Touchable } from '@/ui/components/Touchable';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 import { useDayRecord } from '@/ui/listening/useDayRecord';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
@@ -21,7 +21,6 @@ interface CalendarDayProps {
 
 /** Shows the day's most-played cover, or its number. A day still to come cannot be pressed. */
 export function CalendarDay({ date, today, spinCount, size, onPress }: CalendarDayProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const record = useDayRecord(date);
   const isToday = date === today;
@@ -45,11 +44,7 @@ export function CalendarDay({ date, today, spinCount, size, onPress }: CalendarD
   }
   return (
     <Touchable
-      aria-label={joinDetails([
-        formatDay(date, today),
-        t('listening.spinCount', { count: spinCount }),
-        record?.title,
-      ])}
+      aria-label={joinDetails([formatDay(date, today), formatSpinCount(spinCount), record?.title])}
       hitSlop={SPACING.xs / 2}
       onPress={() => onPress()}
       style={[styles.day, dimensions]}

@@ -18,6 +18,7 @@ import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
 import { Row } from '@/ui/components/Layout';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 import { type HistoryItem, listHistoryItems } from '@/ui/listening/historyItems';
 import { SpinRow } from '@/ui/listening/SpinRow';
 import { SyncBanner } from '@/ui/sync/SyncBanner';
@@ -58,14 +59,13 @@ function renderHistoryItem({ item }: { item: HistoryItem }) {
 }
 
 function DayHeading({ date, spinCount }: { date: LocalDate; spinCount: number }) {
-  const { t } = useTranslation();
   return (
     <Row style={styles.heading}>
       <AppText role="heading" variant="heading" style={styles.headingText}>
         {formatDay(date, useToday())}
       </AppText>
       <AppText variant="detail" color="textMuted">
-        {t('listening.spinCount', { count: spinCount })}
+        {formatSpinCount(spinCount)}
       </AppText>
     </Row>
   );

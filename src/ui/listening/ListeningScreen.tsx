@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
-import Disc3 from 'lucide-react-native/icons/disc-3';
 import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { ListCard } from '@/ui/components/Card';
 import { EmptyCollection } from '@/ui/components/EmptyCollection';
 import { FirstSyncGate } from '@/ui/components/FirstSyncGate';
+import { IconButton } from '@/ui/components/IconButton';
 import { Column, Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { ScrollScreen } from '@/ui/components/Screen';
@@ -18,11 +19,13 @@ import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { CoverCalendar } from '@/ui/listening/CoverCalendar';
 import { DaySheet } from '@/ui/listening/DaySheet';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 import { MilestoneBadges } from '@/ui/listening/MilestoneBadges';
 import { ReminderSettings } from '@/ui/listening/ReminderSettings';
+import { RestoreStreakCard } from '@/ui/listening/RestoreStreakCard';
 import { StreakSummary } from '@/ui/listening/StreakSummary';
 import { SuggestionCard } from '@/ui/listening/SuggestionCard';
-import { RecapTiles } from '@/ui/recaps/RecapTiles';
+import { RecapSection } from '@/ui/recaps/RecapSection';
 import { SyncBanner } from '@/ui/sync/SyncBanner';
 import { RADIUS } from '@/ui/tokens';
 
@@ -30,7 +33,18 @@ export function ListeningScreen() {
   const { t } = useTranslation();
   return (
     <>
-      <Stack.Screen options={{ title: t('listening.title') }} />
+      <Stack.Screen
+        options={{
+          title: t('listening.title'),
+          headerRight: () => (
+            <IconButton
+              icon={Plus}
+              accessibilityLabel={t('listening.picker.title')}
+              onPress={() => router.push('/listening/log')}
+            />
+          ),
+        }}
+      />
       <FirstSyncGate isScreen skeleton={<ListeningSkeleton />}>
         <ListeningContent />
       </FirstSyncGate>
@@ -59,34 +73,22 @@ function ListeningContent() {
       <ScrollScreen refreshControl={refreshControl}>
         <SyncBanner />
         <StreakSummary />
+        <RestoreStreakCard />
         <CoverCalendar onSelectDate={(date) => setDaySheet({ date, isOpen: true })} />
         <SuggestionCard />
-        {spinCount > 0 && (
-          <Section
-            title={t('listening.recaps')}
-            action={{ label: t('listening.seeAll'), onPress: () => router.push('/recaps') }}
-          >
-            <RecapTiles />
-          </Section>
-        )}
+        {spinCount > 0 && <RecapSection />}
         <Section title={t('listening.milestone.section')}>
           <MilestoneBadges />
         </Section>
+        <ReminderSettings />
         <ListCard>
-          <ListRow
-            icon={Disc3}
-            title={t('listening.picker.title')}
-            subtitle={t('listening.picker.subtitle')}
-            onPress={() => router.push('/listening/log')}
-          />
           <ListRow
             icon={List}
             title={t('listening.history.title')}
-            subtitle={t('listening.spinCount', { count: spinCount })}
+            subtitle={formatSpinCount(spinCount)}
             onPress={() => router.push('/listening/history')}
           />
         </ListCard>
-        <ReminderSettings />
       </ScrollScreen>
       <DaySheet {...daySheet} onClose={() => setDaySheet({ ...daySheet, isOpen: false })} />
     </>

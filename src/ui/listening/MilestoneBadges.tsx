@@ -18,7 +18,7 @@ const RING_WIDTH = 4;
 const RING = { cx: BADGE_SIZE / 2, cy: BADGE_SIZE / 2, r: (BADGE_SIZE - RING_WIDTH) / 2 };
 const RING_LENGTH = 2 * Math.PI * RING.r;
 
-/** Solid once reached. Until then, a ring shows how far the current streak has come. */
+/** Solid once reached. Until then, a ring shows the current streak's progress. */
 function MilestoneBadge({ milestone, streak }: { milestone: Milestone; streak: Streak }) {
   const { t } = useTranslation();
   const colors = useColors();

@@ -19,14 +19,16 @@ const CELL_GAP = 3;
 /** The screen's gutter, and the card's padding and border. */
 const SIDE_INSET = GUTTER + SPACING.lg + 1;
 
-/** The way to a milestone: one cell a day, with covers for the days of the current streak. */
+/** The progress towards a milestone: one cell a day, with covers for the days of the current streak. */
 export function MilestoneProgress({ milestone }: { milestone: Milestone }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currentDays, lastSpinDate } = useStreak();
   const label = t('listening.milestone.progress', { current: currentDays, dayCount: milestone });
-  const gridWidth = useWindowDimensions().width - 2 * SIDE_INSET;
-  const size = Math.floor((gridWidth + CELL_GAP) / COLUMN_COUNTS[milestone]) - CELL_GAP;
+  const columnCount = COLUMN_COUNTS[milestone];
+  const availableWidth = useWindowDimensions().width - 2 * SIDE_INSET;
+  const size = Math.floor((availableWidth + CELL_GAP) / columnCount) - CELL_GAP;
+  const gridWidth = columnCount * (size + CELL_GAP) - CELL_GAP;
 
   return (
     <ScrollScreen>
@@ -41,7 +43,7 @@ export function MilestoneProgress({ milestone }: { milestone: Milestone }) {
       <Card>
         <AppText variant="bodyStrong">{label}</AppText>
         <ProgressBar fraction={currentDays / milestone} accessibilityLabel={label} />
-        <View aria-hidden style={styles.grid}>
+        <View aria-hidden style={[styles.grid, { width: gridWidth }]}>
           {Array.from({ length: milestone }, (_, index) => (
             <View
               key={index}
@@ -68,7 +70,7 @@ function DayCover({ date, size }: { date: LocalDate; size: number }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP },
+  grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP },
   cell: { borderRadius: RADIUS.cover, backgroundColor: colors.surfaceMuted },
   nextCell: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.accent },
 }));

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -23,22 +24,26 @@ const CARD_HEIGHT_FRACTION = 0.58;
 
 /** Celebrates a milestone that has been reached, and shows the progress towards any other. */
 export function MilestoneScreen({ milestone }: { milestone: Milestone }) {
+  const { t } = useTranslation();
   const dates = listMilestoneDates(useSpins(), milestone);
   return (
-    <FirstSyncGate
-      isScreen
-      skeleton={
-        <Skeleton>
-          <SkeletonBlock height={480} radius={RADIUS.card} />
-        </Skeleton>
-      }
-    >
-      {dates.length > 0 ? (
-        <Celebration milestone={milestone} dates={dates} />
-      ) : (
-        <MilestoneProgress milestone={milestone} />
-      )}
-    </FirstSyncGate>
+    <>
+      <Stack.Screen options={{ title: t('listening.milestone.screenTitle') }} />
+      <FirstSyncGate
+        isScreen
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={480} radius={RADIUS.card} />
+          </Skeleton>
+        }
+      >
+        {dates.length > 0 ? (
+          <Celebration milestone={milestone} dates={dates} />
+        ) : (
+          <MilestoneProgress milestone={milestone} />
+        )}
+      </FirstSyncGate>
+    </>
   );
 }
 

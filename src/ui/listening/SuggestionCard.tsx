@@ -66,7 +66,7 @@ export function SuggestionCard() {
                   })
                 : t('listening.suggestion.neverPlayed')}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={1}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
               {record.title}
             </AppText>
             <AppText variant="detail" color="textMuted" numberOfLines={1}>

@@ -44,7 +44,7 @@ export function CollectionSections({ profile }: { profile: Schemas['Profile'] })
   return (
     <>
       {!!commonCount && <CommonRecordsRow handle={handle} count={commonCount} />}
-      <RecordShelf handle={handle} count={recordCount} />
+      <NewestRecords handle={handle} count={recordCount} />
     </>
   );
 }
@@ -75,7 +75,7 @@ function CommonRecordsRow({ handle, count }: RecordSummaryProps) {
   );
 }
 
-function RecordShelf({ handle, count }: RecordSummaryProps) {
+function NewestRecords({ handle, count }: RecordSummaryProps) {
   const { t } = useTranslation();
   const records = usePublicRecords(handle, { limit: TILE_COUNT });
   return (
@@ -90,7 +90,7 @@ function RecordShelf({ handle, count }: RecordSummaryProps) {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          style={styles.shelf}
+          style={styles.carousel}
           contentContainerStyle={styles.tiles}
         >
           {records.data.map((record) => (
@@ -120,6 +120,6 @@ function RecordShelf({ handle, count }: RecordSummaryProps) {
 
 const styles = StyleSheet.create({
   mosaic: { width: 2 * COMMON_COVER_SIZE + MOSAIC_GAP, gap: MOSAIC_GAP },
-  shelf: { marginHorizontal: -GUTTER },
+  carousel: { marginHorizontal: -GUTTER },
   tiles: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });

@@ -1,10 +1,17 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useIsOnline } from '@/providers/SessionProvider';
 import { useAccount } from '@/providers/UserProvider';
 import { Button } from '@/ui/components/Button';
+import { IconButton } from '@/ui/components/IconButton';
 import { playHaptic } from '@/ui/haptics';
 import { useFollowing } from '@/ui/profile/queries';
+
+/** Above this text size, a labelled button would crowd the handle out of its row. */
+const MAX_LABELLED_FONT_SCALE = 1.3;
 
 interface FollowButtonProps {
   handle: string;
@@ -18,18 +25,21 @@ export function FollowButton({ handle, isFollowing, isCompact = true }: FollowBu
   const account = useAccount();
   const isOnline = useIsOnline();
   const [isOn, setIsOn] = useFollowing(handle, isFollowing);
+  const { fontScale } = useWindowDimensions();
   if (handle === account.handle) return null;
-  return (
-    <Button
-      label={t(isOn ? 'profiles.follow.following' : 'profiles.follow.follow')}
-      accessibilityLabel={t(`profiles.follow.${isOn ? 'unfollow' : 'follow'}Label`, { handle })}
-      variant={isOn ? 'secondary' : 'primary'}
-      isCompact={isCompact}
-      isDisabled={!isOnline}
-      onPress={() => {
-        playHaptic('selection');
-        setIsOn(!isOn);
-      }}
-    />
-  );
+
+  const buttonProps = {
+    accessibilityLabel: t(`profiles.follow.${isOn ? 'unfollow' : 'follow'}Label`, { handle }),
+    variant: isOn ? 'secondary' : 'primary',
+    isDisabled: !isOnline,
+    onPress() {
+      playHaptic('selection');
+      setIsOn(!isOn);
+    },
+  } as const;
+  if (isCompact && fontScale > MAX_LABELLED_FONT_SCALE) {
+    return <IconButton {...buttonProps} icon={isOn ? UserCheck : UserPlus} />;
+  }
+  const label = t(isOn ? 'profiles.follow.following' : 'profiles.follow.follow');
+  return <Button {...buttonProps} label={label} isCompact={isCompact} />;
 }

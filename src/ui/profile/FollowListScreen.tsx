@@ -2,12 +2,11 @@ import { Stack } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/i18n/format';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { PagedList } from '@/ui/components/PagedList';
-import { UserRow } from '@/ui/components/UserRow';
+import { formatGenres } from '@/ui/discover/formatReason';
+import { CollectorRow } from '@/ui/profile/CollectorRow';
 import { FindCollectorsButton } from '@/ui/profile/FindCollectorsButton';
-import { FollowButton } from '@/ui/profile/FollowButton';
 import { type FollowListKind, useFollowList } from '@/ui/profile/queries';
 
 export function FollowListScreen({ handle, kind }: { handle: string; kind: FollowListKind }) {
@@ -19,10 +18,10 @@ export function FollowListScreen({ handle, kind }: { handle: string; kind: Follo
       <PagedList
         query={entries}
         renderItem={({ user, is_following: isFollowing }) => (
-          <UserRow
+          <CollectorRow
             user={user}
-            subtitle={joinDetails(user.genres)}
-            trailing={<FollowButton key={user.id} handle={user.handle} isFollowing={isFollowing} />}
+            subtitle={formatGenres(user.genres)}
+            isFollowing={isFollowing}
           />
         )}
         emptyState={

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
@@ -15,16 +16,16 @@ import { ScrollScreen, TabScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
 import { useRefreshControl } from '@/ui/components/useRefreshControl';
 import { InboxButton } from '@/ui/inbox/InboxButton';
-import { StreakFlame } from '@/ui/listening/StreakFlame';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 import { useStreak } from '@/ui/listening/useStreak';
 import { ListingCarousel } from '@/ui/market/ListingCarousel';
-import { getFollowStatistics } from '@/ui/profile/getFollowStatistics';
 import { ProfileHeader } from '@/ui/profile/ProfileHeader';
+import { ProfileStatistics } from '@/ui/profile/ProfileStatistics';
 import { useProfile } from '@/ui/profile/queries';
 import { RecentlyAdded } from '@/ui/profile/RecentlyAdded';
 import { RecentPosts } from '@/ui/profile/RecentPosts';
 import { SuspensionNotice } from '@/ui/profile/SuspensionNotice';
-import { RecapTiles } from '@/ui/recaps/RecapTiles';
+import { RecapSection } from '@/ui/recaps/RecapSection';
 import { SyncBanner } from '@/ui/sync/SyncBanner';
 
 const REFRESHED_RESOURCES = ['users', 'posts', 'listings', 'notifications'];
@@ -49,12 +50,6 @@ export function ProfileScreen() {
     ]),
   );
 
-  const statistics = [
-    { count: recordCount, label: t('account.profile.records', { count: recordCount }) },
-    { count: spinCount, label: t('account.profile.spins', { count: spinCount }) },
-    { count: streak.currentDays, label: t('account.profile.streak') },
-  ].map(({ count, label }) => ({ count: hasSynced ? count : null, label }));
-
   return (
     <TabScreen
       title={t('common.tabs.profile')}
@@ -75,8 +70,14 @@ export function ProfileScreen() {
         <ProfileHeader
           user={account}
           rating={profile?.user}
-          statistics={[...statistics, ...getFollowStatistics(handle, profile)]}
+          streakDays={hasSynced ? streak.currentDays : undefined}
         >
+          <ProfileStatistics
+            handle={handle}
+            recordCount={hasSynced ? recordCount : undefined}
+            followerCount={profile?.follower_count}
+            followingCount={profile?.following_count}
+          />
           <Button
             label={t('account.profile.edit')}
             variant="secondary"
@@ -84,23 +85,20 @@ export function ProfileScreen() {
             onPress={() => router.push('/settings/profile')}
           />
         </ProfileHeader>
-        <ListCard>
-          <ListRow
-            leading={<StreakFlame size={32} isActive={streak.currentDays > 0} />}
-            title={t('account.profile.listening')}
-            subtitle={t('account.profile.listeningDetail')}
-            onPress={() => router.push('/listening')}
-          />
-        </ListCard>
         {hasSynced && (
-          <Section
-            title={t('account.profile.recaps')}
-            action={{ label: t('account.profile.seeAll'), onPress: () => router.push('/recaps') }}
-          >
-            <RecapTiles />
-          </Section>
+          <>
+            <ListCard>
+              <ListRow
+                icon={CalendarDays}
+                title={t('listening.title')}
+                subtitle={t('profiles.own.listeningDetail', { spins: formatSpinCount(spinCount) })}
+                onPress={() => router.push('/listening')}
+              />
+            </ListCard>
+            <RecapSection />
+          </>
         )}
-        <Section title={t('account.profile.recentlyAdded')}>
+        <Section title={t('profiles.own.recentlyAdded')}>
           <RecentlyAdded />
         </Section>
         <ListingCarousel sellerHandle={handle} />

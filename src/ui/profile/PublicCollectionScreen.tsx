@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -86,7 +87,7 @@ export function PublicCollectionScreen({ handle, initialScope }: PublicCollectio
           }
           emptyState={
             <EmptyState
-              icon={Disc3}
+              icon={search ? SearchX : Disc3}
               title={t(`profiles.collection.${emptyTextName}Title`)}
               message={t(`profiles.collection.${emptyTextName}Message`, { handle })}
             />

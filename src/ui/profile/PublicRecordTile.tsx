@@ -20,7 +20,7 @@ interface PublicRecordTileProps {
 /** A record of another collector. One that is matched to a pressing opens that pressing. */
 export function PublicRecordTile({ record, size, isCompact }: PublicRecordTileProps) {
   const { t } = useTranslation();
-  const label = t('account.profile.coverLabel', { title: record.title, artist: record.artist });
+  const label = t('profiles.coverLabel', { title: record.title, artist: record.artist });
   const content = (
     <Column gap="xs" style={{ width: size }}>
       <Cover source={record} size={size} />
@@ -31,16 +31,16 @@ export function PublicRecordTile({ record, size, isCompact }: PublicRecordTilePr
         <AppText variant={isCompact ? 'caption' : 'detail'} color="textMuted" numberOfLines={1}>
           {record.artist}
         </AppText>
+        {!isCompact && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {joinDetails([record.year, record.variant])}
+          </AppText>
+        )}
       </Column>
       {!isCompact && (
-        <Row gap="xs">
+        <Row gap="xs" isWrapping>
           {record.media_grade && <GradeChip label={record.media_grade} />}
           {record.sleeve_grade && <GradeChip label={record.sleeve_grade} />}
-          <Column isFlexible>
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {joinDetails([record.year, record.variant])}
-            </AppText>
-          </Column>
         </Row>
       )}
     </Column>

@@ -17,7 +17,7 @@ export function RecentPosts({ handle }: { handle: string }) {
   const { t } = useTranslation();
   const { data: posts, isPending, isLoadingError } = useAuthorPosts(handle);
   const seeAll = {
-    label: t('account.profile.seeAll'),
+    label: t('common.seeAll'),
     onPress: () => router.push(`/user/${handle}`),
   };
   return (

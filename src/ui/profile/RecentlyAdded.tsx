@@ -39,7 +39,7 @@ export function RecentlyAdded() {
         {newestRecords.map((record) => (
           <Touchable
             key={record.id}
-            aria-label={t('account.profile.coverLabel', {
+            aria-label={t('profiles.coverLabel', {
               title: record.title,
               artist: record.artist,
             })}
@@ -56,8 +56,8 @@ export function RecentlyAdded() {
       <ListCard>
         <ListRow
           icon={Plus}
-          title={t('account.profile.noRecordsTitle')}
-          subtitle={t('account.profile.noRecordsMessage')}
+          title={t('profiles.own.noRecordsTitle')}
+          subtitle={t('profiles.own.noRecordsMessage')}
           onPress={() => router.push('/add')}
         />
       </ListCard>

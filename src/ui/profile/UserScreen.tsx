@@ -11,27 +11,24 @@ import { useAccount } from '@/providers/UserProvider';
 import { hasErrorCode } from '@/services/api/errors';
 import { AppText } from '@/ui/components/AppText';
 import { Banner } from '@/ui/components/Banner';
-import { Card } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { IconButton } from '@/ui/components/IconButton';
-import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { QueryContent } from '@/ui/components/QueryContent';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
-import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { PostCard } from '@/ui/feed/PostCard';
 import { useAuthorPosts } from '@/ui/feed/queries';
 import { ListingCarousel } from '@/ui/market/ListingCarousel';
 import { CollectionSections } from '@/ui/profile/CollectionSections';
 import { FindCollectorsButton } from '@/ui/profile/FindCollectorsButton';
 import { FollowButton } from '@/ui/profile/FollowButton';
-import { getFollowStatistics } from '@/ui/profile/getFollowStatistics';
 import { ProfileHeader } from '@/ui/profile/ProfileHeader';
 import { ProfileMenu } from '@/ui/profile/ProfileMenu';
+import { ProfileSkeleton } from '@/ui/profile/ProfileSkeleton';
+import { ProfileStatistics } from '@/ui/profile/ProfileStatistics';
 import { useProfile } from '@/ui/profile/queries';
 import { ReportUserButton } from '@/ui/profile/ReportUserButton';
-import { RADIUS } from '@/ui/tokens';
 
 interface UserScreenProps {
   handle: string;
@@ -118,11 +115,14 @@ function ProfileContent({ profile, isOwn }: { profile: Schemas['Profile']; isOwn
             user={user}
             rating={user}
             isFollower={profile.is_follower}
-            statistics={[
-              ...getFollowStatistics(user.handle, profile),
-              { count: profile.streak_days, label: t('account.profile.streak') },
-            ]}
+            streakDays={profile.streak_days}
           >
+            <ProfileStatistics
+              handle={user.handle}
+              recordCount={profile.record_count}
+              followerCount={profile.follower_count}
+              followingCount={profile.following_count}
+            />
             <FollowButton
               handle={user.handle}
               isFollowing={profile.is_following}
@@ -136,27 +136,5 @@ function ProfileContent({ profile, isOwn }: { profile: Schemas['Profile']; isOwn
       }
       emptyState={<AppText color="textMuted">{t('profiles.posts.none')}</AppText>}
     />
-  );
-}
-
-function ProfileSkeleton() {
-  return (
-    <Skeleton>
-      <Card>
-        <Row gap="md">
-          <SkeletonBlock width={68} height={68} radius={RADIUS.pill} />
-          <Column gap="sm" isFlexible>
-            <SkeletonBlock width="55%" height={20} />
-            <SkeletonBlock width="40%" />
-          </Column>
-        </Row>
-        <SkeletonBlock width="90%" />
-        <SkeletonBlock width="60%" />
-        <SkeletonBlock height={56} />
-        <SkeletonBlock height={50} radius={RADIUS.control} />
-      </Card>
-      <SkeletonBlock width="45%" height={20} />
-      <SkeletonBlock height={108} />
-    </Skeleton>
   );
 }

@@ -88,19 +88,20 @@ export function useBlockedUsers() {
   );
 }
 
-export function useSetBlocked(handle: string) {
+/** The handle is a variable, because a list may recycle the row while the user confirms. */
+export function useSetBlocked() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn(shouldBlock: boolean) {
+    mutationFn({ handle, isBlocked }: { handle: string; isBlocked: boolean }) {
       const options = { params: { path: { handle } } };
       return unwrap(
-        shouldBlock
+        isBlocked
           ? api.PUT('/users/{handle}/block', options)
           : api.DELETE('/users/{handle}/block', options),
       );
     },
-    onSuccess() {
+    onSuccess(_, { handle }) {
       void queryClient.resetQueries({ queryKey: getFollowChoiceKey(handle) });
       // A block changes every list that can contain another user.
       void queryClient.invalidateQueries();

@@ -11,8 +11,9 @@ import { GUTTER, RADIUS, TOUCH_TARGET } from '@/ui/tokens';
 
 /** The height of the header, the period controls, the page dots and the Share bar together. */
 const CONTROLS_HEIGHT = 290;
-const MIN_CARD_WIDTH = 240;
+const MIN_CARD_WIDTH = 200;
 const SIDE_MARGIN = 40;
+const CARD_GAP = 14;
 const DOT_SIZE = 8;
 
 /** Returns the width at which a whole card is in view, unless that would be too small to read. */
@@ -34,12 +35,16 @@ interface CardCarouselProps {
   renderCard: (cardStyle: CardStyle, width: number) => ReactNode;
 }
 
-/** One page for each card style. The page dots are radio buttons, for use without swiping. */
+/**
+ * One page for each card style, with the edges of the adjacent ones in view. The page dots are radio
+ * buttons, for use without swiping.
+ */
 export function CardCarousel({ value, onChange, renderCard }: CardCarouselProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pageWidth = useWindowDimensions().width;
   const cardWidth = usePreviewSize().width;
+  const pageWidth = cardWidth + CARD_GAP;
+  const sideInset = (useWindowDimensions().width - pageWidth) / 2;
   const scrollView = useRef<ScrollView>(null);
   const scrollToCard = (cardStyle: CardStyle) =>
     scrollView.current?.scrollTo({
@@ -52,7 +57,10 @@ export function CardCarousel({ value, onChange, renderCard }: CardCarouselProps)
       <ScrollView
         ref={scrollView}
         horizontal
-        pagingEnabled
+        snapToInterval={pageWidth}
+        decelerationRate="fast"
+        disableIntervalMomentum
+        contentContainerStyle={{ paddingHorizontal: sideInset }}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onContentSizeChange={() => scrollToCard(value)}

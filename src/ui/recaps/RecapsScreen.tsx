@@ -113,7 +113,9 @@ function NoSpins({ isPast }: { isPast: boolean }) {
       title={t('recaps.empty.title')}
       message={t(isPast ? 'recaps.empty.past' : 'recaps.empty.current')}
     >
-      {!isPast && <Button label={t('recaps.empty.action')} onPress={() => router.dismissTo('/')} />}
+      {!isPast && (
+        <Button label={t('recaps.empty.action')} onPress={() => router.push('/listening/log')} />
+      )}
     </EmptyState>
   );
 }

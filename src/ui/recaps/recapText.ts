@@ -3,13 +3,10 @@ import type { Recap } from '@/core/recap';
 import type { Period } from '@/core/recapPeriod';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 
 /** How many records a card names. */
 export const LISTED_RECORD_COUNT = 5;
-
-export function formatSpinCount(count: number): string {
-  return i18n.t('recaps.spinCount', { count });
-}
 
 /** "Jan 3 – Jan 9, 2027", "January 2027" or "2027". */
 export function formatPeriod({ kind, startDate, endDate }: Period): string {
@@ -22,8 +19,13 @@ export function formatPeriod({ kind, startDate, endDate }: Period): string {
   });
 }
 
+/** "My 2027 on vinyl" */
+export function formatHeadline(period: Period): string {
+  return i18n.t(`recaps.card.headline.${period.kind}`, { period: formatPeriod(period) });
+}
+
 /** Returns the content of a card as sentences, for a screen reader. */
-export function describeRecap({ period, spinCount, genres, topRecords }: Recap): string {
+export function formatRecapLabel({ period, spinCount, genres, topRecords }: Recap): string {
   return [
     i18n.t('recaps.card.summary', {
       period: formatPeriod(period),

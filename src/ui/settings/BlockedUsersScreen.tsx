@@ -44,10 +44,10 @@ function BlockedUserRow({ user }: { user: Schemas['UserSummary'] }) {
   const { t } = useTranslation();
   const { handle } = user;
   const isOnline = useIsOnline();
-  const setBlocked = useSetBlocked(handle);
+  const setBlocked = useSetBlocked();
 
   async function unblockUser(): Promise<void> {
-    await setBlocked.mutateAsync(false);
+    await setBlocked.mutateAsync({ handle, isBlocked: false });
     showToast({ message: t('profiles.blocked.done', { handle }) });
   }
 

@@ -1,1 +1,1 @@
-export { AllCollectorsScreen as default } from '@/ui/discover/SeeAllScreens';
+export { AllCollectorsScreen as default } from '@/ui/discover/AllCollectorsScreen';

@@ -1,1 +1,1 @@
-export { AllPressingsScreen as default } from '@/ui/discover/SeeAllScreens';
+export { AllPressingsScreen as default } from '@/ui/discover/AllPressingsScreen';

@@ -1,1 +1,1 @@
-export { AllRoomsScreen as default } from '@/ui/discover/SeeAllScreens';
+export { AllRoomsScreen as default } from '@/ui/discover/AllRoomsScreen';

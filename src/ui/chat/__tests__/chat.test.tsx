@@ -174,6 +174,16 @@ it('offers to report, and not to delete, another user’s message', async () => 
   expect(screen.queryByRole('button', { name: /Delete message/ })).toBeNull();
 });
 
+it('drops the messages of an author who is blocked from the menu', async () => {
+  const { api, server } = await openChat();
+  api.on('put', '/users/{handle}/block', () => {
+    server.messages = [buildMessage(2, { author: { ...OTHER_AUTHOR, id: 'ines' } })];
+  });
+  fireEvent(screen.getByRole('button', { name: /Message 1/ }), 'longPress');
+  await pressButton('Block theo_digs');
+  expect(screen.queryByText('Message 1')).toBeNull();
+});
+
 it('leaves a room from its members screen', async () => {
   await openChat(`/room/${CONVERSATION_ID}/members`);
   await pressButton('Leave room');

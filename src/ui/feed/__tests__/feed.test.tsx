@@ -36,6 +36,16 @@ test('a feed that fails along with its prompt shows one error', async () => {
   expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
 });
 
+test('a post’s menu blocks its author', async () => {
+  const { api } = await renderApp('/feed', createApi());
+  api.on('put', '/users/{handle}/block', () => undefined);
+
+  await pressButton('Options for the post by theo_digs');
+  await pressButton('Block theo_digs');
+
+  expect(listWrites(api, '/users/theo_digs/block')).toMatchObject([{ method: 'put' }]);
+});
+
 describe('likes', () => {
   test('fast taps show at once and reach the server one at a time, in order', async () => {
     const { api } = await renderApp('/feed', createApi());
@@ -58,7 +68,7 @@ describe('likes', () => {
     expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
   });
 
-  test('a refused like is taken back', async () => {
+  test('a refused like is reverted', async () => {
     const { api } = await renderApp('/feed', createApi());
     api.on('put', '/posts/{post_id}/like', () => createErrorResponse(429, 'throttled'));
 
@@ -88,7 +98,7 @@ describe('own post', () => {
     expect(screen.getByRole('button', { name: 'Find collectors' })).toBeOnTheScreen();
   });
 
-  test('does not take along the post that reuses its card during the deletion', async () => {
+  test('does not remove the post that reuses its card during the deletion', async () => {
     const { api } = await renderApp('/feed', createApi(buildPost({ author })));
     api.on('delete', '/posts/{post_id}', () => new Promise((resolve) => setTimeout(resolve, 1000)));
     await pressButton('Options for the post by mara_spins');

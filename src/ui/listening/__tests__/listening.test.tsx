@@ -1,12 +1,11 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createFakeServices } from '@/testing/createFakeServices';
+import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { buildDailySpins, buildRecord, buildSpin } from '@dev/api/rows';
 
-import { openListening, pressButton, RECORD, TODAY, YESTERDAY } from './openListening';
+import { openListening, RECORD, TODAY, YESTERDAY } from './openListening';
 
 const queryHeading = (name: string) => screen.queryByRole('heading', { name });
 
@@ -44,6 +43,23 @@ describe('streak', () => {
     await pressButton(/Blue Hours/);
 
     expect(queryHeading('4 days')).toBeOnTheScreen();
+  });
+
+  test('offers to restore itself on the day after a missed day', async () => {
+    await openListening(buildDailySpins(RECORD.id, '2027-01-18', 3));
+
+    await pressButton('Log yesterday’s spin');
+    await pressButton(/Blue Hours/);
+
+    expect(queryHeading('4 days')).toBeOnTheScreen();
+    expect(screen.queryByText('Played something yesterday?')).toBeNull();
+  });
+
+  test('cannot be restored after two missed days', async () => {
+    await openListening(buildDailySpins(RECORD.id, '2027-01-17', 3));
+
+    expect(queryHeading('0 days')).toBeOnTheScreen();
+    expect(screen.queryByText('Played something yesterday?')).toBeNull();
   });
 });
 
@@ -154,78 +170,6 @@ describe('milestone', () => {
     await pressButton('30 days, not reached yet');
 
     expect(queryHeading('26 days to go')).toBeOnTheScreen();
-  });
-});
-
-describe('reminder', () => {
-  async function switchReminder(isOn: boolean) {
-    fireEvent(screen.getByRole('switch', { name: 'Daily reminder' }), 'valueChange', isOn);
-    await advanceTime();
-  }
-  const getScheduledReminders = ({ reminders }) => reminders.replaceAll.mock.lastCall[0];
-
-  test('names the streak that is at risk tonight', async () => {
-    const { services } = await openListening(buildDailySpins(RECORD.id, YESTERDAY, 4));
-
-    await switchReminder(true);
-
-    expect(getScheduledReminders(services)[0]).toMatchObject({
-      date: new Date(`${TODAY}T20:00:00`),
-      title: 'Your 4-day streak ends at midnight',
-    });
-  });
-
-  test('moves to tomorrow once a spin is logged', async () => {
-    const { services } = await openListening([]);
-    await switchReminder(true);
-
-    await pressButton('Log spin');
-
-    expect(getScheduledReminders(services)[0].date).toEqual(new Date('2027-01-21T20:00:00'));
-  });
-
-  test('is cancelled when switched off', async () => {
-    const { services } = await openListening([]);
-    await switchReminder(true);
-
-    await switchReminder(false);
-
-    expect(getScheduledReminders(services)).toEqual([]);
-  });
-
-  test('stays off and links to Settings when permission is denied', async () => {
-    const { services } = await openListening([]);
-    jest.mocked(services.reminders.requestPermission).mockResolvedValue(false);
-
-    await switchReminder(true);
-    await pressButton('Open Settings');
-
-    expect(getScheduledReminders(services)).toEqual([]);
-    expect(services.browser.openSettings).toHaveBeenCalled();
-  });
-
-  test('links to Settings when the permission was revoked in the background', async () => {
-    const { services } = await openListening([]);
-    await switchReminder(true);
-    act(() => focusManager.setFocused(false));
-    jest.mocked(services.reminders.hasPermission).mockResolvedValue(false);
-
-    act(() => focusManager.setFocused(true));
-    await advanceTime();
-
-    expect(screen.getByRole('switch', { name: 'Daily reminder' })).not.toBeChecked();
-    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
-  });
-
-  test('opens Listening when tapped', async () => {
-    const api = new FakeApi();
-    const { services } = await renderApp('/', api, createFakeServices(api));
-    const [onTap] = jest.mocked(services.reminders.subscribeToTaps).mock.lastCall;
-
-    act(onTap);
-    await advanceTime();
-
-    expect(screen).toHavePathname('/listening');
   });
 });
 

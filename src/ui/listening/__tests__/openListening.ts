@@ -1,8 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
 import type { Spin } from '@/core/types';
-import { createFakeServices } from '@/testing/createFakeServices';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { buildRecord } from '@dev/api/rows';
 
@@ -13,11 +10,5 @@ export const RECORD = buildRecord();
 /** Opens Listening at 18:00 on TODAY, for a collection of RECORD unless `records` is given. */
 export function openListening(spins: Spin[], records = [RECORD]) {
   jest.useFakeTimers({ now: new Date(`${TODAY}T18:00:00`) });
-  const api = new FakeApi({ records, spins });
-  return renderApp('/listening', api, createFakeServices(api));
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+  return renderApp('/listening', new FakeApi({ records, spins }));
 }

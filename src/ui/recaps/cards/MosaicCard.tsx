@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RankedRecord } from '@/core/recap';
 import { Disc } from '@/ui/components/Disc';
 import { CardCover } from '@/ui/recaps/CardCover';
-import { CardFooter, type RecapCardProps, SpinSummary } from '@/ui/recaps/cards/CardParts';
+import { CardFooter, type RecapCardProps } from '@/ui/recaps/cards/CardParts';
 import { getMosaicLayout } from '@/ui/recaps/cards/coverLayouts';
 import { CoverTiles } from '@/ui/recaps/cards/CoverTiles';
 import { SingleRecord, SpinMultiplier } from '@/ui/recaps/cards/RecordList';
-import { describeRecap, formatPeriod, LISTED_RECORD_COUNT } from '@/ui/recaps/recapText';
+import { SpinSummary } from '@/ui/recaps/cards/SpinSummary';
+import { formatHeadline, formatRecapLabel, LISTED_RECORD_COUNT } from '@/ui/recaps/recapText';
 import {
   CARD_PADDING,
   CardText,
@@ -26,7 +26,7 @@ export function MosaicCard({ recap, handleText, width }: RecapCardProps) {
       width={width}
       scheme="light"
       backgroundColor={LIGHT_COLORS.accent}
-      accessibilityLabel={describeRecap(recap)}
+      accessibilityLabel={formatRecapLabel(recap)}
     >
       <CoverTiles
         layout={getMosaicLayout(topRecords.length)}
@@ -54,13 +54,12 @@ function DiscTile({ size, variant }: { size: number; variant?: string }) {
 }
 
 function MosaicContent({ recap, handleText }: Omit<RecapCardProps, 'width'>) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { period, topRecords } = recap;
   return (
     <View style={styles.content}>
       <CardText font="bold" size={14}>
-        {t(`recaps.card.headline.${period.kind}`, { period: formatPeriod(period) })}
+        {formatHeadline(period)}
       </CardText>
       <View style={styles.summary}>
         <SpinSummary recap={recap} size={68} />

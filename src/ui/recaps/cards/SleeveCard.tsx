@@ -3,16 +3,17 @@ import { View } from 'react-native';
 import type { RankedRecord } from '@/core/recap';
 import { joinDetails } from '@/i18n/format';
 import { SleeveWithDisc } from '@/ui/components/Disc';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 import { CardCover } from '@/ui/recaps/CardCover';
 import {
   CardFooter,
   CardHeader,
   type RecapCardProps,
-  SpinSummary,
   useStreakNote,
 } from '@/ui/recaps/cards/CardParts';
 import { RecordList } from '@/ui/recaps/cards/RecordList';
-import { describeRecap, formatSpinCount, LISTED_RECORD_COUNT } from '@/ui/recaps/recapText';
+import { SpinSummary } from '@/ui/recaps/cards/SpinSummary';
+import { formatRecapLabel, LISTED_RECORD_COUNT } from '@/ui/recaps/recapText';
 import {
   CARD_PADDING,
   CARD_SIZE,
@@ -35,7 +36,7 @@ export function SleeveCard({ recap, handleText, width }: RecapCardProps) {
       width={width}
       scheme="light"
       backgroundColor={LIGHT_COLORS.background}
-      accessibilityLabel={describeRecap(recap)}
+      accessibilityLabel={formatRecapLabel(recap)}
     >
       <SleeveContent recap={recap} handleText={handleText} />
     </ShareCardFrame>
@@ -96,10 +97,12 @@ function RecordColumns({ entries }: { entries: readonly RankedRecord[] }) {
       {entries.map(({ item: record, spinCount }) => (
         <View key={record.id} style={styles.column}>
           <CardCover source={record} size={size} />
-          <CardText font="bold" size={textSize} numberOfLines={2} style={styles.columnTitle}>
+          <CardText size={textSize} style={styles.columnCount}>
+            {formatSpinCount(spinCount)}
+          </CardText>
+          <CardText font="bold" size={textSize} numberOfLines={2}>
             {record.title}
           </CardText>
-          <CardText size={textSize}>{formatSpinCount(spinCount)}</CardText>
         </View>
       ))}
     </View>
@@ -118,5 +121,5 @@ const useStyles = createCardStyles((unit) => ({
   shortList: { height: 104 * unit },
   columns: { flexDirection: 'row', gap: COLUMN_GAP * unit, marginBottom: 6 * unit },
   column: { flex: 1 },
-  columnTitle: { marginTop: 6 * unit },
+  columnCount: { marginTop: 6 * unit },
 }));

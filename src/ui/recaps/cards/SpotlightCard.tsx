@@ -6,14 +6,14 @@ import {
   CardFooter,
   CardHeader,
   type RecapCardProps,
-  SpinSummary,
   useStreakNote,
 } from '@/ui/recaps/cards/CardParts';
 import { CoverBackdrop } from '@/ui/recaps/cards/CoverBackdrop';
 import { getSpotlightLayout } from '@/ui/recaps/cards/coverLayouts';
 import { CoverTiles } from '@/ui/recaps/cards/CoverTiles';
 import { RecordList } from '@/ui/recaps/cards/RecordList';
-import { describeRecap } from '@/ui/recaps/recapText';
+import { SpinSummary } from '@/ui/recaps/cards/SpinSummary';
+import { formatRecapLabel } from '@/ui/recaps/recapText';
 import { CARD_PADDING, createCardStyles, ShareCardFrame } from '@/ui/recaps/ShareCardFrame';
 
 /** The top covers and the ranking, on the blurred cover of the most-played record. */
@@ -25,7 +25,7 @@ export function SpotlightCard({ recap, handleText, width }: RecapCardProps) {
       width={width}
       scheme="dark"
       backgroundColor={getArtworkPalette(topRecord.artist + topRecord.title).background}
-      accessibilityLabel={describeRecap(recap)}
+      accessibilityLabel={formatRecapLabel(recap)}
     >
       <CoverBackdrop source={topRecord} />
       <SpotlightContent recap={recap} handleText={handleText} />

@@ -40,9 +40,9 @@ describe('Profile', () => {
 
     await renderApp('/profile', new FakeApi({ records, spins: [spin] }));
 
-    for (const label of ['2 records', '1 spin', '1 day streak']) {
-      expect(screen.getByLabelText(label)).toBeOnTheScreen();
-    }
+    expect(screen.getByLabelText('2 records')).toBeOnTheScreen();
+    expect(screen.getByText('1 spin, and what to play next')).toBeOnTheScreen();
+    expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   });
 
   test('shows the newest cover first', async () => {

@@ -18,7 +18,9 @@ import { getFirstWeekday } from '@/i18n/firstWeekday';
 import { formatDate, formatNumber } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Row } from '@/ui/components/Layout';
+import { Section } from '@/ui/components/Section';
 import { Touchable } from '@/ui/components/Touchable';
+import { formatSpinCount } from '@/ui/listening/formatSpinCount';
 import { FixedScheme } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
@@ -48,7 +50,7 @@ function RecapTile({ kind }: { kind: PeriodKind }) {
       : formatDate(startTime, kind === 'month' ? { month: 'long' } : { year: 'numeric' });
   return (
     <Touchable
-      aria-label={t('recaps.tileLabel', { period: name, spins: t('recaps.spinCount', { count }) })}
+      aria-label={t('recaps.tileLabel', { period: name, spins: formatSpinCount(count) })}
       style={[styles.tile, { backgroundColor: TILE_COLORS[kind] }]}
       onPress={() => router.push({ pathname: '/recaps', params: { kind, date: period.startDate } })}
     >
@@ -60,15 +62,21 @@ function RecapTile({ kind }: { kind: PeriodKind }) {
 }
 
 /** The spins of the week, the month and the year. Each tile opens that period's recap. */
-export function RecapTiles() {
+export function RecapSection() {
+  const { t } = useTranslation();
   return (
-    <FixedScheme scheme="dark">
-      <Row isWrapping style={styles.row}>
-        {PERIOD_KINDS.map((kind) => (
-          <RecapTile key={kind} kind={kind} />
-        ))}
-      </Row>
-    </FixedScheme>
+    <Section
+      title={t('recaps.title')}
+      action={{ label: t('common.seeAll'), onPress: () => router.push('/recaps') }}
+    >
+      <FixedScheme scheme="dark">
+        <Row isWrapping style={styles.row}>
+          {PERIOD_KINDS.map((kind) => (
+            <RecapTile key={kind} kind={kind} />
+          ))}
+        </Row>
+      </FixedScheme>
+    </Section>
   );
 }
 

@@ -18,7 +18,7 @@ it('lets a date with a spelled-out month wrap', () => {
 });
 
 it.each([
-  [0, 'now'],
+  [0, 'just\u00A0now'],
   [59, '59\u00A0min'],
   [60, '1\u00A0h'],
   [24 * 60, '1\u00A0d'],
