@@ -2127,7 +2127,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/OrderShipmentRequest'
+              $ref: '#/components/schemas/ShipmentRequest'
         required: true
       security:
       - jwtAuth: []
@@ -2157,7 +2157,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/OrderActionCount'
+                $ref: '#/components/schemas/ActionCount'
           description: ''
         default:
           description: An error.
@@ -3561,7 +3561,7 @@ paths:
   /trades/{trade_id}/cancel:
     post:
       operationId: cancel_trade
-      description: Call off an accepted trade before either party has shipped.
+      description: Cancel an accepted trade before either party has shipped.
       parameters:
       - in: path
         name: trade_id
@@ -3789,7 +3789,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/OrderShipmentRequest'
+              $ref: '#/components/schemas/ShipmentRequest'
         required: true
       security:
       - jwtAuth: []
@@ -3847,7 +3847,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/OrderActionCount'
+                $ref: '#/components/schemas/ActionCount'
           description: ''
         default:
           description: An error.
@@ -4339,6 +4339,13 @@ components:
       - setup_completed
       - streak_days
       - suspended
+    ActionCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     Address:
       type: object
       description: A postal address. Many countries have no region or postal code,
@@ -4756,6 +4763,12 @@ components:
           format: binary
       required:
       - file
+    DealGroup:
+      enum:
+      - needs_action
+      - in_progress
+      - closed
+      type: string
     DeletionBlocker:
       type: object
       properties:
@@ -5434,15 +5447,18 @@ components:
           description: Changes whenever a term of the listing does.
         is_own:
           type: boolean
+          readOnly: true
         order_id:
           type: string
           format: uuid
           nullable: true
+          readOnly: true
           description: The listing's open order, if the caller is a party to it.
         trade_id:
           type: string
           format: uuid
           nullable: true
+          readOnly: true
           description: The caller's open proposal or accepted trade for the listing.
         condition_notes:
           type: string
@@ -6054,7 +6070,7 @@ components:
           - $ref: '#/components/schemas/OrderRole'
           readOnly: true
         group:
-          $ref: '#/components/schemas/OrderGroup'
+          $ref: '#/components/schemas/DealGroup'
         deadline_at:
           type: string
           format: date-time
@@ -6155,13 +6171,6 @@ components:
       - dispute
       - rate
       type: string
-    OrderActionCount:
-      type: object
-      properties:
-        count:
-          type: integer
-      required:
-      - count
     OrderCreateRequest:
       type: object
       properties:
@@ -6216,12 +6225,6 @@ components:
       - shipping_expired
       - late_payment_refunded
       type: string
-    OrderGroup:
-      enum:
-      - needs_action
-      - in_progress
-      - closed
-      type: string
     OrderPage:
       type: object
       description: One page of a list.
@@ -6241,15 +6244,6 @@ components:
       - buyer
       - seller
       type: string
-    OrderShipmentRequest:
-      type: object
-      properties:
-        tracking:
-          type: string
-          minLength: 1
-          maxLength: 100
-      required:
-      - tracking
     OrderState:
       enum:
       - pending_payment
@@ -6328,7 +6322,7 @@ components:
           - $ref: '#/components/schemas/OrderRole'
           readOnly: true
         group:
-          $ref: '#/components/schemas/OrderGroup'
+          $ref: '#/components/schemas/DealGroup'
         deadline_at:
           type: string
           format: date-time
@@ -7859,6 +7853,15 @@ components:
           maxLength: 1000
       required:
       - outcome
+    ShipmentRequest:
+      type: object
+      properties:
+        tracking:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - tracking
     SignIn:
       type: object
       properties:
@@ -8436,7 +8439,7 @@ components:
           format: date-time
           nullable: true
         group:
-          $ref: '#/components/schemas/OrderGroup'
+          $ref: '#/components/schemas/DealGroup'
         role:
           allOf:
           - $ref: '#/components/schemas/TradeRole'
@@ -8980,7 +8983,7 @@ components:
           format: date-time
           nullable: true
         group:
-          $ref: '#/components/schemas/OrderGroup'
+          $ref: '#/components/schemas/DealGroup'
         role:
           allOf:
           - $ref: '#/components/schemas/TradeRole'

@@ -16,7 +16,7 @@ from dev.seed.step_60_listings import SELLER_COUNTRIES, choose_records, create_s
 from ringwear.accounts.models import Role, User
 from ringwear.market.models.listings import ListingKind
 from ringwear.market.models.orders import Order
-from ringwear.market.services import checkout, orders
+from ringwear.market.services import checkout, order_payments, orders
 from ringwear.market.services.order_deadlines import expire_order
 from ringwear.market.services.ratings import create_rating
 from ringwear.moderation.services.market import record_and_log_transfer, settle_and_log_dispute
@@ -106,11 +106,11 @@ class OrderSimulator:
         buyer_id, seller_id = cast(uuid.UUID, order.buyer_id), cast(uuid.UUID, order.seller_id)
         match step:
             case "pay":
-                checkout.start_order_payment(
+                order_payments.start_order_payment(
                     order_id=order.id, user_id=buyer_id, return_url="ringwear://"
                 )
                 self.gateway.pay_latest()
-                checkout.refresh_order_payment(order_id=order.id, user_id=buyer_id)
+                order_payments.refresh_order_payment(order_id=order.id, user_id=buyer_id)
             case "ship":
                 tracking = f"LX 4410 {self.random.randint(1000, 9999)} 7"
                 orders.ship_order(order_id=order.id, user_id=seller_id, tracking=tracking)

@@ -4,10 +4,17 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from ringwear.market.models.orders import Order, OrderAction, OrderEventKind, OrderRole, OrderState
+from ringwear.market.models.orders import (
+    FUNDED_ORDER_STATES,
+    Order,
+    OrderAction,
+    OrderEventKind,
+    OrderRole,
+    OrderState,
+)
 
 
-class Transition(NamedTuple):
+class OrderTransition(NamedTuple):
     sources: tuple[OrderState, ...]
     target: OrderState
 
@@ -17,23 +24,33 @@ DISPUTABLE_STATES = (OrderState.SHIPPED, OrderState.DELIVERED)
 # REFUNDED is reached only by settling a dispute.
 RATABLE_ORDER_STATES = (OrderState.COMPLETED, OrderState.REFUNDED)
 
-TRANSITIONS = {
-    OrderEventKind.CREATED: Transition((OrderState.PENDING_PAYMENT,), OrderState.PENDING_PAYMENT),
-    OrderEventKind.PAID: Transition((OrderState.PENDING_PAYMENT,), OrderState.PAID),
-    OrderEventKind.SHIPPED: Transition((OrderState.PAID,), OrderState.SHIPPED),
-    OrderEventKind.RECEIPT_CONFIRMED: Transition((OrderState.SHIPPED,), OrderState.DELIVERED),
-    OrderEventKind.DELIVERY_ASSUMED: Transition((OrderState.SHIPPED,), OrderState.DELIVERED),
-    OrderEventKind.COMPLETED: Transition((OrderState.DELIVERED,), OrderState.COMPLETED),
-    OrderEventKind.DISPUTED: Transition(DISPUTABLE_STATES, OrderState.DISPUTED),
-    OrderEventKind.SETTLED_AS_COMPLETED: Transition((OrderState.DISPUTED,), OrderState.COMPLETED),
-    OrderEventKind.SETTLED_AS_REFUNDED: Transition((OrderState.DISPUTED,), OrderState.REFUNDED),
-    OrderEventKind.CANCELLED_BY_BUYER: Transition(
+ORDER_TRANSITIONS = {
+    OrderEventKind.CREATED: OrderTransition(
+        (OrderState.PENDING_PAYMENT,), OrderState.PENDING_PAYMENT
+    ),
+    OrderEventKind.PAID: OrderTransition((OrderState.PENDING_PAYMENT,), OrderState.PAID),
+    OrderEventKind.SHIPPED: OrderTransition((OrderState.PAID,), OrderState.SHIPPED),
+    OrderEventKind.RECEIPT_CONFIRMED: OrderTransition((OrderState.SHIPPED,), OrderState.DELIVERED),
+    OrderEventKind.DELIVERY_ASSUMED: OrderTransition((OrderState.SHIPPED,), OrderState.DELIVERED),
+    OrderEventKind.COMPLETED: OrderTransition((OrderState.DELIVERED,), OrderState.COMPLETED),
+    OrderEventKind.DISPUTED: OrderTransition(DISPUTABLE_STATES, OrderState.DISPUTED),
+    OrderEventKind.SETTLED_AS_COMPLETED: OrderTransition(
+        (OrderState.DISPUTED,), OrderState.COMPLETED
+    ),
+    OrderEventKind.SETTLED_AS_REFUNDED: OrderTransition(
+        (OrderState.DISPUTED,), OrderState.REFUNDED
+    ),
+    OrderEventKind.CANCELLED_BY_BUYER: OrderTransition(
         (OrderState.PENDING_PAYMENT,), OrderState.CANCELLED
     ),
-    OrderEventKind.CANCELLED_BY_SELLER: Transition(UNSHIPPED_STATES, OrderState.CANCELLED),
-    OrderEventKind.PAYMENT_EXPIRED: Transition((OrderState.PENDING_PAYMENT,), OrderState.CANCELLED),
-    OrderEventKind.SHIPPING_EXPIRED: Transition((OrderState.PAID,), OrderState.CANCELLED),
-    OrderEventKind.LATE_PAYMENT_REFUNDED: Transition((OrderState.CANCELLED,), OrderState.CANCELLED),
+    OrderEventKind.CANCELLED_BY_SELLER: OrderTransition(UNSHIPPED_STATES, OrderState.CANCELLED),
+    OrderEventKind.PAYMENT_EXPIRED: OrderTransition(
+        (OrderState.PENDING_PAYMENT,), OrderState.CANCELLED
+    ),
+    OrderEventKind.SHIPPING_EXPIRED: OrderTransition((OrderState.PAID,), OrderState.CANCELLED),
+    OrderEventKind.LATE_PAYMENT_REFUNDED: OrderTransition(
+        (OrderState.CANCELLED,), OrderState.CANCELLED
+    ),
 }
 
 # How long an order stays in a state before process_expired_deadlines moves it on.
@@ -67,4 +84,12 @@ def get_order_actions(order: Order, user_id: UUID) -> list[OrderAction]:
         has_both_parties = order.buyer_id and order.seller_id
         return [OrderAction.RATE] if has_both_parties and not has_rated else []
     events = ACTION_EVENTS[order.get_role(user_id)]
-    return [action for action, kind in events.items() if order.state in TRANSITIONS[kind].sources]
+    return [
+        action for action, kind in events.items() if order.state in ORDER_TRANSITIONS[kind].sources
+    ]
+
+
+def get_visible_order_address(order: Order, user_id: UUID) -> dict[str, str] | None:
+    """Return ship_to to the buyer always, and to the seller from payment until the order closes."""
+    is_visible = user_id == order.buyer_id or order.state in FUNDED_ORDER_STATES
+    return order.address.ship_to if is_visible and hasattr(order, "address") else None

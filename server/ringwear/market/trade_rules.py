@@ -1,11 +1,8 @@
 """The trade state machine: its transitions, its deadlines, and what each party may do."""
 
-import hashlib
-import json
 from datetime import timedelta
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from ringwear.collection.models import DESCRIPTION_FIELD_NAMES, Record
 from ringwear.market.models.trades import (
     BINDING_TRADE_STATES,
     NEGOTIATING_TRADE_STATES,
@@ -13,7 +10,6 @@ from ringwear.market.models.trades import (
     Trade,
     TradeAction,
     TradeEventKind,
-    TradeItem,
     TradeParty,
     TradeRole,
     TradeState,
@@ -65,15 +61,6 @@ DEADLINE_RESTARTING_EVENTS = (
     TradeEventKind.PAID,
 )
 MAX_VERSION_COUNT = 20
-
-
-def get_description(record: Record | TradeItem) -> dict[str, Any]:
-    return {name: getattr(record, name) for name in DESCRIPTION_FIELD_NAMES}
-
-
-def calculate_revision(record: Record | TradeItem) -> str:
-    """Return a digest of the pressing and grades of record."""
-    return hashlib.sha256(json.dumps(get_description(record)).encode()).hexdigest()[:16]
 
 
 def get_parties(trade: Trade, role: str) -> tuple[TradeParty, TradeParty]:
@@ -148,7 +135,9 @@ def get_awaited_roles(trade: Trade) -> list[str]:
     return [role for role in TradeRole.values if get_required_action(trade, role)]
 
 
-def get_visible_address(trade: Trade, *, owner_role: str, viewer_role: str) -> Any:
+def get_visible_trade_address(
+    trade: Trade, *, owner_role: str, viewer_role: str
+) -> dict[str, str] | None:
     """Return an address to its owner, and to the other party from readiness until receipt."""
     if trade.state not in BINDING_TRADE_STATES:
         return None

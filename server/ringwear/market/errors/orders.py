@@ -35,27 +35,3 @@ class OrderRoleError(APIException):
     status_code = 403
     default_code = "order_role_forbidden"
     default_detail = "This action belongs to the order's other party."
-
-
-class OwnDisputeError(APIException):
-    status_code = 403
-    default_code = "own_dispute"
-    default_detail = "A moderator cannot settle a dispute to which they are a party."
-
-
-class DisputeSettledError(APIException):
-    status_code = 409
-    default_code = "dispute_settled"
-    default_detail = "The dispute is already settled."
-
-
-class NotRatableError(APIException):
-    status_code = 409
-    default_code = "not_ratable"
-    default_detail = "A rating needs a completed or settled order or trade, and both parties."
-
-
-class AlreadyRatedError(APIException):
-    status_code = 409
-    default_code = "already_rated"
-    default_detail = "The caller has already rated this order or trade."

@@ -1,5 +1,3 @@
-import hashlib
-import json
 import uuid
 from decimal import Decimal
 
@@ -9,7 +7,8 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from ringwear.accounts.models import User
-from ringwear.collection.models import DESCRIPTION_FIELD_NAMES, Record
+from ringwear.collection.models import Record
+from ringwear.market.revisions import calculate_revision
 from ringwear.media.models import Media
 
 MIN_PRICE = Decimal(1)
@@ -106,7 +105,8 @@ class Listing(models.Model):
     @property
     def revision(self) -> str:
         """A digest of every term that a buyer sees, those of the record included."""
-        terms = [
+        return calculate_revision(
+            self.record,
             self.kind,
             None if self.price is None else f"{self.price:.2f}",
             f"{self.shipping_price:.2f}",
@@ -114,9 +114,7 @@ class Listing(models.Model):
             self.country,
             self.condition_notes,
             [photo.media_id for photo in self.listing_photos.all()],
-            *(getattr(self.record, name) for name in DESCRIPTION_FIELD_NAMES),
-        ]
-        return hashlib.sha256(json.dumps(terms, default=str).encode()).hexdigest()[:16]
+        )
 
 
 class ListingPhoto(models.Model):

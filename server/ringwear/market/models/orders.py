@@ -64,12 +64,6 @@ class OrderAction(models.TextChoices):
     RATE = "rate"
 
 
-class OrderGroup(models.TextChoices):
-    NEEDS_ACTION = "needs_action"
-    IN_PROGRESS = "in_progress"
-    CLOSED = "closed"
-
-
 class Order(Pressing):
     """A purchase, with a copy of the listing's terms. It outlives both parties' accounts."""
 

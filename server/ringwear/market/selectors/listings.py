@@ -20,6 +20,7 @@ from ringwear.market.selectors.field_paths import (
     list_valuation_paths,
 )
 from ringwear.market.selectors.orders import get_open_orders
+from ringwear.market.selectors.pages import load_page_rows
 from ringwear.market.selectors.trades import get_binding_trades, get_open_proposals
 
 
@@ -74,10 +75,7 @@ def get_market_page(
         limit=limit,
         cursor=cursor,
     )
-    # Sorting ids and then joining one page is faster than sorting joined rows.
-    ids = [row["id"] for row in page["results"]]
-    listings_by_id = load_summaries(Listing.objects.all()).in_bulk(ids)
-    return {**page, "results": [listings_by_id[key] for key in ids if key in listings_by_id]}
+    return load_page_rows(page, load_listing_summaries(Listing.objects.all()))
 
 
 def get_listing_details(viewer_id: UUID) -> QuerySet[Listing]:
@@ -110,6 +108,6 @@ def find_listing_trade_id(listing: Listing, viewer_id: UUID) -> UUID | None:
     return get_open_proposals(viewer_id, listing.id).values_list("id", flat=True).first()
 
 
-def load_summaries(listings: QuerySet[Listing]) -> QuerySet[Listing]:
+def load_listing_summaries(listings: QuerySet[Listing]) -> QuerySet[Listing]:
     """Fetch with listings the columns that ListingSummarySerializer reads."""
     return listings.select_related("record__release", "seller__avatar").only(*SUMMARY_FIELD_PATHS)

@@ -2,15 +2,9 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from ringwear.market.models.orders import (
-    FUNDED_ORDER_STATES,
-    OPEN_ORDER_STATES,
-    Order,
-    OrderAddress,
-    OrderState,
-)
+from ringwear.market.models.orders import OPEN_ORDER_STATES, Order, OrderAddress, OrderState
+from ringwear.market.selectors.deals import annotate_groups
 from ringwear.market.selectors.field_paths import list_field_names, list_rated_user_paths
-from ringwear.market.selectors.groups import annotate_groups
 
 
 def get_visible_orders(user_id: UUID) -> QuerySet[Order]:
@@ -28,12 +22,20 @@ def build_needs_action_filter(user_id: UUID) -> Q:
     return is_to_pay | Q(seller_id=user_id, state=OrderState.PAID)
 
 
+def count_orders_needing_action(user_id: UUID) -> int:
+    return Order.objects.filter(build_needs_action_filter(user_id)).count()
+
+
 def get_grouped_orders(user_id: UUID) -> QuerySet[Order]:
-    orders: QuerySet[Order] = annotate_groups(
+    return annotate_groups(
         get_visible_orders(user_id),
         needs_action=build_needs_action_filter(user_id),
         is_open=Q(state__in=OPEN_ORDER_STATES),
     )
+
+
+def load_order_summaries(orders: QuerySet[Order]) -> QuerySet[Order]:
+    """Fetch with orders the columns that OrderSummarySerializer reads."""
     return orders.select_related("release", "buyer__avatar", "seller__avatar").only(
         *list_field_names(Order),
         *list_rated_user_paths("buyer"),
@@ -43,15 +45,9 @@ def get_grouped_orders(user_id: UUID) -> QuerySet[Order]:
 
 
 def get_order_details(user_id: UUID) -> QuerySet[Order]:
-    return get_grouped_orders(user_id).prefetch_related(
+    return load_order_summaries(get_grouped_orders(user_id)).prefetch_related(
         "order_photos__media", "ratings__rater__avatar", "dispute__dispute_photos__media"
     )
-
-
-def get_visible_address(order: Order, user_id: UUID) -> dict[str, str] | None:
-    """Return ship_to to the buyer always, and to the seller from payment until the order closes."""
-    is_visible = user_id == order.buyer_id or order.state in FUNDED_ORDER_STATES
-    return order.address.ship_to if is_visible and hasattr(order, "address") else None
 
 
 def get_latest_address(user_id: UUID) -> dict[str, str] | None:

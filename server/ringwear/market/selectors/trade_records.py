@@ -11,7 +11,7 @@ from ringwear.collection.selectors import get_owned_records
 from ringwear.common.search import filter_by_words
 from ringwear.market.models.listings import Listing, ListingKind, ListingState
 from ringwear.market.models.trades import NEGOTIATING_TRADE_STATES, Trade, TradeItem
-from ringwear.market.trade_rules import calculate_revision
+from ringwear.market.revisions import calculate_revision
 
 
 def get_tradable_listings(seller_id: UUID) -> QuerySet[Listing]:

@@ -11,12 +11,12 @@ from ringwear.market.models.trades import (
     TradeItem,
     TradeRole,
 )
+from ringwear.market.selectors.deals import annotate_groups
 from ringwear.market.selectors.field_paths import (
     list_field_names,
     list_rated_user_paths,
     list_valuation_paths,
 )
-from ringwear.market.selectors.groups import annotate_groups
 
 
 def prefetch_items(terms_path: str) -> "Prefetch[str]":
@@ -29,7 +29,7 @@ def prefetch_items(terms_path: str) -> "Prefetch[str]":
     return Prefetch(f"{terms_path}__items", items)
 
 
-def load_overviews(trades: QuerySet[Trade]) -> QuerySet[Trade]:
+def load_trade_overviews(trades: QuerySet[Trade]) -> QuerySet[Trade]:
     """Fetch with trades the rows that TradeOverviewSerializer reads."""
     return (
         trades.select_related("proposer__avatar", "receiver__avatar", "current_terms")
@@ -67,26 +67,25 @@ def get_open_proposals(proposer_id: UUID, listing_id: UUID) -> QuerySet[Trade]:
     )
 
 
-def build_awaited_filter(user_id: UUID) -> Q:
+def build_needs_action_filter(user_id: UUID) -> Q:
     as_proposer = Q(proposer_id=user_id, awaited_roles__contains=[TradeRole.PROPOSER])
     return as_proposer | Q(receiver_id=user_id, awaited_roles__contains=[TradeRole.RECEIVER])
 
 
-def count_awaited_trades(user_id: UUID) -> int:
-    return get_visible_trades(user_id).filter(build_awaited_filter(user_id)).count()
+def count_trades_needing_action(user_id: UUID) -> int:
+    return get_visible_trades(user_id).filter(build_needs_action_filter(user_id)).count()
 
 
 def get_grouped_trades(user_id: UUID) -> QuerySet[Trade]:
-    trades = annotate_groups(
+    return annotate_groups(
         get_visible_trades(user_id),
-        needs_action=build_awaited_filter(user_id),
+        needs_action=build_needs_action_filter(user_id),
         is_open=Q(state__in=OPEN_TRADE_STATES),
     )
-    return load_overviews(trades)
 
 
 def get_trade_details(user_id: UUID) -> QuerySet[Trade]:
-    return get_grouped_trades(user_id).prefetch_related(
+    return load_trade_overviews(get_grouped_trades(user_id)).prefetch_related(
         "versions__message",
         prefetch_items("versions"),
         "ratings__rater__avatar",

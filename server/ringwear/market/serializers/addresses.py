@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from ringwear.common.serializers import PlainSerializer
-from ringwear.market.serializers.listings import CountryField
+from ringwear.market.serializers.fields import CountryField
 
 
 class AddressSerializer(PlainSerializer):

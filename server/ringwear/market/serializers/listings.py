@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from rest_framework import serializers
@@ -8,18 +7,13 @@ from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.common.pagination import PageQuerySerializer, PageSerializer
 from ringwear.common.serializers import MoneyField, PlainSerializer
-from ringwear.market.models.listings import (
-    MAX_PRICE,
-    MIN_PRICE,
-    Listing,
-    ListingKind,
-    ListingState,
-)
+from ringwear.market.models.listings import MAX_PRICE, MIN_PRICE, Listing, ListingKind, ListingState
 from ringwear.market.selectors.listings import (
     ListingSort,
     find_listing_order_id,
     find_listing_trade_id,
 )
+from ringwear.market.serializers.fields import CountryField, DistinctIdsField
 from ringwear.media.serializers import MediaSerializer
 from ringwear.valuations.serializers import ReleaseValuationSerializer
 
@@ -27,13 +21,6 @@ MIN_PHOTO_COUNT = 2
 MAX_PHOTO_COUNT = 12
 MAX_SHIPPING_PRICE = 1000
 MAX_CONDITION_NOTES_LENGTH = 1000
-
-
-class CountryField(serializers.RegexField):
-    """An ISO 3166-1 alpha-2 code in upper case."""
-
-    def __init__(self, **options: Any) -> None:
-        super().__init__(r"^[A-Z]{2}$", **options)
 
 
 class ListingSummarySerializer(PlainSerializer):
@@ -113,9 +100,7 @@ class ListingTermsSerializer(PlainSerializer):
     )
     shipping_price = MoneyField(max_value=MAX_SHIPPING_PRICE)
     country = CountryField()
-    photo_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=MIN_PHOTO_COUNT, max_length=MAX_PHOTO_COUNT
-    )
+    photo_ids = DistinctIdsField(min_length=MIN_PHOTO_COUNT, max_length=MAX_PHOTO_COUNT)
     condition_notes = serializers.CharField(
         max_length=MAX_CONDITION_NOTES_LENGTH, allow_blank=True, required=False
     )
@@ -125,11 +110,6 @@ class ListingTermsSerializer(PlainSerializer):
     sleeve_grade = serializers.ChoiceField(
         SleeveGrade.choices, required=False, help_text="Regrades the record."
     )
-
-    def validate_photo_ids(self, photo_ids: list[UUID]) -> list[UUID]:
-        if len(set(photo_ids)) != len(photo_ids):
-            raise serializers.ValidationError("An id occurs twice.")
-        return photo_ids
 
 
 class ListingCreateSerializer(ListingTermsSerializer):

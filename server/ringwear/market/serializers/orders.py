@@ -1,5 +1,3 @@
-from typing import Any
-
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -7,16 +5,9 @@ from ringwear.accounts.serializers import RatedUserSerializer
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.common.pagination import PageSerializer
 from ringwear.common.serializers import MoneyField, PlainSerializer
-from ringwear.market.models.orders import (
-    Order,
-    OrderAction,
-    OrderEventKind,
-    OrderGroup,
-    OrderRole,
-    OrderState,
-)
-from ringwear.market.order_rules import get_order_actions
-from ringwear.market.selectors.orders import get_visible_address
+from ringwear.market.models.orders import Order, OrderAction, OrderEventKind, OrderRole, OrderState
+from ringwear.market.order_rules import get_order_actions, get_visible_order_address
+from ringwear.market.selectors.deals import DealGroup
 from ringwear.market.serializers.addresses import AddressSerializer
 from ringwear.market.serializers.disputes import DisputeSerializer
 from ringwear.market.serializers.ratings import RatingSerializer
@@ -33,10 +24,6 @@ class OrderCreateSerializer(PlainSerializer):
         max_length=64, required=False, help_text="The listing's revision that the buyer saw."
     )
     ship_to = AddressSerializer()
-
-
-class OrderShipmentSerializer(PlainSerializer):
-    tracking = serializers.CharField(max_length=100)
 
 
 class OrderEventSerializer(PlainSerializer):
@@ -72,7 +59,7 @@ class OrderSummarySerializer(OrderTermsSerializer):
 
     state = serializers.ChoiceField(OrderState.choices)
     role = serializers.SerializerMethodField()
-    group = serializers.ChoiceField(OrderGroup.choices)
+    group = serializers.ChoiceField(DealGroup.choices)
     deadline_at = serializers.DateTimeField(allow_null=True)
 
     @extend_schema_field(serializers.ChoiceField(OrderRole.choices))
@@ -102,8 +89,8 @@ class OrderSerializer(OrderSummarySerializer):
     actions = serializers.SerializerMethodField()
 
     @extend_schema_field(AddressSerializer(allow_null=True))
-    def get_ship_to(self, order: Order) -> dict[str, Any] | None:
-        return get_visible_address(order, self.context["user_id"])
+    def get_ship_to(self, order: Order) -> dict[str, str] | None:
+        return get_visible_order_address(order, self.context["user_id"])
 
     @extend_schema_field(serializers.ChoiceField(PaymentProgress.choices))
     def get_payment_status(self, order: Order) -> PaymentProgress:
@@ -115,7 +102,3 @@ class OrderSerializer(OrderSummarySerializer):
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(OrderAction.choices)))
     def get_actions(self, order: Order) -> list[OrderAction]:
         return get_order_actions(order, self.context["user_id"])
-
-
-class OrderActionCountSerializer(PlainSerializer):
-    count = serializers.IntegerField()

@@ -1,6 +1,5 @@
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from rest_framework import serializers
 
@@ -8,28 +7,20 @@ from ringwear.common.pagination import PageQuerySerializer
 from ringwear.common.serializers import MoneyField, PlainSerializer
 from ringwear.market.models.listings import MAX_PRICE, MIN_PRICE
 from ringwear.market.models.trades import TradeRole
+from ringwear.market.serializers.fields import DistinctIdsField
 
 MAX_RECORDS_PER_SIDE = 10
 MAX_MESSAGE_LENGTH = 1000
 
 
-class RecordIdsField(serializers.ListField):
-    child = serializers.UUIDField()
-
-    def __init__(self, **options: Any) -> None:
-        super().__init__(max_length=MAX_RECORDS_PER_SIDE, **options)
-
-    def to_internal_value(self, data: Any) -> list[UUID]:
-        record_ids = super().to_internal_value(data)
-        if len(set(record_ids)) != len(record_ids):
-            raise serializers.ValidationError("An id occurs twice.")
-        return record_ids
-
-
 class TradeTermsInputSerializer(PlainSerializer):
     id = serializers.UUIDField()
-    offered_record_ids = RecordIdsField(min_length=1, help_text="The proposer's records.")
-    requested_record_ids = RecordIdsField(min_length=1, help_text="The receiver's records.")
+    offered_record_ids = DistinctIdsField(
+        min_length=1, max_length=MAX_RECORDS_PER_SIDE, help_text="The proposer's records."
+    )
+    requested_record_ids = DistinctIdsField(
+        min_length=1, max_length=MAX_RECORDS_PER_SIDE, help_text="The receiver's records."
+    )
     cash_top_up = MoneyField(max_value=MAX_PRICE, required=False)
     top_up_payer = serializers.ChoiceField(
         TradeRole.choices,
@@ -74,4 +65,6 @@ class TradeCandidateQuerySerializer(PageQuerySerializer):
         required=False, help_text="Adds the records that this trade has disclosed."
     )
     search = serializers.CharField(max_length=100, allow_blank=True, required=False)
-    record_ids = RecordIdsField(required=False, help_text="Returns only these records.")
+    record_ids = DistinctIdsField(
+        max_length=MAX_RECORDS_PER_SIDE, required=False, help_text="Returns only these records."
+    )

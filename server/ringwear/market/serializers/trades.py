@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
@@ -9,7 +8,6 @@ from ringwear.collection.models import Record
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.common.pagination import PageSerializer
 from ringwear.common.serializers import MoneyField, PlainSerializer
-from ringwear.market.models.orders import OrderGroup
 from ringwear.market.models.trades import (
     OTHER_ROLES,
     Trade,
@@ -19,15 +17,16 @@ from ringwear.market.models.trades import (
     TradeRole,
     TradeState,
 )
+from ringwear.market.revisions import calculate_revision
+from ringwear.market.selectors.deals import DealGroup
 from ringwear.market.selectors.trade_records import get_outdated_record_ids
 from ringwear.market.serializers.addresses import AddressSerializer
 from ringwear.market.serializers.disputes import DisputeSerializer
 from ringwear.market.serializers.ratings import RatingSerializer
 from ringwear.market.trade_rules import (
-    calculate_revision,
     get_required_action,
     get_trade_actions,
-    get_visible_address,
+    get_visible_trade_address,
 )
 from ringwear.payments.models import PaymentProgress
 from ringwear.payments.selectors import get_payment_status
@@ -113,7 +112,7 @@ class TradeOverviewSerializer(PlainSerializer):
 class TradeSummarySerializer(TradeOverviewSerializer):
     """A trade as one of its parties sees it in a list."""
 
-    group = serializers.ChoiceField(OrderGroup.choices)
+    group = serializers.ChoiceField(DealGroup.choices)
     role = serializers.SerializerMethodField()
     required_action = serializers.SerializerMethodField()
 
@@ -146,14 +145,14 @@ class TradeSerializer(TradeSummarySerializer):
     )
 
     @extend_schema_field(AddressSerializer(allow_null=True))
-    def get_own_address(self, trade: Trade) -> Any:
+    def get_own_address(self, trade: Trade) -> dict[str, str] | None:
         role = self.get_role(trade)
-        return get_visible_address(trade, owner_role=role, viewer_role=role)
+        return get_visible_trade_address(trade, owner_role=role, viewer_role=role)
 
     @extend_schema_field(AddressSerializer(allow_null=True))
-    def get_ship_to(self, trade: Trade) -> Any:
+    def get_ship_to(self, trade: Trade) -> dict[str, str] | None:
         role = self.get_role(trade)
-        return get_visible_address(trade, owner_role=OTHER_ROLES[role], viewer_role=role)
+        return get_visible_trade_address(trade, owner_role=OTHER_ROLES[role], viewer_role=role)
 
     @extend_schema_field(serializers.ChoiceField(PaymentProgress.choices))
     def get_payment_status(self, trade: Trade) -> PaymentProgress:

@@ -1,11 +1,10 @@
-"""From a listing to a paid order."""
+"""From a listing to an unpaid order."""
 
 from decimal import Decimal
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 
-from ringwear.catalog.models import PRESSING_FIELD_NAMES
 from ringwear.collection.services.versions import lock_collections
 from ringwear.common.errors import IdConflictError
 from ringwear.market.errors.orders import (
@@ -18,34 +17,19 @@ from ringwear.market.fees import calculate_seller_fee
 from ringwear.market.models.listings import Listing, ListingState
 from ringwear.market.models.orders import (
     Order,
-    OrderAction,
     OrderAddress,
     OrderEventKind,
     OrderPhoto,
     OrderState,
 )
+from ringwear.market.revisions import get_description
 from ringwear.market.selectors.listings import get_visible_listings
-from ringwear.market.selectors.orders import get_visible_orders
-from ringwear.market.services.order_states import (
-    apply_event,
-    lock_order,
-    lock_order_for_action,
-    notify_party,
-)
+from ringwear.market.services.order_states import apply_order_event
 from ringwear.market.services.reservations import reserve_records
 from ringwear.market.services.subject_ids import claim_subject_id
-from ringwear.notifications.models import NotificationKind
-from ringwear.payments.models import PaymentSubject
 from ringwear.payments.provider import require_payment_provider
-from ringwear.payments.services.payments import (
-    is_paid,
-    open_payment,
-    refresh_payment,
-    start_checkout,
-)
 
 MAX_UNPAID_ORDER_COUNT = 3
-COPIED_RECORD_FIELD_NAMES = [*PRESSING_FIELD_NAMES, "release_id", "media_grade", "sleeve_grade"]
 
 
 def create_order(
@@ -77,7 +61,7 @@ def create_order(
         if unpaid_orders.count() >= MAX_UNPAID_ORDER_COUNT:
             raise TooManyUnpaidOrdersError
         reserve_records(counters, [listing.record_id])
-        apply_event(order, OrderEventKind.CREATED)
+        apply_order_event(order, OrderEventKind.CREATED)
         OrderAddress.objects.create(order=order, owner_id=buyer_id, ship_to=ship_to)
         OrderPhoto.objects.bulk_create(
             OrderPhoto(order=order, media_id=photo.media_id)
@@ -109,37 +93,5 @@ def build_order(order_id: UUID, buyer_id: UUID, listing: Listing) -> Order:
         fee=calculate_seller_fee(listing.price),
         total=listing.price + listing.shipping_price,
         currency=listing.currency,
-        **{name: getattr(listing.record, name) for name in COPIED_RECORD_FIELD_NAMES},
+        **get_description(listing.record),
     )
-
-
-def start_order_payment(*, order_id: UUID, user_id: UUID, return_url: str) -> str:
-    """Return the URL of the provider's page on which the buyer pays."""
-    # An attempt that the provider has declined or expired is replaced, not reopened.
-    refresh_order_payment(order_id=order_id, user_id=user_id)
-    lock = lock_order_for_action(order_id=order_id, user_id=user_id, action=OrderAction.PAY)
-    with lock as (order, _):
-        payment = open_payment(
-            subject_kind=PaymentSubject.ORDER,
-            subject_id=order.id,
-            payer_id=user_id,
-            amount=order.total,
-            currency=order.currency,
-            description=f"{order.artist} – {order.title}",
-            return_url=return_url,
-        )
-    return start_checkout(payment)
-
-
-def refresh_order_payment(*, order_id: UUID, user_id: UUID) -> None:
-    """Ask the provider about the order's payment, and mark the order paid if it is."""
-    get_object_or_404(get_visible_orders(user_id), id=order_id)
-    refresh_payment(order_id)
-    apply_payment(order_id)
-
-
-def apply_payment(order_id: UUID) -> None:
-    with lock_order(order_id) as (order, _):
-        if order.state == OrderState.PENDING_PAYMENT and is_paid(order.id):
-            apply_event(order, OrderEventKind.PAID)
-            notify_party(order, order.seller_id, NotificationKind.ORDER_SOLD, order.buyer_id)

@@ -1,14 +1,12 @@
 from uuid import UUID
 
-from django.db.models import Avg, Count, OuterRef, Q, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import Q
 
-from ringwear.accounts.models import User
 from ringwear.market.models.disputes import Dispute
-from ringwear.market.models.ratings import Rating
 from ringwear.market.models.trades import TradeParty
 from ringwear.market.selectors.orders import get_visible_orders
 from ringwear.market.selectors.trades import get_own_trades
+from ringwear.market.services.ratings import delete_given_ratings
 from ringwear.notifications.services import delete_notifications
 
 
@@ -29,16 +27,3 @@ def erase_market_activity(user_id: UUID) -> None:
     # A moderator's note addresses both parties and may name either.
     Dispute.objects.filter(Q(order__in=orders) | Q(trade__in=trades)).update(settlement_note="")
     delete_given_ratings(user_id)
-
-
-def delete_given_ratings(rater_id: UUID) -> None:
-    """Delete the ratings by rater_id, and recompute the mean and count of each rated user."""
-    ratings = Rating.objects.filter(rater_id=rater_id)
-    ratees = User.objects.filter(id__in=ratings.values("ratee_id")).order_by("id")
-    ratee_ids = list(ratees.select_for_update(no_key=True).values_list("id", flat=True))
-    ratings.delete()
-    received = Rating.objects.filter(ratee=OuterRef("id")).values("ratee")
-    User.objects.filter(id__in=ratee_ids).update(
-        seller_rating=Subquery(received.annotate(mean=Avg("stars")).values("mean")),
-        rating_count=Coalesce(Subquery(received.annotate(count=Count("*")).values("count")), 0),
-    )

@@ -4,12 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from ringwear.market.errors.listings import ListingClosedError
-from ringwear.market.models.listings import (
-    OPEN_LISTING_STATES,
-    Listing,
-    ListingEvent,
-    ListingState,
-)
+from ringwear.market.models.listings import OPEN_LISTING_STATES, Listing, ListingEvent, ListingState
 
 NEXT_STATES: dict[str, set[ListingState]] = {
     ListingState.ACTIVE: {ListingState.RESERVED, ListingState.WITHDRAWN},

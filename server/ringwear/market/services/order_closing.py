@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from ringwear.collection.services.versions import Counters
 from ringwear.market.models.orders import Order, OrderEventKind
-from ringwear.market.services.order_states import apply_event, notify_party
+from ringwear.market.services.order_states import apply_order_event, notify_order_party
 from ringwear.market.services.reservations import release_records, transfer_record
 from ringwear.notifications.models import NotificationKind
 from ringwear.payments.services.payments import cancel_payment
@@ -26,7 +26,7 @@ def complete_order(order: Order, counters: Counters, kind: OrderEventKind) -> No
         buyer_id=cast(UUID, order.buyer_id),
         purchase_price=order.item_price,
     ).id
-    apply_event(order, kind)
+    apply_order_event(order, kind)
     create_payout(subject_id=order.id, recipient_id=order.seller_id, fee=order.fee)
     if order.release_id:
         record_sale(
@@ -38,19 +38,19 @@ def complete_order(order: Order, counters: Counters, kind: OrderEventKind) -> No
             completed_at=timezone.now(),
         )
     for recipient_id in (order.buyer_id, order.seller_id):
-        notify_party(order, recipient_id, NotificationKind.ORDER_COMPLETED)
+        notify_order_party(order, recipient_id, NotificationKind.ORDER_COMPLETED)
 
 
 def reverse_order(
     order: Order, counters: Counters, kind: OrderEventKind, actor_id: UUID | None = None
 ) -> None:
     """Leave the record with the seller and return whatever the buyer has paid or will pay."""
-    apply_event(order, kind)
+    apply_order_event(order, kind)
     release_records(counters, [order.record_id], relist=kind not in WITHDRAWING_EVENTS)
     cancel_payment(order.id)
     if order.paid_at is None:
         # The seller is told of an order only once it is paid.
-        notify_party(order, order.buyer_id, NotificationKind.ORDER_CANCELLED, actor_id)
+        notify_order_party(order, order.buyer_id, NotificationKind.ORDER_CANCELLED, actor_id)
         return
     for recipient_id in (order.buyer_id, order.seller_id):
-        notify_party(order, recipient_id, NotificationKind.ORDER_REFUNDED, actor_id)
+        notify_order_party(order, recipient_id, NotificationKind.ORDER_REFUNDED, actor_id)

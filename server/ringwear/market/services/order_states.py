@@ -12,9 +12,9 @@ from ringwear.market.errors.orders import OrderRoleError, OrderStateError
 from ringwear.market.models.orders import Order, OrderAction, OrderEvent, OrderEventKind, OrderState
 from ringwear.market.order_rules import (
     ACTION_EVENTS,
+    ORDER_TRANSITIONS,
     SHIP_REMINDER_DELAY,
     STATE_TIMEOUTS,
-    TRANSITIONS,
     get_order_actions,
 )
 from ringwear.market.selectors.orders import get_visible_orders
@@ -52,9 +52,9 @@ def lock_order_for_action(
         yield order, counters
 
 
-def apply_event(order: Order, kind: OrderEventKind) -> None:
+def apply_order_event(order: Order, kind: OrderEventKind) -> None:
     """Move a locked order along the transition of kind, reset its deadline and save it."""
-    sources, target = TRANSITIONS[kind]
+    sources, target = ORDER_TRANSITIONS[kind]
     if order.state not in sources:
         raise OrderStateError
     now = timezone.now()
@@ -67,7 +67,7 @@ def apply_event(order: Order, kind: OrderEventKind) -> None:
     OrderEvent.objects.create(order=order, kind=kind, created_at=now)
 
 
-def notify_party(
+def notify_order_party(
     order: Order, recipient_id: UUID | None, kind: NotificationKind, actor_id: UUID | None = None
 ) -> None:
     if recipient_id:

@@ -4,9 +4,9 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from ringwear.market.errors.orders import DisputeSettledError, OwnDisputeError
+from ringwear.market.errors.disputes import DisputeSettledError, OwnDisputeError
 from ringwear.market.models.disputes import Dispute, DisputeOutcome
-from ringwear.market.selectors.disputes import build_party_filter
+from ringwear.market.selectors.disputes import build_dispute_party_filter
 from ringwear.market.services.orders import settle_order_dispute
 from ringwear.market.services.trade_disputes import settle_trade_dispute
 
@@ -16,7 +16,7 @@ def settle_dispute(*, dispute_id: UUID, moderator_id: UUID, outcome: str, note: 
     """Close a dispute and its subject with outcome, a DisputeOutcome."""
     # Only this function locks an existing dispute, so locking it first cannot deadlock.
     dispute = get_object_or_404(Dispute.objects.select_for_update(), id=dispute_id)
-    if Dispute.objects.filter(build_party_filter(moderator_id), id=dispute_id).exists():
+    if Dispute.objects.filter(build_dispute_party_filter(moderator_id), id=dispute_id).exists():
         raise OwnDisputeError
     if dispute.settled_at:
         raise DisputeSettledError

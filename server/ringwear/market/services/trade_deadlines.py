@@ -11,7 +11,7 @@ from ringwear.market.models.trades import (
     TradeState,
 )
 from ringwear.market.selectors.late_refunds import get_trades_with_unreported_refund
-from ringwear.market.services.batches import process_rows
+from ringwear.market.services.batches import process_deals
 from ringwear.market.services.trade_closing import reverse_trade
 from ringwear.market.services.trade_payments import apply_trade_payment
 from ringwear.market.services.trade_states import apply_trade_event, lock_trade, notify_trade_party
@@ -24,9 +24,9 @@ def process_expired_trades() -> None:
     unpaid_trades = Trade.objects.filter(
         state=TradeState.ACCEPTED, paid_at=None, deadline_at__isnull=False
     )
-    process_rows(unpaid_trades.filter(id__in=get_paid_subject_ids()), apply_trade_payment)
-    process_rows(Trade.objects.filter(deadline_at__lte=timezone.now()), expire_trade)
-    process_rows(get_trades_with_unreported_refund(), report_trade_refund)
+    process_deals(unpaid_trades.filter(id__in=get_paid_subject_ids()), apply_trade_payment)
+    process_deals(Trade.objects.filter(deadline_at__lte=timezone.now()), expire_trade)
+    process_deals(get_trades_with_unreported_refund(), report_trade_refund)
 
 
 def expire_trade(trade_id: UUID) -> None:

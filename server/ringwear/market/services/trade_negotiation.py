@@ -26,6 +26,7 @@ from ringwear.market.models.trades import (
     TradeRole,
     TradeTerms,
 )
+from ringwear.market.revisions import calculate_revision
 from ringwear.market.selectors.listings import get_visible_listings
 from ringwear.market.selectors.trade_records import get_tradable_listings
 from ringwear.market.selectors.trades import get_open_proposals
@@ -38,7 +39,6 @@ from ringwear.market.services.trade_states import (
     require_action,
 )
 from ringwear.market.services.trade_terms import TermsDraft, add_terms
-from ringwear.market.trade_rules import calculate_revision
 from ringwear.payments.provider import require_payment_provider
 
 

@@ -17,8 +17,8 @@ from ringwear.market.trade_rules import is_ready_to_ship
 from ringwear.notifications.models import NotificationKind
 from ringwear.payments.models import PaymentSubject
 from ringwear.payments.services.payments import (
+    get_or_create_payment,
     is_paid,
-    open_payment,
     refresh_payment,
     start_checkout,
 )
@@ -30,7 +30,7 @@ def start_trade_payment(*, trade_id: UUID, user_id: UUID, return_url: str) -> st
     refresh_trade_payment(trade_id=trade_id, user_id=user_id)
     lock = lock_trade_for_action(TradeAction.PAY, trade_id=trade_id, user_id=user_id)
     with lock as (trade, _, _):
-        payment = open_payment(
+        payment = get_or_create_payment(
             subject_kind=PaymentSubject.TRADE,
             subject_id=trade.id,
             payer_id=user_id,

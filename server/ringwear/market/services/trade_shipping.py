@@ -53,7 +53,7 @@ def confirm_trade_received(*, trade_id: UUID, user_id: UUID) -> None:
 
 
 def cancel_trade(*, trade_id: UUID, user_id: UUID) -> None:
-    """Call off an accepted trade in which neither party has shipped."""
+    """Cancel an accepted trade in which neither party has shipped."""
     lock = lock_trade_for_action(TradeAction.CANCEL, trade_id=trade_id, user_id=user_id)
     with lock as (trade, counters, role):
         reverse_trade(trade, counters, TradeEventKind.CANCELLED, role)

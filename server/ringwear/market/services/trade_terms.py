@@ -8,8 +8,8 @@ from django.conf import settings
 
 from ringwear.market.errors.trades import TradeRecordChangedError, TradeRecordUnavailableError
 from ringwear.market.models.trades import Trade, TradeItem, TradeMessage, TradeRole, TradeTerms
+from ringwear.market.revisions import calculate_revision, get_description
 from ringwear.market.selectors.trade_records import get_tradable_records
-from ringwear.market.trade_rules import calculate_revision, get_description
 from ringwear.payments.provider import require_payment_provider
 
 
@@ -46,10 +46,8 @@ def add_terms(trade: Trade, author_role: TradeRole, draft: TermsDraft) -> None:
         *build_items(terms, author_id, TradeRole.RECEIVER, draft.requested_record_ids),
     ]
     for item in items:
-        if draft.expected_revisions.get(str(item.record_id)) not in (
-            None,
-            calculate_revision(item),
-        ):
+        expected_revision = draft.expected_revisions.get(str(item.record_id))
+        if expected_revision not in (None, calculate_revision(item)):
             raise TradeRecordChangedError
     terms.save(force_insert=True)
     TradeItem.objects.bulk_create(items)

@@ -7,7 +7,7 @@ from functools import partial
 from ringwear.collection.selectors import get_owned_records
 from ringwear.market.models.trades import TradeRole
 from ringwear.market.order_rules import get_order_actions
-from ringwear.market.services import checkout, orders, trade_negotiation, trade_shipping
+from ringwear.market.services import order_payments, orders, trade_negotiation, trade_shipping
 from ringwear.market.services.trade_disputes import dispute_trade
 from ringwear.market.services.trade_payments import refresh_trade_payment, start_trade_payment
 from ringwear.market.services.trade_terms import TermsDraft
@@ -21,7 +21,7 @@ OTHER_ALLOWED_ACTION_WEIGHT = 2
 REFUSED_ACTION_WEIGHT = 0.3
 
 
-def pay(start_payment, refresh_payment, gateway, random, **ids):
+def pay_on_hosted_page(start_payment, refresh_payment, gateway, random, **ids):
     """Open the provider's page, then pay, decline or leave it open, and maybe return to the app."""
     reference = start_payment(return_url=RETURN_URL, **ids).rsplit("/", 1)[-1]
     if decision := random.choice(["pay", "pay", "pay", "pay", "decline", None]):
@@ -68,7 +68,11 @@ def run_weighted_call(weighted_calls, random):
 def act_on_order(order, gateway, random):
     services = {
         "pay": partial(
-            pay, checkout.start_order_payment, checkout.refresh_order_payment, gateway, random
+            pay_on_hosted_page,
+            order_payments.start_order_payment,
+            order_payments.refresh_order_payment,
+            gateway,
+            random,
         ),
         "cancel": orders.cancel_order,
         "ship": partial(orders.ship_order, tracking="1"),
@@ -91,7 +95,9 @@ def act_on_trade(trade, gateway, random):
         "decline": trade_negotiation.decline_trade,
         "withdraw": trade_negotiation.withdraw_trade,
         "set_address": partial(trade_shipping.set_trade_address, address=ADDRESS),
-        "pay": partial(pay, start_trade_payment, refresh_trade_payment, gateway, random),
+        "pay": partial(
+            pay_on_hosted_page, start_trade_payment, refresh_trade_payment, gateway, random
+        ),
         "cancel": trade_shipping.cancel_trade,
         "ship": partial(trade_shipping.ship_trade, tracking="1"),
         "confirm_received": trade_shipping.confirm_trade_received,

@@ -147,8 +147,8 @@ class MarketMachine(RuleBasedStateMachine):
         payments = [row for row in self.gateway.payments.values() if row.status == "pending"]
         # A payer knows a page only if create_payment has answered.
         references = set(Payment.objects.values_list("provider_reference", flat=True))
-        if open_pages := [row.reference for row in payments if row.reference in references]:
-            self.gateway.decide(random.choice(open_pages), "pay")
+        if pending_references := [row.reference for row in payments if row.reference in references]:
+            self.gateway.decide(random.choice(pending_references), "pay")
 
     @rule(
         operation=st.sampled_from(["create_payment", "get_status", "refund"]),

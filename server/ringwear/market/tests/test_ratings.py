@@ -1,9 +1,11 @@
 import uuid
+from functools import partial
 
 import pytest
 
 from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import create_client
+from ringwear.common.tests.concurrency import run_concurrently
 from ringwear.market.tests.order_steps import (
     create_completed_order,
     create_shipped_order,
@@ -75,3 +77,13 @@ def test_ratings_of_a_blocker_are_hidden(order, client, user):
     Block.objects.create(blocker=order.seller, blocked=user)
 
     assert client.get("/ratings", {"handle": order.seller.handle}).status_code == 404
+
+
+@pytest.mark.django_db(transaction=True)
+def test_simultaneous_ratings_of_a_seller_all_count(fake_payments, user):
+    orders = [create_completed_order(fake_payments, seller=user) for _ in range(3)]
+
+    run_concurrently(*(partial(post_rating, order.buyer, order) for order in orders))
+
+    user.refresh_from_db()
+    assert user.rating_count == 3

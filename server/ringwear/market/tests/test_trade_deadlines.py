@@ -23,7 +23,7 @@ from ringwear.market.tests.trade_steps import (
 pytestmark = pytest.mark.django_db
 
 
-def travel_days(day_count):
+def advance_days(day_count):
     return time_machine.travel(timezone.now() + timedelta(days=day_count))
 
 
@@ -37,7 +37,7 @@ def test_proposal_expires_after_seven_days():
 
 def test_counter_restarts_the_deadline():
     trade = create_proposal()
-    with travel_days(5):
+    with advance_days(5):
         post_counter(trade.receiver, trade)
     run_periodic_tasks_after(days=8)
     assert get_state(trade) == "countered"
@@ -52,7 +52,7 @@ def test_unpaid_top_up_expires_and_releases_everything(fake_payments):
 
 def test_payment_restarts_the_deadline(fake_payments):
     trade = create_accepted_trade(**TOP_UP)
-    with travel_days(5):
+    with advance_days(5):
         pay_top_up(trade, fake_payments)
     run_periodic_tasks_after(days=8)
     assert get_state(trade) == "accepted"
@@ -85,7 +85,7 @@ def test_expiry_waits_for_a_provider_that_does_not_answer(fake_payments):
 def test_last_address_restarts_the_deadline():
     trade = create_accepted_trade()
     put_address(trade.proposer, trade)
-    with travel_days(6):
+    with advance_days(6):
         put_address(trade.receiver, trade)
     run_periodic_tasks_after(days=8)
     assert get_state(trade) == "accepted"
@@ -93,7 +93,7 @@ def test_last_address_restarts_the_deadline():
 
 def test_corrected_address_keeps_the_deadline():
     trade = create_ready_trade()
-    with travel_days(6):
+    with advance_days(6):
         put_address(trade.receiver, trade, city="York")
     run_periodic_tasks_after(days=7)
     assert get_last_event_kind(trade) == "shipping_expired"

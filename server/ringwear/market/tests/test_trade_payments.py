@@ -2,9 +2,12 @@ import pytest
 
 from ringwear.market.tests.order_steps import (
     RETURN_URL,
+    create_unpaid_order,
     get_notification_kinds,
     get_state,
+    post_action,
     run_periodic_tasks_after,
+    start_payment,
 )
 from ringwear.market.tests.trade_steps import (
     TOP_UP,
@@ -78,3 +81,16 @@ def test_refund_of_a_timely_top_up_is_not_reported_as_late(fake_payments):
     post_trade_action(trade.receiver, trade, "cancel")
     run_periodic_tasks_after(minutes=1)
     assert get_last_event_kind(trade) == "cancelled"
+
+
+def test_orders_and_trades_share_the_provider_rate_limit(fake_payments, monkeypatch):
+    monkeypatch.setattr("ringwear.market.views.payments.PROVIDER_CALL_RATE", "3/minute")
+    trade = create_accepted_trade(**TOP_UP)
+    order = create_unpaid_order(trade.proposer)
+    responses = [
+        start_payment(order),
+        post_action(order.buyer, order, "payment/refresh"),
+        start_top_up(trade),
+        post_trade_action(trade.proposer, trade, "payment/refresh"),
+    ]
+    assert [response.status_code for response in responses] == [200, 200, 200, 429]

@@ -4,6 +4,7 @@ import uuid
 
 from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.collection.models import Record
+from ringwear.collection.selectors import get_owned_records
 from ringwear.collection.tests.factories import RecordFactory
 from ringwear.market.models.trades import Trade
 from ringwear.market.tests.factories import ListingFactory
@@ -62,6 +63,15 @@ def pay_top_up(trade, gateway):
     start_top_up(trade)
     gateway.pay_latest()
     return post_trade_action(trade.proposer, trade, "payment/refresh")
+
+
+def get_owned_grades(user):
+    return list(get_owned_records(user.id).values_list("media_grade", "sleeve_grade"))
+
+
+def post_settlement(trade, outcome, moderator=None):
+    client = create_client(moderator or UserFactory(role="moderator"))
+    return client.post(f"/moderation/disputes/{trade.dispute.id}/settle", {"outcome": outcome})
 
 
 def get_trade(user, trade):

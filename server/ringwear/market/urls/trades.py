@@ -1,6 +1,6 @@
 from django.urls import path
 
-from ringwear.market.views import accepted_trades, trades
+from ringwear.market.views import accepted_trades, payments, trades
 
 urlpatterns = [
     path("trades", trades.TradeListView.as_view()),
@@ -12,10 +12,8 @@ urlpatterns = [
     path("trades/<uuid:trade_id>/decline", trades.TradeDeclineView.as_view()),
     path("trades/<uuid:trade_id>/withdraw", trades.TradeWithdrawView.as_view()),
     path("trades/<uuid:trade_id>/address", accepted_trades.TradeAddressView.as_view()),
-    path("trades/<uuid:trade_id>/payment", accepted_trades.TradePaymentView.as_view()),
-    path(
-        "trades/<uuid:trade_id>/payment/refresh", accepted_trades.TradePaymentRefreshView.as_view()
-    ),
+    path("trades/<uuid:trade_id>/payment", payments.TradePaymentView.as_view()),
+    path("trades/<uuid:trade_id>/payment/refresh", payments.TradePaymentRefreshView.as_view()),
     path("trades/<uuid:trade_id>/cancel", accepted_trades.TradeCancelView.as_view()),
     path("trades/<uuid:trade_id>/ship", accepted_trades.TradeShipView.as_view()),
     path("trades/<uuid:trade_id>/receive", accepted_trades.TradeReceiveView.as_view()),

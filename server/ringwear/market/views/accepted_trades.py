@@ -10,20 +10,17 @@ from rest_framework.views import APIView
 from ringwear.common.callers import get_user_id
 from ringwear.common.rate_limits import enforce_rate_limit
 from ringwear.market.serializers.addresses import AddressSerializer
+from ringwear.market.serializers.deals import ShipmentSerializer
 from ringwear.market.serializers.disputes import DisputeCreateSerializer
-from ringwear.market.serializers.orders import OrderShipmentSerializer
 from ringwear.market.serializers.trades import TradeSerializer
 from ringwear.market.services.trade_disputes import dispute_trade
-from ringwear.market.services.trade_payments import refresh_trade_payment, start_trade_payment
 from ringwear.market.services.trade_shipping import (
     cancel_trade,
     confirm_trade_received,
     set_trade_address,
     ship_trade,
 )
-from ringwear.market.views.orders import PROVIDER_CALL_RATE
 from ringwear.market.views.trades import build_trade_response
-from ringwear.payments.serializers import CheckoutRequestSerializer, CheckoutSerializer
 
 ADDRESS_RATE = "30/hour"
 
@@ -41,45 +38,18 @@ class TradeAddressView(APIView):
         return build_trade_response(request, trade_id)
 
 
-class TradePaymentView(APIView):
-    @extend_schema(
-        operation_id="start_trade_payment",
-        request=CheckoutRequestSerializer,
-        responses=CheckoutSerializer,
-    )
-    def post(self, request: Request, trade_id: UUID) -> Response:
-        """Return the provider's page on which the named payer pays the top-up."""
-        user_id = get_user_id(request)
-        fields = CheckoutRequestSerializer.parse(request.data)
-        enforce_rate_limit(PROVIDER_CALL_RATE, action="call_provider", subject=user_id)
-        checkout_url = start_trade_payment(trade_id=trade_id, user_id=user_id, **fields)
-        return Response(CheckoutSerializer({"checkout_url": checkout_url}).data)
-
-
-class TradePaymentRefreshView(APIView):
-    @extend_schema(operation_id="refresh_trade_payment", request=None, responses=TradeSerializer)
-    def post(self, request: Request, trade_id: UUID) -> Response:
-        """Ask the provider for the top-up's status now, instead of at the next periodic check."""
-        user_id = get_user_id(request)
-        enforce_rate_limit(PROVIDER_CALL_RATE, action="call_provider", subject=user_id)
-        refresh_trade_payment(trade_id=trade_id, user_id=user_id)
-        return build_trade_response(request, trade_id)
-
-
 class TradeCancelView(APIView):
     @extend_schema(operation_id="cancel_trade", request=None, responses=TradeSerializer)
     def post(self, request: Request, trade_id: UUID) -> Response:
-        """Call off an accepted trade before either party has shipped."""
+        """Cancel an accepted trade before either party has shipped."""
         cancel_trade(trade_id=trade_id, user_id=get_user_id(request))
         return build_trade_response(request, trade_id)
 
 
 class TradeShipView(APIView):
-    @extend_schema(
-        operation_id="ship_trade", request=OrderShipmentSerializer, responses=TradeSerializer
-    )
+    @extend_schema(operation_id="ship_trade", request=ShipmentSerializer, responses=TradeSerializer)
     def post(self, request: Request, trade_id: UUID) -> Response:
-        fields = OrderShipmentSerializer.parse(request.data)
+        fields = ShipmentSerializer.parse(request.data)
         ship_trade(trade_id=trade_id, user_id=get_user_id(request), **fields)
         return build_trade_response(request, trade_id)
 

@@ -82,7 +82,9 @@ class OwnListingListView(FilteredListingView):
         """List the caller's listings, newest first."""
         query = PageQuerySerializer.parse(request.query_params)
         listings = self.filter_queryset(selectors.get_own_listings(get_user_id(request)))
-        page = get_page(selectors.load_summaries(listings), sort_field="created_at", **query)
+        page = get_page(
+            selectors.load_listing_summaries(listings), sort_field="created_at", **query
+        )
         return Response(ListingPageSerializer(page).data)
 
 

@@ -8,39 +8,33 @@ from rest_framework.views import APIView
 
 from ringwear.accounts.permissions import CanParticipate
 from ringwear.common.callers import get_user_id
-from ringwear.common.pagination import PageQuerySerializer, get_page
+from ringwear.common.pagination import PageQuerySerializer
 from ringwear.common.rate_limits import enforce_rate_limit
-from ringwear.market.models.orders import Order
+from ringwear.market.selectors.deals import get_deal_page
 from ringwear.market.selectors.orders import (
-    build_needs_action_filter,
+    count_orders_needing_action,
     get_grouped_orders,
     get_latest_address,
     get_order_details,
+    load_order_summaries,
 )
 from ringwear.market.serializers.addresses import LatestAddressSerializer
+from ringwear.market.serializers.deals import ActionCountSerializer, ShipmentSerializer
 from ringwear.market.serializers.disputes import DisputeCreateSerializer
 from ringwear.market.serializers.orders import (
-    OrderActionCountSerializer,
     OrderCreateSerializer,
     OrderPageSerializer,
     OrderSerializer,
-    OrderShipmentSerializer,
 )
-from ringwear.market.services.checkout import (
-    create_order,
-    refresh_order_payment,
-    start_order_payment,
-)
+from ringwear.market.services.checkout import create_order
 from ringwear.market.services.orders import (
     cancel_order,
     confirm_order_received,
     dispute_order,
     ship_order,
 )
-from ringwear.payments.serializers import CheckoutRequestSerializer, CheckoutSerializer
 
 ORDER_CREATE_RATE = "60/hour"
-PROVIDER_CALL_RATE = "60/minute"
 
 
 def build_order_response(request: Request, order_id: UUID, status: int = 200) -> Response:
@@ -59,7 +53,7 @@ class OrderListView(APIView):
         """List the caller's purchases and sales: needing action, in progress, then closed."""
         user_id = get_user_id(request)
         query = PageQuerySerializer.parse(request.query_params)
-        page = get_page(get_grouped_orders(user_id), sort_field="sort_key", **query)
+        page = get_deal_page(get_grouped_orders(user_id), load_order_summaries, **query)
         return Response(OrderPageSerializer(page, context={"user_id": user_id}).data)
 
     @extend_schema(
@@ -75,11 +69,11 @@ class OrderListView(APIView):
 
 
 class OrderActionCountView(APIView):
-    @extend_schema(operation_id="get_order_action_count", responses=OrderActionCountSerializer)
+    @extend_schema(operation_id="get_order_action_count", responses=ActionCountSerializer)
     def get(self, request: Request) -> Response:
         """Count the orders that the caller has to pay or ship."""
-        orders = Order.objects.filter(build_needs_action_filter(get_user_id(request)))
-        return Response(OrderActionCountSerializer({"count": orders.count()}).data)
+        count = count_orders_needing_action(get_user_id(request))
+        return Response(ActionCountSerializer({"count": count}).data)
 
 
 class LatestAddressView(APIView):
@@ -96,31 +90,6 @@ class OrderDetailView(APIView):
         return build_order_response(request, order_id)
 
 
-class OrderPaymentView(APIView):
-    @extend_schema(
-        operation_id="start_order_payment",
-        request=CheckoutRequestSerializer,
-        responses=CheckoutSerializer,
-    )
-    def post(self, request: Request, order_id: UUID) -> Response:
-        """Return the provider's page. A repeat returns the same one unless that payment failed."""
-        user_id = get_user_id(request)
-        fields = CheckoutRequestSerializer.parse(request.data)
-        enforce_rate_limit(PROVIDER_CALL_RATE, action="call_provider", subject=user_id)
-        checkout_url = start_order_payment(order_id=order_id, user_id=user_id, **fields)
-        return Response(CheckoutSerializer({"checkout_url": checkout_url}).data)
-
-
-class OrderPaymentRefreshView(APIView):
-    @extend_schema(operation_id="refresh_order_payment", request=None, responses=OrderSerializer)
-    def post(self, request: Request, order_id: UUID) -> Response:
-        """Ask the provider for the payment's status now, instead of at the next periodic check."""
-        user_id = get_user_id(request)
-        enforce_rate_limit(PROVIDER_CALL_RATE, action="call_provider", subject=user_id)
-        refresh_order_payment(order_id=order_id, user_id=user_id)
-        return build_order_response(request, order_id)
-
-
 class OrderCancelView(APIView):
     @extend_schema(operation_id="cancel_order", request=None, responses=OrderSerializer)
     def post(self, request: Request, order_id: UUID) -> Response:
@@ -130,11 +99,9 @@ class OrderCancelView(APIView):
 
 
 class OrderShipView(APIView):
-    @extend_schema(
-        operation_id="ship_order", request=OrderShipmentSerializer, responses=OrderSerializer
-    )
+    @extend_schema(operation_id="ship_order", request=ShipmentSerializer, responses=OrderSerializer)
     def post(self, request: Request, order_id: UUID) -> Response:
-        fields = OrderShipmentSerializer.parse(request.data)
+        fields = ShipmentSerializer.parse(request.data)
         ship_order(order_id=order_id, user_id=get_user_id(request), **fields)
         return build_order_response(request, order_id)
 

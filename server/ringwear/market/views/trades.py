@@ -13,14 +13,16 @@ from ringwear.accounts.selectors import get_visible_users
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer, get_page
 from ringwear.common.rate_limits import enforce_rate_limit
+from ringwear.market.selectors.deals import get_deal_page
 from ringwear.market.selectors.trade_records import get_tradable_records, search_candidates
 from ringwear.market.selectors.trades import (
-    count_awaited_trades,
+    count_trades_needing_action,
     get_grouped_trades,
     get_trade_details,
     get_visible_trades,
+    load_trade_overviews,
 )
-from ringwear.market.serializers.orders import OrderActionCountSerializer
+from ringwear.market.serializers.deals import ActionCountSerializer
 from ringwear.market.serializers.trade_inputs import (
     TradeCandidateQuerySerializer,
     TradeCounterSerializer,
@@ -60,7 +62,7 @@ class TradeListView(APIView):
         """List the caller's trades: needing action, in progress, then closed."""
         user_id = get_user_id(request)
         query = PageQuerySerializer.parse(request.query_params)
-        page = get_page(get_grouped_trades(user_id), sort_field="sort_key", **query)
+        page = get_deal_page(get_grouped_trades(user_id), load_trade_overviews, **query)
         return Response(TradePageSerializer(page, context={"user_id": user_id}).data)
 
     @extend_schema(
@@ -79,11 +81,11 @@ class TradeListView(APIView):
 
 
 class TradeActionCountView(APIView):
-    @extend_schema(operation_id="get_trade_action_count", responses=OrderActionCountSerializer)
+    @extend_schema(operation_id="get_trade_action_count", responses=ActionCountSerializer)
     def get(self, request: Request) -> Response:
         """Count the trades that wait for the caller."""
-        count = count_awaited_trades(get_user_id(request))
-        return Response(OrderActionCountSerializer({"count": count}).data)
+        count = count_trades_needing_action(get_user_id(request))
+        return Response(ActionCountSerializer({"count": count}).data)
 
 
 class TradeCandidateListView(APIView):

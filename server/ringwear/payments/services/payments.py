@@ -1,7 +1,7 @@
 """Collects the money for a subject: an order, or the top-up of a trade.
 
-open_payment and cancel_payment run in the transaction that holds the subject's lock. The other
-functions call the provider, so they run outside any transaction.
+get_or_create_payment, is_paid and cancel_payment run in the transaction that holds the subject's
+lock. Whatever calls the provider runs outside any transaction.
 """
 
 import logging
@@ -28,10 +28,10 @@ logger = logging.getLogger(__name__)
 
 MAX_DESCRIPTION_LENGTH = 200
 # How long past its deadline an unpaid subject waits for a provider that does not answer.
-PROVIDER_OUTAGE_GRACE = timedelta(hours=1)
+OUTAGE_GRACE_PERIOD = timedelta(hours=1)
 
 
-def open_payment(
+def get_or_create_payment(
     *,
     subject_kind: PaymentSubject,
     subject_id: UUID,
@@ -128,7 +128,7 @@ def try_refresh_payment(subject_id: UUID) -> bool:
 
 def check_payment_before_expiry(subject_id: UUID, deadline_at: datetime) -> bool:
     """Ask the provider about subject_id. Return False if its expiry must wait for an answer."""
-    return try_refresh_payment(subject_id) or timezone.now() >= deadline_at + PROVIDER_OUTAGE_GRACE
+    return try_refresh_payment(subject_id) or timezone.now() >= deadline_at + OUTAGE_GRACE_PERIOD
 
 
 def refresh_due_payments() -> None:
