@@ -6682,6 +6682,7 @@ components:
           nullable: true
         comment_count:
           type: integer
+          description: The comments that the caller may see.
         hidden:
           type: boolean
           description: Under review, and visible only to its author.
@@ -7728,6 +7729,7 @@ components:
             type: string
         member_count:
           type: integer
+          description: The members whom the caller may see.
         here_count:
           type: integer
           readOnly: true

@@ -4,11 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Case, F, Func, IntegerField, OuterRef, QuerySet, Subquery, When
+from django.db.models import Case, F, OuterRef, QuerySet, When
 from django.db.models.functions import JSONObject
 
 from ringwear.collection.errors import CursorAheadError
 from ringwear.collection.models import Gear, Record, RecordPhoto, Spin, SyncCounter
+from ringwear.common.counts import SubqueryCount
 
 SYNC_PAGE_SIZE = 5000
 
@@ -38,8 +39,7 @@ def get_record_values(records: QuerySet[Record]) -> QuerySet[Record, Any]:
 
 def get_record_values_with_spin_count(records: QuerySet[Record]) -> QuerySet[Record, Any]:
     spins = Spin.objects.filter(record=OuterRef("id"), deleted=False)
-    spin_count = spins.values(count=Func("id", function="COUNT", output_field=IntegerField()))
-    return get_record_values(records.annotate(spin_count=Subquery(spin_count)))
+    return get_record_values(records.annotate(spin_count=SubqueryCount(spins.values("id"))))
 
 
 def get_gear_values(gear: QuerySet[Gear]) -> QuerySet[Gear, Any]:

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from django.db.models import Func, IntegerField, OuterRef, Prefetch, QuerySet, Subquery
+from django.db.models import OuterRef, Prefetch, QuerySet
 
 from ringwear.accounts.models import User
+from ringwear.common.counts import SubqueryCount
 from ringwear.moderation.models import ModerationAction, Report, ReportCase
 
 MAX_LISTED_REPORT_COUNT = 20
@@ -17,13 +18,11 @@ def add_case_details(cases: QuerySet[ReportCase]) -> QuerySet[ReportCase]:
     """Load what ReportCaseSerializer renders, in a fixed number of queries."""
     reports = Report.objects.select_related("reporter__avatar").order_by("created_at", "id")
     first_reports = Prefetch("reports", reports[:MAX_LISTED_REPORT_COUNT], to_attr="first_reports")
-    report_count = Report.objects.filter(case=OuterRef("id")).values(
-        count=Func("id", function="COUNT", output_field=IntegerField())
-    )
+    report_count = SubqueryCount(Report.objects.filter(case=OuterRef("id")).values("id"))
     return (
         cases.select_related("author__avatar")
         .prefetch_related("photos", first_reports)
-        .annotate(report_count=Subquery(report_count))
+        .annotate(report_count=report_count)
     )
 
 

@@ -48,7 +48,6 @@ class Post(models.Model):
     is_now_playing = models.BooleanField(default=False)
     prompt = models.ForeignKey(Prompt, models.PROTECT, null=True, related_name="+", db_index=False)
     like_count = models.PositiveIntegerField(default=0)
-    comment_count = models.PositiveIntegerField(default=0)
     # A hidden post awaits a moderator's review. Only its author sees it.
     hidden = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
@@ -89,4 +88,8 @@ class Comment(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
-        indexes = [models.Index(name="comment_by_post", fields=["post", "created_at", "id"])]
+        indexes = [
+            models.Index(
+                name="comment_by_post", fields=["post", "created_at", "id"], include=["author"]
+            )
+        ]

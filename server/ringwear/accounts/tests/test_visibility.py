@@ -27,3 +27,12 @@ def test_user_in_setup_is_not_visible(user):
     UserFactory(setup_completed=False)
 
     assert list(get_visible_users(user.id)) == [user]
+
+
+def test_hidden_users_are_excluded_without_loading_their_ids(user, django_assert_num_queries):
+    suspended_user = UserFactory(suspended_at=timezone.now())
+
+    with django_assert_num_queries(1) as queries:
+        list(get_visible_users(user.id))
+
+    assert suspended_user.id.hex not in queries[0]["sql"]

@@ -12,7 +12,9 @@ class RoomSerializer(PlainSerializer):
     name = serializers.CharField()
     topic = serializers.CharField()
     genres = serializers.ListField(child=serializers.CharField())
-    member_count = serializers.IntegerField()
+    member_count = serializers.IntegerField(
+        source="visible_member_count", help_text="The members whom the caller may see."
+    )
     here_count = serializers.SerializerMethodField()
     is_member = serializers.BooleanField()
 

@@ -81,6 +81,22 @@ def test_a_block_hides_a_member(client, room, user, other_user, is_viewer_blocke
     assert list_handles(client, room) == [user.handle]
 
 
+def test_member_count_omits_a_blocked_member(client, room, user, other_user):
+    Block.objects.create(blocker=user, blocked=other_user)
+    assert client.get(f"/rooms/{room.id}").json()["member_count"] == 1
+
+
+def test_member_count_omits_a_suspended_member(client, user):
+    create_room_with(user, UserFactory(suspended_at=timezone.now()))
+    [room] = client.get("/rooms?is_member=true").json()["results"]
+    assert room["member_count"] == 1
+
+
+def test_member_count_ignores_a_block_with_a_non_member(client, room, user):
+    Block.objects.create(blocker=user, blocked=UserFactory())
+    assert client.get(f"/rooms/{room.id}").json()["member_count"] == 2
+
+
 def test_members_can_be_limited_to_those_here_now(client, room, other_user):
     presence.mark_present(room.id, other_user.id)
     assert list_handles(client, room, "?is_here=true") == [other_user.handle]

@@ -1,7 +1,7 @@
 import heapq
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, QuerySet
+from django.db.models import Count, OuterRef, QuerySet
 
 from ringwear.accounts.models import User
 from ringwear.accounts.selectors import get_visible_users
@@ -14,7 +14,7 @@ from ringwear.discovery.taste import (
     calculate_score,
     sort_by_score,
 )
-from ringwear.social.models import Follow
+from ringwear.social.selectors.follows import build_is_following
 
 SUGGESTION_COUNT = 20
 ACTIVE_USER_COUNT = 150
@@ -36,12 +36,9 @@ def suggest_collectors(taste: Taste) -> list[Suggestion[User]]:
     return sort_by_score(suggestions)[:SUGGESTION_COUNT]
 
 
-def build_is_following(viewer_id: UUID) -> Exists:
-    return Exists(Follow.objects.filter(follower_id=viewer_id, followee=OuterRef("id")))
-
-
 def get_suggestible_users(viewer_id: UUID) -> QuerySet[User]:
-    return get_visible_users(viewer_id).exclude(id=viewer_id).filter(~build_is_following(viewer_id))
+    is_following = build_is_following(follower_id=viewer_id, followee_id=OuterRef("id"))
+    return get_visible_users(viewer_id).exclude(id=viewer_id).filter(~is_following)
 
 
 def find_ids_by_artists(users: QuerySet[User], taste: Taste) -> list[UUID]:

@@ -7,8 +7,8 @@ from ringwear.common.pagination import PageSerializer
 from ringwear.common.serializers import PlainSerializer
 from ringwear.social.models import MAX_PROMPT_LENGTH, Prompt
 from ringwear.social.prompt_rotation import get_rotation_text
-from ringwear.social.selectors import MAX_LOCAL_DATE_DISTANCE
-from ringwear.social.serializers import PromptSummarySerializer
+from ringwear.social.selectors.prompts import MAX_LOCAL_DATE_DISTANCE
+from ringwear.social.serializers.prompts import PromptSummarySerializer
 
 CALENDAR_DURATION = datetime.timedelta(days=365)
 

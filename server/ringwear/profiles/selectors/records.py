@@ -30,6 +30,18 @@ def get_public_records(
     if in_common:
         records = filter_common_records(records, viewer_id)
     records = filter_by_words(records, search_text=RECORD_SEARCH_TEXT, text=search)
-    return records.annotate(
-        cover_url=F("release__cover_url"), thumbnail_url=F("release__thumbnail_url")
-    ).values()
+    return records.values(
+        "id",
+        "release_id",
+        "artist",
+        "title",
+        "label",
+        "catno",
+        "year",
+        "variant",
+        "media_grade",
+        "sleeve_grade",
+        "created_at",
+        cover_url=F("release__cover_url"),
+        thumbnail_url=F("release__thumbnail_url"),
+    )

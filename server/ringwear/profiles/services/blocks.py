@@ -4,8 +4,8 @@ from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
 from ringwear.accounts.models import Block
+from ringwear.accounts.selectors import get_visible_user
 from ringwear.common.rate_limits import enforce_rate_limit
-from ringwear.profiles.selectors.users import get_visible_user
 from ringwear.social.services.follows import remove_follows_between
 
 BLOCK_RATE = "200/hour"

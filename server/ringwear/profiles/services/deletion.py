@@ -13,7 +13,7 @@ from ringwear.profiles.errors import DeletionBlockedError
 from ringwear.profiles.models import PendingFileDeletion
 from ringwear.profiles.selectors.deletion import get_deletion_blockers
 from ringwear.profiles.tasks import delete_pending_files
-from ringwear.social.services.erasure import erase_feed_activity
+from ringwear.social.services.erasure import erase_likes
 
 
 def delete_account(user_id: UUID) -> None:
@@ -28,7 +28,7 @@ def delete_account(user_id: UUID) -> None:
         # While this lock is held, no other transaction can commit a new reference to the user.
         user = get_object_or_404(User.objects.select_for_update(), id=user_id)
         erase_reports(user_id)
-        erase_feed_activity(user_id)
+        erase_likes(user_id)
         erase_chat_activity(user_id)
         erase_market_activity(user_id)
         schedule_file_deletion(user_id)

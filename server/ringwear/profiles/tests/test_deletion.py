@@ -122,8 +122,8 @@ def test_deletion_corrects_the_counts_of_other_users_posts(user):
 
     send_deletion(user)
 
-    post.refresh_from_db()
-    assert (post.like_count, post.comment_count) == (1, 1)
+    body = create_client(post.author).get(f"/posts/{post.id}").json()
+    assert (body["like_count"], body["comment_count"]) == (1, 1)
 
 
 def test_deletion_corrects_the_member_count_of_rooms(user):

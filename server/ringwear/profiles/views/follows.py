@@ -4,9 +4,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from ringwear.accounts.permissions import CanParticipate
+from ringwear.accounts.selectors import get_visible_user
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer
-from ringwear.profiles.selectors.users import FollowSide, get_follow_page, get_visible_user
+from ringwear.profiles.selectors.follows import FollowSide, get_follow_page
 from ringwear.profiles.serializers.users import FollowPageSerializer
 from ringwear.social.services.follows import follow_user, unfollow_user
 
@@ -29,9 +30,11 @@ class FollowView(APIView):
         return Response(status=204)
 
 
-def list_follows(request: Request, handle: str, side: FollowSide) -> Response:
+def build_follow_page_response(request: Request, handle: str, side: FollowSide) -> Response:
     query = PageQuerySerializer.parse(request.query_params)
-    page = get_follow_page(viewer_id=get_user_id(request), handle=handle, side=side, **query)
+    viewer_id = get_user_id(request)
+    user = get_visible_user(viewer_id=viewer_id, handle=handle)
+    page = get_follow_page(viewer_id=viewer_id, user_id=user.id, side=side, **query)
     return Response(FollowPageSerializer(page).data)
 
 
@@ -42,7 +45,7 @@ class FollowerListView(APIView):
         responses=FollowPageSerializer,
     )
     def get(self, request: Request, handle: str) -> Response:
-        return list_follows(request, handle, "follower")
+        return build_follow_page_response(request, handle, "follower")
 
 
 class FolloweeListView(APIView):
@@ -52,4 +55,4 @@ class FolloweeListView(APIView):
         responses=FollowPageSerializer,
     )
     def get(self, request: Request, handle: str) -> Response:
-        return list_follows(request, handle, "followee")
+        return build_follow_page_response(request, handle, "followee")

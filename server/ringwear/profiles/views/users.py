@@ -3,10 +3,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from ringwear.accounts.selectors import get_visible_user
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import get_page
 from ringwear.profiles.selectors.records import get_public_records
-from ringwear.profiles.selectors.users import get_profile, get_visible_user
+from ringwear.profiles.selectors.users import get_profile
 from ringwear.profiles.serializers.users import (
     ProfileSerializer,
     PublicRecordPageSerializer,

@@ -8,7 +8,7 @@ from ringwear.common.errors import IdConflictError
 from ringwear.common.rate_limits import enforce_rate_limit
 from ringwear.notifications.models import Notification, NotificationKind
 from ringwear.notifications.services import MAX_SUBJECT_LENGTH, notify_user
-from ringwear.social.models import Comment, Post
+from ringwear.social.models import Comment
 from ringwear.social.services.posts import lock_visible_post
 
 COMMENT_RATE = "200/hour"
@@ -19,14 +19,12 @@ def create_comment(*, author_id: UUID, post_id: UUID, comment_id: UUID, text: st
     """Add a comment, or return the one that author_id already created as comment_id."""
     enforce_rate_limit(COMMENT_RATE, action="comment", subject=author_id)
     post = lock_visible_post(viewer_id=author_id, post_id=post_id)
-    comment, is_new = Comment.objects.get_or_create(
+    comment, is_created = Comment.objects.get_or_create(
         id=comment_id, defaults={"post": post, "author_id": author_id, "text": text}
     )
     if (comment.author_id, comment.post_id) != (author_id, post_id):
         raise IdConflictError
-    if is_new:
-        post.comment_count += 1
-        post.save(update_fields=["comment_count"])
+    if is_created:
         notify_user(
             recipient_id=post.author_id,
             kind=NotificationKind.POST_COMMENTED,
@@ -44,17 +42,13 @@ def delete_own_comment(*, author_id: UUID, comment_id: UUID) -> None:
 @transaction.atomic
 def remove_comment(comment_id: UUID) -> None:
     """Delete a comment and the notification that quotes it."""
-    posts = Post.objects.select_for_update(of=["self"])
-    post = posts.filter(comments__id=comment_id).first()
     comment = Comment.objects.filter(id=comment_id).first()
-    if post is None or comment is None:
+    if comment is None:
         return
     Notification.objects.filter(
         kind=NotificationKind.POST_COMMENTED,
         actor_id=comment.author_id,
-        target_id=post.id,
+        target_id=comment.post_id,
         subject=Truncator(comment.text).chars(MAX_SUBJECT_LENGTH),
     ).delete()
     comment.delete()
-    post.comment_count -= 1
-    post.save(update_fields=["comment_count"])

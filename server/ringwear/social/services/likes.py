@@ -15,8 +15,8 @@ LIKE_RATE = "1000/hour"
 def like_post(*, user_id: UUID, post_id: UUID) -> Post:
     enforce_rate_limit(LIKE_RATE, action="like", subject=user_id)
     post = lock_visible_post(viewer_id=user_id, post_id=post_id)
-    _, is_new = post.likes.get_or_create(user_id=user_id)
-    if is_new:
+    _, is_created = post.likes.get_or_create(user_id=user_id)
+    if is_created:
         post.like_count += 1
         post.save(update_fields=["like_count"])
         notify_user(

@@ -12,7 +12,8 @@ from ringwear.media.selectors import get_own_media
 from ringwear.notifications.models import Notification, NotificationKind
 from ringwear.social.errors import UnknownPromptError, UnknownRecordError
 from ringwear.social.models import Post
-from ringwear.social.selectors import get_published_prompts, get_visible_posts
+from ringwear.social.selectors.posts import get_visible_posts
+from ringwear.social.selectors.prompts import get_published_prompts
 
 POST_RATE = "60/hour"
 
@@ -64,7 +65,7 @@ def copy_public_fields(owner_id: UUID, record_id: UUID) -> dict[str, Any]:
 
 
 def lock_visible_post(*, viewer_id: UUID, post_id: UUID) -> Post:
-    """Lock a post until the current transaction ends. Its counts change only under this lock."""
+    """Lock a post until the current transaction ends. like_count changes only under this lock."""
     return get_object_or_404(get_visible_posts(viewer_id).select_for_update(), id=post_id)
 
 

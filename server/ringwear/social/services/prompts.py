@@ -1,15 +1,16 @@
 import datetime
 
 from django.db import transaction
-from django.db.models import Func, IntegerField, OuterRef, Subquery
+from django.db.models import OuterRef
 
+from ringwear.common.counts import SubqueryCount
 from ringwear.social.errors import PromptAnsweredError, PromptDateError
 from ringwear.social.models import Post, Prompt
 from ringwear.social.prompt_rotation import get_rotation_text
-from ringwear.social.selectors import is_current_date
+from ringwear.social.selectors.prompts import is_current_date
 
 
-def get_daily_prompt(local_date: datetime.date) -> Prompt:
+def get_or_create_daily_prompt(local_date: datetime.date) -> Prompt:
     """Return the prompt of local_date, which must be the current date in some time zone."""
     if not is_current_date(local_date):
         raise PromptDateError
@@ -39,7 +40,6 @@ def get_prompt_calendar(*, start_date: datetime.date, day_count: int) -> list[Pr
     Prompt.objects.bulk_create(
         [Prompt(date=date, text=get_rotation_text(date)) for date in dates], ignore_conflicts=True
     )
-    answers = Post.objects.filter(prompt=OuterRef("id"))
-    answer_count = answers.values(count=Func("id", function="COUNT", output_field=IntegerField()))
-    prompts = Prompt.objects.filter(date__in=dates).annotate(answer_count=Subquery(answer_count))
+    answer_count = SubqueryCount(Post.objects.filter(prompt=OuterRef("id")).values("id"))
+    prompts = Prompt.objects.filter(date__in=dates).annotate(answer_count=answer_count)
     return list(prompts.order_by("date"))

@@ -33,12 +33,7 @@ class PostFactory(factory.django.DjangoModelFactory):
 class CommentFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = Comment
-        skip_postgeneration_save = True
 
     post = factory.SubFactory(PostFactory)
     author = factory.SubFactory(UserFactory)
     text = "That pressing sounds wonderful."
-
-    @factory.post_generation
-    def update_comment_count(self, create, extracted):
-        Post.objects.filter(id=self.post_id).update(comment_count=self.post.comments.count())

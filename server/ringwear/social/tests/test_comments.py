@@ -1,6 +1,7 @@
 import uuid
 
 import pytest
+from django.utils import timezone
 
 from ringwear.accounts.models import Block
 from ringwear.common.tests.queries import count_queries
@@ -86,6 +87,21 @@ def test_block_hides_comments_on_a_third_users_post(client, user, post, is_calle
     Block.objects.create(blocker=blocker, blocked=blocked)
 
     assert list_comment_texts(client, post) == []
+
+
+def test_count_omits_the_comment_of_a_blocked_user(client, user, post):
+    CommentFactory(post=post, text="Listed")
+    Block.objects.create(blocker=user, blocked=CommentFactory(post=post).author)
+
+    assert (get_comment_count(client, post), list_comment_texts(client, post)) == (1, ["Listed"])
+
+
+def test_count_in_the_feed_omits_the_comment_of_a_suspended_user(client, user):
+    post = PostFactory(author=user)
+    CommentFactory(post=post)
+    CommentFactory(post=post, author__suspended_at=timezone.now())
+
+    assert client.get("/posts").json()["results"][0]["comment_count"] == 1
 
 
 def test_query_count_does_not_depend_on_the_number_of_comments(client, post):

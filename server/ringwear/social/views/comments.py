@@ -9,8 +9,9 @@ from rest_framework.views import APIView
 from ringwear.accounts.permissions import CanParticipate
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer, get_page
-from ringwear.social.selectors import get_visible_comments, get_visible_posts
-from ringwear.social.serializers import (
+from ringwear.social.selectors.comments import get_visible_comments
+from ringwear.social.selectors.posts import get_visible_posts
+from ringwear.social.serializers.comments import (
     CommentCreateSerializer,
     CommentPageSerializer,
     CommentSerializer,
@@ -31,9 +32,8 @@ class CommentListView(APIView):
         viewer_id = get_user_id(request)
         query = PageQuerySerializer.parse(request.query_params)
         post = get_object_or_404(get_visible_posts(viewer_id), id=post_id)
-        comments = (
-            get_visible_comments(viewer_id).filter(post=post).select_related("author__avatar")
-        )
+        comments = get_visible_comments(viewer_id=viewer_id, post_id=post.id)
+        comments = comments.select_related("author__avatar")
         page = get_page(comments, sort_field="created_at", is_ascending=True, **query)
         return Response(CommentPageSerializer(page).data)
 

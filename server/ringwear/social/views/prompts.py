@@ -8,17 +8,18 @@ from rest_framework.views import APIView
 
 from ringwear.common.callers import get_user_id
 from ringwear.social.models import Prompt
-from ringwear.social.selectors import count_answers, get_published_prompts
-from ringwear.social.serializers import (
+from ringwear.social.selectors.posts import get_prompt_answers
+from ringwear.social.selectors.prompts import get_published_prompts
+from ringwear.social.serializers.prompts import (
     DailyPromptQuerySerializer,
     PromptSerializer,
     PromptSummarySerializer,
 )
-from ringwear.social.services.prompts import get_daily_prompt
+from ringwear.social.services.prompts import get_or_create_daily_prompt
 
 
-def render_prompt(viewer_id: UUID, prompt: Prompt) -> Response:
-    answer_count = count_answers(viewer_id=viewer_id, prompt_id=prompt.id)
+def build_prompt_response(viewer_id: UUID, prompt: Prompt) -> Response:
+    answer_count = get_prompt_answers(viewer_id=viewer_id, prompt_id=prompt.id).count()
     return Response({**PromptSummarySerializer(prompt).data, "answer_count": answer_count})
 
 
@@ -30,11 +31,13 @@ class DailyPromptView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = DailyPromptQuerySerializer.parse(request.query_params)
-        return render_prompt(get_user_id(request), get_daily_prompt(query["date"]))
+        return build_prompt_response(
+            get_user_id(request), get_or_create_daily_prompt(query["date"])
+        )
 
 
 class PromptDetailView(APIView):
     @extend_schema(operation_id="get_prompt", responses=PromptSerializer)
     def get(self, request: Request, prompt_id: UUID) -> Response:
         prompt = get_object_or_404(get_published_prompts(), id=prompt_id)
-        return render_prompt(get_user_id(request), prompt)
+        return build_prompt_response(get_user_id(request), prompt)

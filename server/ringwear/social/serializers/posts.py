@@ -6,21 +6,8 @@ from ringwear.accounts.serializers import UserSummarySerializer
 from ringwear.common.pagination import PageQuerySerializer, PageSerializer
 from ringwear.common.serializers import PlainSerializer
 from ringwear.media.serializers import MediaSerializer
-from ringwear.social.models import MAX_COMMENT_LENGTH, MAX_POST_LENGTH
-
-
-class PromptSummarySerializer(PlainSerializer):
-    id = serializers.UUIDField()
-    date = serializers.DateField()
-    text = serializers.CharField()
-
-
-class PromptSerializer(PromptSummarySerializer):
-    answer_count = serializers.IntegerField(help_text="The answers that the caller may see.")
-
-
-class DailyPromptQuerySerializer(PlainSerializer):
-    date = serializers.DateField(help_text="The phone's calendar day.")
+from ringwear.social.models import MAX_POST_LENGTH
+from ringwear.social.serializers.prompts import PromptSummarySerializer
 
 
 class PostRecordSerializer(PlainSerializer):
@@ -48,7 +35,7 @@ class PostSerializer(PostLikeSerializer):
     record = PostRecordSerializer(allow_null=True)
     is_now_playing = serializers.BooleanField()
     prompt = PromptSummarySerializer(allow_null=True)
-    comment_count = serializers.IntegerField()
+    comment_count = serializers.IntegerField(help_text="The comments that the caller may see.")
     hidden = serializers.BooleanField(help_text="Under review, and visible only to its author.")
     created_at = serializers.DateTimeField()
 
@@ -85,18 +72,3 @@ class PostCreateSerializer(PlainSerializer):
         if attrs.get("is_now_playing") and not attrs.get("record_id"):
             raise serializers.ValidationError({"record_id": ["Required with is_now_playing."]})
         return attrs
-
-
-class CommentCreateSerializer(PlainSerializer):
-    id = serializers.UUIDField()
-    text = serializers.CharField(max_length=MAX_COMMENT_LENGTH)
-
-
-class CommentSerializer(CommentCreateSerializer):
-    post_id = serializers.UUIDField()
-    author = UserSummarySerializer()
-    created_at = serializers.DateTimeField()
-
-
-class CommentPageSerializer(PageSerializer):
-    results = CommentSerializer(many=True)
