@@ -17,7 +17,7 @@ Endpoint = Literal[
 ]
 
 # A stalled request is released after this long, so that a failed test leaks no thread.
-MAXIMUM_STALL_SECONDS = 300
+MAX_STALL_SECONDS = 300
 
 
 @dataclass
@@ -66,4 +66,4 @@ class Fault(RequestFilter):
     removed: Event = field(default_factory=Event, repr=False)
 
     def delay_request(self) -> None:
-        self.removed.wait(MAXIMUM_STALL_SECONDS if self.stall else self.delay_seconds)
+        self.removed.wait(MAX_STALL_SECONDS if self.stall else self.delay_seconds)

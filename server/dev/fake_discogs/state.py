@@ -15,7 +15,7 @@ from dev.fake_discogs.tokens import AccessToken, RequestToken, build_access_toke
 
 DEFAULT_REQUESTS_PER_MINUTE = 60
 RATE_WINDOW_SECONDS = 60
-MAXIMUM_LOG_LENGTH = 100_000
+MAX_LOG_LENGTH = 100_000
 SELLER_SETTINGS_MESSAGE = "You must fill out your seller settings first."
 
 
@@ -47,7 +47,7 @@ class FakeDiscogs:
         self.price_overrides: dict[int, JsonObject] = {}
         self.recorded_information: dict[int, JsonObject] = {}
         self._scheduled_removals: dict[tuple[str, int], list[int]] = {}
-        self._request_log: deque[LoggedRequest] = deque(maxlen=MAXIMUM_LOG_LENGTH)
+        self._request_log: deque[LoggedRequest] = deque(maxlen=MAX_LOG_LENGTH)
         self._request_times: deque[float] = deque()
         if self._collection_path:
             self.add_account(load_recorded_account(self._collection_path))

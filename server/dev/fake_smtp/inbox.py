@@ -7,7 +7,7 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-MAXIMUM_MESSAGE_COUNT = 1000
+MAX_MESSAGE_COUNT = 1000
 
 
 @dataclass(frozen=True)
@@ -31,7 +31,7 @@ def parse_message(envelope: Envelope) -> Message:
 
 class Inbox:
     def __init__(self) -> None:
-        self._messages: deque[Message] = deque(maxlen=MAXIMUM_MESSAGE_COUNT)
+        self._messages: deque[Message] = deque(maxlen=MAX_MESSAGE_COUNT)
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = parse_message(envelope)

@@ -1,10 +1,9 @@
 """Two years of spins, with a longest streak of 31 days and one of 12 that ends yesterday."""
 
-from datetime import UTC, date, datetime, time, timedelta, tzinfo
-from pathlib import Path
+from datetime import date, datetime, time, timedelta, tzinfo
 from random import Random
-from zoneinfo import ZoneInfo
 
+from dev.seed.helpers import get_machine_time_zone, get_utc_offset_minutes
 from ringwear.accounts.models import User
 from ringwear.collection.models import Record, Spin
 from ringwear.collection.selectors import get_owned_records
@@ -16,7 +15,7 @@ STREAKS = [range(1, 13), range(140, 171), range(410, 429)]
 GAPS = [range(72, 81), range(255, 270), range(560, 581)]
 MAX_OTHER_STREAK_DAYS = 9
 PHASE_DAYS = 45
-FAVOURITE_COUNT = 12
+FAVORITE_COUNT = 12
 RECENT_PURCHASE_COUNT = 10
 
 
@@ -24,7 +23,6 @@ def seed_data(user: User) -> None:
     random = Random("spins")
     records = list(get_owned_records(user.id).order_by("created_at"))
     now = datetime.now(get_machine_time_zone())
-    utc_offset = now.utcoffset() or timedelta()
     spins = []
     for local_date in choose_dates(now.date(), random):
         times = choose_times(local_date, now.tzinfo, random)
@@ -35,21 +33,12 @@ def seed_data(user: User) -> None:
                 record=choose_record(owned_records, local_date, random),
                 played_at=min(played_at, now),
                 local_date=local_date,
-                utc_offset_minutes=utc_offset // timedelta(minutes=1),
+                utc_offset_minutes=get_utc_offset_minutes(now),
             )
             for played_at in times
         ]
     with lock_collection(user.id) as counter:
         save_rows(counter, spins)
-
-
-def get_machine_time_zone() -> tzinfo:
-    """Return the zone that a phone beside this machine has. Django sets the process's to UTC."""
-    try:
-        with Path("/etc/localtime").open("rb") as zone_file:
-            return ZoneInfo.from_file(zone_file)
-    except FileNotFoundError:
-        return UTC
 
 
 def is_weekend(local_date: date) -> bool:
@@ -88,13 +77,13 @@ def choose_times(local_date: date, time_zone: tzinfo | None, random: Random) -> 
 
 
 def choose_record(records: list[Record], local_date: date, random: Random) -> Record:
-    """Pick among favourites, the current phase's records, recent purchases and the whole shelf."""
+    """Pick among favorites, the current phase's records, recent purchases and all records."""
     phase_random = Random(local_date.toordinal() // PHASE_DAYS)
     phase_genre = phase_random.choice(["Jazz", "Jazz", "Electronic", "Funk / Soul", "Rock"])
     genre_records = [record for record in records if phase_genre in record.genres] or records
     phase_start = phase_random.randrange(min(len(genre_records), 20))
     pools = [
-        records[:FAVOURITE_COUNT],
+        records[:FAVORITE_COUNT],
         genre_records[phase_start : phase_start + 8],
         records[: -RECENT_PURCHASE_COUNT - 1 : -1],
     ]

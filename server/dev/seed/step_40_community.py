@@ -11,9 +11,12 @@ from django.utils import timezone
 from dev.fake_discogs.accounts import VINYL_PRESSINGS
 from dev.fake_discogs.catalog.albums import CATALOG_MASTER_IDS, FEATURED_ALBUMS
 from dev.fake_discogs.catalog.releases import get_release_id
+from dev.seed.helpers import (
+    get_machine_time_zone,
+    get_utc_offset_minutes,
+)
 from dev.seed.step_10_collection import GRADE_WEIGHTS, build_record, create_releases
 from dev.seed.step_20_valuations import build_valuation
-from dev.seed.step_30_spins import get_machine_time_zone
 from ringwear.accounts.models import Role, User
 from ringwear.catalog.models import Release
 from ringwear.collection.models import Record, Spin
@@ -134,7 +137,7 @@ def build_spins(member: User, records: list[Record], day_count: int, random: Ran
             record=random.choice(records),
             played_at=played_at,
             local_date=played_at.date(),
-            utc_offset_minutes=(now.utcoffset() or timedelta()) // timedelta(minutes=1),
+            utc_offset_minutes=get_utc_offset_minutes(now),
         )
         for played_at in (now - timedelta(days=age) for age in range(1, day_count + 1))
     ]

@@ -8,16 +8,17 @@ from pathlib import Path
 from random import Random
 from uuid import UUID, uuid4
 
-from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 from PIL import Image, ImageDraw
 
 from dev.fake_discogs.catalog.albums import FEATURED_ALBUMS
 from dev.fake_discogs.covers.rendering import render_cover_jpeg
-from dev.seed.step_30_spins import get_machine_time_zone
+from dev.seed.helpers import (
+    get_machine_time_zone,
+    upload_image,
+)
 from ringwear.accounts.models import Role, User
 from ringwear.collection.selectors import get_owned_records
-from ringwear.media.services import create_media
 from ringwear.notifications.models import Notification
 from ringwear.social.models import Comment, Post, Prompt
 from ringwear.social.services.comments import create_comment
@@ -74,7 +75,7 @@ def publish_post(seed_post: SeedPost, prompts: list[Prompt]) -> Post:
         author_id=author_id,
         post_id=uuid4(),
         text=seed_post.text,
-        photo_id=upload_photo(author_id) if seed_post.photo else None,
+        photo_id=upload_image(author_id, draw_photo()) if seed_post.photo else None,
         record_id=find_record_id(author_id, seed_post),
         prompt_id=None if age_days is None else prompts[age_days].id,
         is_now_playing=seed_post.is_now_playing,
@@ -90,8 +91,8 @@ def find_record_id(owner_id: UUID, seed_post: SeedPost) -> UUID | None:
     return None
 
 
-def upload_photo(owner_id: UUID) -> UUID:
-    """Upload a picture of three sleeves on a wooden table."""
+def draw_photo() -> Image.Image:
+    """Return a picture of three sleeves on a wooden table."""
     photo = Image.new("RGB", (1200, 900), "#9A6A42")
     for index, color in enumerate(["#A5744A", "#966640", "#AB7B50", "#8F603B", "#A17047"]):
         board = (-5, index * 180, 1205, (index + 1) * 180)
@@ -102,10 +103,7 @@ def upload_photo(owner_id: UUID) -> UUID:
         cover = cover.rotate(angle, Image.Resampling.BICUBIC, expand=True)
         photo.paste("#4A2F1B", (left + 6, top + 9), cover)
         photo.paste(cover, (left, top), cover)
-    output = BytesIO()
-    photo.save(output, "JPEG", quality=90)
-    file = SimpleUploadedFile("haul.jpg", output.getvalue())
-    return create_media(owner_id=owner_id, media_id=uuid4(), file=file).id
+    return photo
 
 
 def backdate_post(post: Post, age: timedelta) -> None:

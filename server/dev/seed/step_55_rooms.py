@@ -1,4 +1,4 @@
-"""Members for the starter rooms, by genre, and a few days of talk."""
+"""Members for the starter rooms, by genre, and a few days of messages."""
 
 import tomllib
 import uuid
@@ -17,7 +17,7 @@ MESSAGES_PATH = Path(__file__).with_name("room_messages.toml")
 
 
 def seed_data(user: User) -> None:
-    users_by_handle = {each.handle: each for each in User.objects.filter(setup_completed=True)}
+    users_by_handle = User.objects.filter(setup_completed=True).in_bulk(field_name="handle")
     scripts = tomllib.loads(MESSAGES_PATH.read_text(encoding="utf-8"))["messages"]
     for room in Room.objects.all():
         script = [
@@ -25,8 +25,8 @@ def seed_data(user: User) -> None:
             for age_minutes, handle, text in scripts.get(room.name, [])
         ]
         # user joins only where they wrote, which leaves Discover some rooms to suggest.
-        fans = User.objects.filter(genres__overlap=room.genres).exclude(id=user.id)
-        for member in {*fans, *(author for _, author, _ in script)}:
+        genre_members = User.objects.filter(genres__overlap=room.genres).exclude(id=user.id)
+        for member in {*genre_members, *(author for _, author, _ in script)}:
             join_room(room_id=room.id, user_id=member.id)
         send_past_messages(room, script)
 

@@ -3,20 +3,20 @@
 import uuid
 from datetime import timedelta
 from decimal import Decimal
-from io import BytesIO
 from random import Random
 
-from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 
 from dev.fake_discogs.catalog.albums import FEATURED_ALBUMS
 from dev.listing_photos import draw_listing_photos
+from dev.seed.helpers import (
+    upload_image,
+)
 from ringwear.accounts.models import User
 from ringwear.collection.models import MarketState, Record
 from ringwear.collection.selectors import get_owned_records
 from ringwear.market.models.listings import Listing, ListingKind
 from ringwear.market.services.listings import create_listing, withdraw_listing
-from ringwear.media.services import create_media
 from ringwear.valuations.models import GRADES, Valuation
 
 SELLER_COUNTRIES = {
@@ -119,12 +119,4 @@ def create_photos(record: Record, sleeve_grade: str, random: Random) -> list[uui
         table_seed=str(record.owner.handle),
         random=random,
     )
-    media_ids = []
-    for image in images[: random.choice([2, 3])]:
-        output = BytesIO()
-        image.save(output, "JPEG", quality=92)
-        file = SimpleUploadedFile("photo.jpg", output.getvalue())
-        media_ids.append(
-            create_media(owner_id=record.owner_id, media_id=uuid.uuid4(), file=file).id
-        )
-    return media_ids
+    return [upload_image(record.owner_id, image) for image in images[: random.choice([2, 3])]]

@@ -12,15 +12,18 @@ import time_machine
 from django.utils import timezone
 
 from dev.fake_payments.gateway import FakeGateway, use_in_process_gateway
+from dev.seed.helpers import (
+    get_moderator,
+    mark_old_notifications_read,
+)
 from dev.seed.step_60_listings import SELLER_COUNTRIES, choose_records, create_seed_listing
-from ringwear.accounts.models import Role, User
+from ringwear.accounts.models import User
 from ringwear.market.models.listings import ListingKind
 from ringwear.market.models.orders import Order
 from ringwear.market.services import checkout, order_payments, orders
 from ringwear.market.services.order_deadlines import expire_order
 from ringwear.market.services.ratings import create_rating
 from ringwear.moderation.services.market import record_and_log_transfer, settle_and_log_dispute
-from ringwear.notifications.models import Notification
 from ringwear.payments.models import Payout
 from ringwear.payments.services.refunds import send_due_refunds
 
@@ -52,7 +55,6 @@ STEP_DELAYS = {
     "dispute": timedelta(hours=98),
 }
 DEFAULT_STEP_DELAY = timedelta(hours=7)
-UNREAD_AGE = timedelta(days=3)
 ADDRESSES = [
     {"name": "Mara Lindqvist", "line1": "418 Alder Street", "city": "Portland", "country": "US"}
     | {"line2": "Apt 3", "region": "OR", "postal_code": "97204"},
@@ -150,7 +152,7 @@ class OrderSimulator:
 
 def seed_data(user: User) -> None:
     members = list(User.objects.filter(handle__in=SELLER_COUNTRIES).order_by("-handle"))
-    moderator = User.objects.filter(role=Role.MODERATOR).earliest("created_at")
+    moderator = get_moderator()
     own_address, member_address = ADDRESSES
     with use_in_process_gateway() as gateway:
         simulator = OrderSimulator(gateway, moderator, Random("orders"), cycle(SELLER_RATINGS))
@@ -161,6 +163,4 @@ def seed_data(user: User) -> None:
             simulator.create_order(user, seller, age_days, steps, own_address)
         for buyer, (age_days, steps) in zip(members, SALES, strict=False):
             simulator.create_order(buyer, user, age_days, steps, member_address)
-    Notification.objects.filter(
-        kind__startswith="order_", created_at__lt=timezone.now() - UNREAD_AGE
-    ).update(read_at=timezone.now())
+    mark_old_notifications_read("order_")

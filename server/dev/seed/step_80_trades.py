@@ -12,9 +12,13 @@ import time_machine
 from django.utils import timezone
 
 from dev.fake_payments.gateway import FakeGateway, use_in_process_gateway
+from dev.seed.helpers import (
+    get_moderator,
+    mark_old_notifications_read,
+)
 from dev.seed.step_60_listings import SELLER_COUNTRIES, choose_records, create_seed_listing
-from dev.seed.step_70_orders import ADDRESSES, UNREAD_AGE
-from ringwear.accounts.models import Role, User
+from dev.seed.step_70_orders import ADDRESSES
+from ringwear.accounts.models import User
 from ringwear.market.models.listings import ListingKind
 from ringwear.market.models.trades import OTHER_ROLES, Trade, TradeRole
 from ringwear.market.services import trade_negotiation, trade_payments, trade_shipping
@@ -23,7 +27,6 @@ from ringwear.market.services.trade_deadlines import expire_trade
 from ringwear.market.services.trade_disputes import dispute_trade
 from ringwear.market.services.trade_terms import TermsDraft
 from ringwear.moderation.services.market import settle_and_log_dispute
-from ringwear.notifications.models import Notification
 from ringwear.payments.services.refunds import send_due_refunds
 
 
@@ -146,7 +149,7 @@ class TradeSimulator:
             case "settle":
                 settle_and_log_dispute(
                     dispute_id=trade.dispute.id,
-                    moderator_id=User.objects.filter(role=Role.MODERATOR).earliest("created_at").id,
+                    moderator_id=get_moderator().id,
                     outcome="refunded",
                     note=SETTLEMENT_NOTE,
                 )
@@ -168,6 +171,4 @@ def seed_data(user: User) -> None:
         # The oldest come first, so that a later trade never names a record that is gone.
         for member, scenario in zip(cycle(members), reversed(SCENARIOS)):
             simulator.create_trade(member, scenario)
-    Notification.objects.filter(
-        kind__startswith="trade_", created_at__lt=timezone.now() - UNREAD_AGE
-    ).update(read_at=timezone.now())
+    mark_old_notifications_read("trade_")

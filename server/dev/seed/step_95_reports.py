@@ -5,7 +5,10 @@ from uuid import UUID, uuid4
 
 from django.utils import timezone
 
-from ringwear.accounts.models import Role, User
+from dev.seed.helpers import (
+    get_moderator,
+)
+from ringwear.accounts.models import User
 from ringwear.chat.models import Room
 from ringwear.chat.services.messages import send_message
 from ringwear.chat.services.rooms import join_room
@@ -24,7 +27,7 @@ PROMPTS_BY_DAY_OFFSET = {
 
 
 def seed_data(user: User) -> None:
-    moderator = User.objects.filter(role=Role.MODERATOR).earliest("created_at")
+    moderator = get_moderator()
     seed_decided_cases(moderator)
     seed_spam_cases()
     seed_conversation_cases()

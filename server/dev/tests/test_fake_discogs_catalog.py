@@ -12,31 +12,33 @@ from dev.fake_discogs.catalog.releases import (
 from dev.tests.discogs_sessions import BLUE_HOURS_ID, BLUE_HOURS_PRICE_PATH
 
 
-def search(session, **parameters):
+def search_database(session, **parameters):
     return session.get("/database/search", params=parameters).json()["results"]
 
 
 def test_search_returns_the_vinyl_pressings_of_an_album(server_session):
-    results = search(server_session, q="marlowe blue hours", type="release", format="Vinyl")
+    results = search_database(
+        server_session, q="marlowe blue hours", type="release", format="Vinyl"
+    )
 
     assert [result["title"] for result in results] == ["Ada Marlowe - Blue Hours"] * 4
 
 
 def test_search_without_a_type_includes_masters(server_session):
-    results = search(server_session, q="marlowe blue hours")
+    results = search_database(server_session, q="marlowe blue hours")
 
     assert {result["type"] for result in results} == {"master", "release"}
 
 
 @pytest.mark.parametrize("query", ["helene", "Северный", "青木", "blp1577"])
 def test_search_matches_across_accents_scripts_and_spacing(server_session, query):
-    assert search(server_session, q=query, type="release")
+    assert search_database(server_session, q=query, type="release")
 
 
 def test_barcode_finds_its_release(server_session):
     reissue = generate_release(BLUE_HOURS_ID + 2)
 
-    results = search(server_session, barcode=reissue.barcode, type="release")
+    results = search_database(server_session, barcode=reissue.barcode, type="release")
 
     assert [result["id"] for result in results] == [reissue.id]
 

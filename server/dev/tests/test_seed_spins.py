@@ -2,7 +2,9 @@ from datetime import datetime, timedelta
 from itertools import groupby
 
 from dev.seed import step_10_collection, step_30_spins
-from dev.seed.step_30_spins import get_machine_time_zone
+from dev.seed.helpers import (
+    get_machine_time_zone,
+)
 from dev.tests.seeding import run_seed_steps
 from ringwear.collection.models import Spin
 

@@ -22,9 +22,13 @@ from dev.fake_discogs.views.authentication import (
     require_oauth_signature,
 )
 from dev.fake_discogs.views.context import abort_with_message, get_fake, paginate_rows
-from dev.fake_discogs.views.interception import finalize_response, intercept_request
+from dev.fake_discogs.views.interception import (
+    STATUS_MESSAGES,
+    finalize_response,
+    intercept_request,
+)
 
-MAXIMUM_SEARCH_RESULTS = 10_000
+MAX_SEARCH_RESULT_COUNT = 10_000
 
 blueprint = Blueprint("api", __name__)
 blueprint.before_request(intercept_request)
@@ -59,7 +63,7 @@ def get_own_account(username: str) -> Account:
     if account is None:
         abort_with_message(404, "User does not exist or may have been deleted.")
     if caller.username != username:
-        abort_with_message(403, "You are not allowed to view this resource.")
+        abort_with_message(403, STATUS_MESSAGES[403])
     return account
 
 
@@ -143,7 +147,7 @@ def search_database() -> JsonObject:
     }
     requested_types = request.args.getlist("type") or list(rows_by_type)
     rows = [row for result_type in requested_types for row in rows_by_type.get(result_type, [])]
-    page_rows, pagination = paginate_rows(rows[:MAXIMUM_SEARCH_RESULTS])
+    page_rows, pagination = paginate_rows(rows[:MAX_SEARCH_RESULT_COUNT])
     results = [build_result(release, get_fake().url) for build_result, release in page_rows]
     return {"pagination": pagination, "results": results}
 

@@ -12,7 +12,7 @@ from dev.fake_discogs.state import FakeDiscogs
 
 EXTENSION_NAME = "fake_discogs"
 DEFAULT_PAGE_SIZE = 50
-MAXIMUM_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 100
 
 Row = TypeVar("Row")
 
@@ -34,7 +34,7 @@ def paginate_rows(rows: Sequence[Row]) -> tuple[Sequence[Row], JsonObject]:
     """Return the requested page of rows and its pagination object."""
     page = get_page_number()
     requested_size = request.args.get("per_page", DEFAULT_PAGE_SIZE, type=int)
-    page_size = max(1, min(requested_size, MAXIMUM_PAGE_SIZE))
+    page_size = max(1, min(requested_size, MAX_PAGE_SIZE))
     page_count = max(1, math.ceil(len(rows) / page_size))
     if not 1 <= page <= page_count:
         abort_with_message(404, f"Page {page} is outside of valid range [1, {page_count}].")

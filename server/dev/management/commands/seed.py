@@ -12,7 +12,7 @@ from ringwear.accounts.models import User
 
 
 class Command(BaseCommand):
-    help = "Create the test login and run every module of dev.seed, unless the login exists."
+    help = "Create the test login and run every step of dev.seed, unless the login exists."
 
     @transaction.atomic
     def handle(self, *args: Any, **options: Any) -> None:
@@ -28,6 +28,7 @@ class Command(BaseCommand):
         )
         if not is_created:
             return
-        for module_name in sorted(module.name for module in pkgutil.iter_modules(seed.__path__)):
+        module_names = [module.name for module in pkgutil.iter_modules(seed.__path__)]
+        for module_name in sorted(name for name in module_names if name.startswith("step_")):
             self.stdout.write(f"Seeding {module_name}")
             import_module(f"{seed.__name__}.{module_name}").seed_data(user)
