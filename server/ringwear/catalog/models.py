@@ -8,6 +8,9 @@ from django.db.models.functions import Coalesce
 from ringwear.accounts.models import User
 from ringwear.common.search import SearchText, build_search_index
 
+MAX_RELEASE_ID = 2**31 - 1
+MIN_YEAR = 1880
+MAX_YEAR = 2100
 RELEASE_SEARCH_TEXT = SearchText("artist", "title", "label", "catno")
 
 

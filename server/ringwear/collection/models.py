@@ -11,6 +11,8 @@ from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.common.search import SearchText, build_search_index
 from ringwear.media.models import Media
 
+MAX_NOTES_LENGTH = 5000
+
 
 class SyncCounter(models.Model):
     """The last version given to any of a user's rows. Writers lock it until they commit."""

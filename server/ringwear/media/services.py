@@ -12,23 +12,23 @@ from django.utils import timezone
 from ringwear.common.errors import IdConflictError
 from ringwear.common.rate_limits import enforce_rate_limit
 from ringwear.media.files import get_image_name, get_thumbnail_name
-from ringwear.media.images import IMAGE_SIZE, THUMBNAIL_SIZE, decode_upload, encode_jpeg
+from ringwear.media.images import MAX_IMAGE_SIDE, MAX_THUMBNAIL_SIDE, decode_upload, encode_jpeg
 from ringwear.media.models import Media
 
-UPLOAD_RATE = "600/hour"
+UPLOADS_PER_USER = "600/hour"
 UNREFERENCED_MEDIA_LIFETIME = timedelta(days=1)
 
 
 def create_media(*, owner_id: UUID, media_id: UUID, file: UploadedFile[Any]) -> Media:
-    enforce_rate_limit(UPLOAD_RATE, action="upload", subject=owner_id)
+    enforce_rate_limit(UPLOADS_PER_USER, action="upload", subject=owner_id)
     image = decode_upload(file)
     with transaction.atomic():
         media, is_new = Media.objects.get_or_create(id=media_id, defaults={"owner_id": owner_id})
         if media.owner_id != owner_id:
             raise IdConflictError
         if is_new:
-            image_file = ContentFile(encode_jpeg(image, IMAGE_SIZE))
-            thumbnail_file = ContentFile(encode_jpeg(image, THUMBNAIL_SIZE))
+            image_file = ContentFile(encode_jpeg(image, MAX_IMAGE_SIDE))
+            thumbnail_file = ContentFile(encode_jpeg(image, MAX_THUMBNAIL_SIDE))
             default_storage.save(get_image_name(media.key), image_file)
             default_storage.save(get_thumbnail_name(media.key), thumbnail_file)
     return media

@@ -3,6 +3,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from ringwear.catalog.models import MAX_RELEASE_ID
 from ringwear.common.pagination import PageSerializer
 from ringwear.common.serializers import MoneyField, PlainSerializer
 
@@ -25,7 +26,7 @@ class ReleaseCursorField(serializers.IntegerField):
 
 class ValuationQuerySerializer(PlainSerializer):
     updated_since = serializers.DateTimeField(required=False)
-    cursor = ReleaseCursorField(required=False, min_value=0, max_value=2**31 - 1)
+    cursor = ReleaseCursorField(required=False, min_value=0, max_value=MAX_RELEASE_ID)
 
 
 class ReleaseValuationSerializer(PlainSerializer):
@@ -79,7 +80,7 @@ class ValueSnapshotSerializer(PlainSerializer):
 
     def to_representation(self, snapshot: dict[str, Any]) -> dict[str, str]:
         # The amounts already have two decimals, and MoneyField would round 2,000 for each year.
-        return {name: str(snapshot[name]) for name in self.fields}
+        return {name: str(value) for name, value in snapshot.items()}
 
 
 class ValueHistorySerializer(PlainSerializer):

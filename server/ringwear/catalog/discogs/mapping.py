@@ -5,13 +5,11 @@ from collections.abc import Iterable
 from typing import Any
 
 from ringwear.catalog.barcodes import normalize_barcodes
-from ringwear.catalog.models import Release
+from ringwear.catalog.models import MAX_YEAR, MIN_YEAR, Release
 from ringwear.common.genres import GENRES
 
 Json = dict[str, Any]
 
-MIN_YEAR = 1880
-MAX_YEAR = 2100
 VINYL_FORMAT_NAME = "Vinyl"
 # A name variation's asterisk or a number that tells namesakes apart, at the end of a name: before
 # the end of the text or a word that joins artists. Four digits in parentheses are a year.

@@ -19,7 +19,10 @@ def search_catalog(
     The releases are stored, because a record can name only a release that the server knows.
     """
     enforce_rate_limit(SEARCHES_PER_USER, action="search_catalog", subject=user_id)
-    page = find_barcode(barcode, page_number) if barcode else find_text(text or "", page_number)
+    if barcode:
+        page = fetch_barcode_page(barcode, page_number)
+    else:
+        page = fetch_page_or_empty({"q": text or ""}, page_number)
     releases = [parse_search_result(result) for result in page.items]
     stored_releases = upsert_releases(releases, overwrite=False)
     return {
@@ -28,11 +31,7 @@ def search_catalog(
     }
 
 
-def find_text(text: str, page_number: int) -> client.Page:
-    return fetch_page_or_empty({"q": text}, page_number)
-
-
-def find_barcode(barcode: str, page_number: int) -> client.Page:
+def fetch_barcode_page(barcode: str, page_number: int) -> client.Page:
     """Discogs stores a barcode as printed, so try each form until one has results."""
     for printed_form in get_printed_forms(barcode):
         page = fetch_page_or_empty({"barcode": printed_form}, page_number)

@@ -30,18 +30,18 @@ def pass_consent_page(client, decision="authorize"):
     return APIClient().get(f"{callback.path}?{callback.query}")["Location"]
 
 
-def authorize(client):
+def authorize_link(client):
     return dict(parse_qsl(urlsplit(pass_consent_page(client)).query))
 
 
 def test_authorizing_links_the_account(client):
-    client.post("/catalog/link", authorize(client))
+    client.post("/catalog/link", authorize_link(client))
 
     assert client.get("/account").json()["catalog_username"] == "collector_250"
 
 
 def test_token_is_encrypted_at_rest(client, fake_discogs):
-    client.post("/catalog/link", authorize(client))
+    client.post("/catalog/link", authorize_link(client))
 
     token, secret = fake_discogs.create_access_token("collector_250")
     stored_token = CatalogLink.objects.get().encrypted_token
@@ -50,7 +50,9 @@ def test_token_is_encrypted_at_rest(client, fake_discogs):
 
 
 def test_token_is_not_sent_to_the_app(client):
-    assert client.post("/catalog/link", authorize(client)).json() == {"username": "collector_250"}
+    assert client.post("/catalog/link", authorize_link(client)).json() == {
+        "username": "collector_250"
+    }
 
 
 def test_declining_returns_to_the_app_without_a_link(client):
@@ -59,14 +61,14 @@ def test_declining_returns_to_the_app_without_a_link(client):
 
 
 def test_another_user_cannot_complete_the_link(client):
-    response = create_client(UserFactory()).post("/catalog/link", authorize(client))
+    response = create_client(UserFactory()).post("/catalog/link", authorize_link(client))
 
     assert response.json()["code"] == "catalog_link_expired"
     assert not CatalogLink.objects.exists()
 
 
 def test_attempt_expires_after_fifteen_minutes(user, client, time_machine):
-    outcome = authorize(client)
+    outcome = authorize_link(client)
     time_machine.move_to(timezone.now() + timedelta(minutes=16))
 
     response = create_client(user).post("/catalog/link", outcome)
@@ -75,7 +77,7 @@ def test_attempt_expires_after_fifteen_minutes(user, client, time_machine):
 
 
 def test_wrong_verifier_is_refused(client):
-    response = client.post("/catalog/link", {**authorize(client), "verifier": "wrong"})
+    response = client.post("/catalog/link", {**authorize_link(client), "verifier": "wrong"})
 
     assert response.json()["code"] == "catalog_link_expired"
 
@@ -83,7 +85,7 @@ def test_wrong_verifier_is_refused(client):
 def test_new_attempt_replaces_an_abandoned_one(client):
     start_link(client)
 
-    assert client.post("/catalog/link", authorize(client)).status_code == 200
+    assert client.post("/catalog/link", authorize_link(client)).status_code == 200
 
 
 def test_return_url_outside_the_app_is_refused(client, settings):
@@ -100,7 +102,7 @@ def test_reconnecting_clears_the_request_to_reconnect(user, client, fake_discogs
     link_account(user, fake_discogs, "collector_250")
     CatalogLink.objects.update(needs_reconnect=True)
 
-    client.post("/catalog/link", authorize(client))
+    client.post("/catalog/link", authorize_link(client))
 
     assert client.get("/account").json()["catalog_needs_reconnect"] is False
 

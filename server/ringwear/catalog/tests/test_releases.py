@@ -97,9 +97,13 @@ def test_empty_value_does_not_replace_a_stored_one():
 
 @pytest.mark.django_db(transaction=True)
 def test_upserts_in_opposite_orders_do_not_deadlock():
-    def upsert(release_ids):
-        return len(upsert_releases([Release(id=id_) for id_ in release_ids], overwrite=True))
+    def upsert_release_ids(release_ids):
+        return len(
+            upsert_releases([Release(id=release_id) for release_id in release_ids], overwrite=True)
+        )
 
-    counts = run_concurrently(lambda: upsert(range(1, 2001)), lambda: upsert(range(2000, 0, -1)))
+    counts = run_concurrently(
+        lambda: upsert_release_ids(range(1, 2001)), lambda: upsert_release_ids(range(2000, 0, -1))
+    )
 
     assert counts == [2000, 2000]

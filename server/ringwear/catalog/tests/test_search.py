@@ -11,12 +11,12 @@ ORIGINAL_ID = 90000010
 CD_ID = 90000014
 
 
-def search(client, **query):
+def search_catalog(client, **query):
     return client.get("/catalog/search", query)
 
 
 def find_release_ids(client, **query):
-    return [result["release_id"] for result in search(client, **query).json()["results"]]
+    return [result["release_id"] for result in search_catalog(client, **query).json()["results"]]
 
 
 def find_release_with_barcode_length(length):
@@ -34,7 +34,7 @@ def test_search_returns_only_vinyl_pressings(client):
 def test_result_describes_its_pressing(client):
     expected = generate_release(90000013)
 
-    results = search(client, q="Ada Marlowe Blue Hours").json()["results"]
+    results = search_catalog(client, q="Ada Marlowe Blue Hours").json()["results"]
 
     result = next(result for result in results if result["release_id"] == expected.id)
     assert [result[name] for name in ("year", "country", "catno", "variant", "master_id")] == [
@@ -57,7 +57,7 @@ def test_result_can_be_added_as_a_record(client):
 def test_search_fills_empty_fields_and_keeps_stored_ones(client):
     release = ReleaseFactory(id=ORIGINAL_ID, label="Meridian, Meridian Jazz", country="")
 
-    search(client, q="Ada Marlowe Blue Hours")
+    search_catalog(client, q="Ada Marlowe Blue Hours")
 
     release.refresh_from_db()
     assert release.label == "Meridian, Meridian Jazz"
@@ -65,7 +65,7 @@ def test_search_fills_empty_fields_and_keeps_stored_ones(client):
 
 
 def test_cursor_leads_to_other_results(client):
-    first_page = search(client, q="the").json()
+    first_page = search_catalog(client, q="the").json()
 
     next_ids = find_release_ids(client, q="the", cursor=first_page["next_cursor"])
 
@@ -74,7 +74,7 @@ def test_cursor_leads_to_other_results(client):
 
 
 def test_page_past_the_end_is_empty(client):
-    assert search(client, q="Blue Hours", cursor="99").json() == {
+    assert search_catalog(client, q="Blue Hours", cursor="99").json() == {
         "results": [],
         "next_cursor": None,
     }
@@ -89,11 +89,11 @@ def test_barcode_is_found_in_either_form(client, length, prefix):
 
 @pytest.mark.parametrize("query", [{}, {"barcode": "12"}, {"q": "a", "barcode": "12345678"}])
 def test_invalid_query_is_refused(client, query):
-    assert search(client, **query).json()["code"] == "invalid"
+    assert search_catalog(client, **query).json()["code"] == "invalid"
 
 
 def test_searches_are_limited_per_user(client):
-    status_codes = [search(client, q="no such record").status_code for _ in range(31)]
+    status_codes = [search_catalog(client, q="no such record").status_code for _ in range(31)]
 
     assert status_codes == [200] * 30 + [429]
 
@@ -101,10 +101,10 @@ def test_searches_are_limited_per_user(client):
 def test_discogs_failure_is_reported(client, fake_discogs):
     fake_discogs.add_fault(status=500)
 
-    assert search(client, q="blue").json()["code"] == "catalog_unavailable"
+    assert search_catalog(client, q="blue").json()["code"] == "catalog_unavailable"
 
 
 def test_search_without_credentials_is_refused(client, settings):
     settings.DISCOGS_CONSUMER_KEY = settings.DISCOGS_TOKEN = ""
 
-    assert search(client, q="blue").json()["code"] == "catalog_not_configured"
+    assert search_catalog(client, q="blue").json()["code"] == "catalog_not_configured"

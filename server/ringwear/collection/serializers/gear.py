@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
-from ringwear.collection.models import GearType
-from ringwear.collection.serializers.records import MAX_NOTES_LENGTH
+from ringwear.collection.models import MAX_NOTES_LENGTH, GearType
 from ringwear.common.pagination import PageSerializer
 from ringwear.common.serializers import PlainSerializer
 from ringwear.media.serializers import MediaSerializer

@@ -2,7 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from ringwear.collection.models import MarketState, RecordSource
+from ringwear.catalog.models import MAX_RELEASE_ID, MAX_YEAR, MIN_YEAR
+from ringwear.collection.models import MAX_NOTES_LENGTH, MarketState, RecordSource
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.common.pagination import PageSerializer
@@ -10,18 +11,17 @@ from ringwear.common.serializers import MoneyField, PlainSerializer
 from ringwear.media.serializers import MediaSerializer
 
 MAX_BULK_RECORD_COUNT = 20_000
-MAX_NOTES_LENGTH = 5000
 
 
 class RecordFieldsSerializer(PlainSerializer):
     """The fields that an owner can edit."""
 
-    release_id = serializers.IntegerField(min_value=1, max_value=2**31 - 1, allow_null=True)
+    release_id = serializers.IntegerField(min_value=1, max_value=MAX_RELEASE_ID, allow_null=True)
     artist = serializers.CharField(max_length=500)
     title = serializers.CharField(max_length=500)
     label = serializers.CharField(max_length=500, allow_blank=True)  # type: ignore[assignment]
     catno = serializers.CharField(max_length=500, allow_blank=True)
-    year = serializers.IntegerField(min_value=1880, max_value=2100, allow_null=True)
+    year = serializers.IntegerField(min_value=MIN_YEAR, max_value=MAX_YEAR, allow_null=True)
     country = serializers.CharField(max_length=100, allow_blank=True)
     format = serializers.CharField(max_length=500, allow_blank=True)
     variant = serializers.CharField(max_length=500, allow_blank=True)

@@ -5,13 +5,11 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from rest_framework.exceptions import APIException, NotFound
 
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
 from ringwear.collection.errors import (
-    PhotoLimitError,
     RecordListedError,
     RecordReservedError,
     UnknownReleaseError,
@@ -34,9 +32,7 @@ from ringwear.collection.services.versions import (
     mark_deleted,
     save_rows,
 )
-from ringwear.media.selectors import get_own_media
 
-MAX_PHOTO_COUNT = 12
 PRIVATE_FIELD_NAMES = ["notes", "shelf_location", "purchase_price", "purchase_currency"]
 MARKET_ERRORS: dict[str, type[APIException]] = {
     MarketState.LISTED: RecordListedError,
@@ -143,23 +139,6 @@ def save_tombstones(counter: SyncCounter, records: Sequence[Record]) -> None:
         mark_deleted(record, PRIVATE_FIELD_NAMES)
     RecordPhoto.objects.filter(record__in=records).delete()
     save_rows(counter, records)
-
-
-def add_record_photo(*, owner_id: UUID, record_id: UUID, media_id: UUID) -> None:
-    with lock_collection(owner_id) as counter:
-        record = get_object_or_404(get_owned_records(owner_id), id=record_id)
-        media = get_own_media(owner_id=owner_id, media_id=media_id)
-        RecordPhoto.objects.get_or_create(record=record, media=media)
-        if RecordPhoto.objects.filter(record=record).count() > MAX_PHOTO_COUNT:
-            raise PhotoLimitError
-        save_rows(counter, [record])
-
-
-def remove_record_photo(*, owner_id: UUID, record_id: UUID, media_id: UUID) -> None:
-    with lock_collection(owner_id) as counter:
-        record = get_object_or_404(Record, owner_id=owner_id, id=record_id)
-        RecordPhoto.objects.filter(record=record, media_id=media_id).delete()
-        save_rows(counter, [record])
 
 
 def get_known_release(release_id: int | None) -> Release | None:

@@ -80,7 +80,7 @@ def test_malformed_cursor_is_refused(client):
     assert "cursor" in client.get("/records", {"cursor": "abc"}).json()["fields"]
 
 
-@pytest.mark.parametrize("path", ["/records", "/spins", "/sync"])
+@pytest.mark.parametrize("path", ["/records", "/sync"])
 def test_query_count_does_not_grow_with_the_list(client, user, path):
     SpinFactory(owner=user, record__release=ReleaseFactory())
     query_count = count_queries(client, path)

@@ -32,7 +32,7 @@ def post_spin(client, record, **fields):
     return client.post("/spins", body | fields)
 
 
-def get_refusal(response):
+def get_status_and_code(response):
     return response.status_code, response.json().get("code")
 
 
@@ -53,7 +53,7 @@ def test_spin_in_the_future_is_refused(client, record):
 
     response = post_spin(client, record, played_at=played_at, local_date=played_at.date())
 
-    assert get_refusal(response) == (400, "spin_in_future")
+    assert get_status_and_code(response) == (400, "spin_in_future")
 
 
 def test_spin_from_a_slightly_fast_clock_is_accepted(client, record):
@@ -73,7 +73,7 @@ def test_local_date_of_the_outermost_time_zones_is_accepted(client, record, play
 def test_local_date_that_no_time_zone_has_is_refused(client, record, played_at):
     response = post_spin(client, record, played_at=played_at)
 
-    assert get_refusal(response) == (400, "impossible_local_date")
+    assert get_status_and_code(response) == (400, "impossible_local_date")
 
 
 @pytest.mark.parametrize(
@@ -116,7 +116,7 @@ def test_spin_limit_matches_the_vector(client, user, vector):
     )
 
     expected = (201, None) if vector["is_accepted"] else (409, "spin_limit_reached")
-    assert get_refusal(response) == expected
+    assert get_status_and_code(response) == expected
 
 
 @pytest.mark.django_db(transaction=True)
@@ -159,11 +159,14 @@ def test_spin_on_a_deleted_record_is_accepted(client, record):
 
 
 def test_spin_on_a_record_of_another_user_is_refused(client):
-    assert get_refusal(post_spin(client, RecordFactory())) == (404, "not_found")
+    assert get_status_and_code(post_spin(client, RecordFactory())) == (404, "not_found")
 
 
 def test_id_of_a_spin_of_another_user_is_refused(client, record):
-    assert get_refusal(post_spin(client, record, id=SpinFactory().id)) == (409, "id_conflict")
+    assert get_status_and_code(post_spin(client, record, id=SpinFactory().id)) == (
+        409,
+        "id_conflict",
+    )
 
 
 def test_removed_spin_syncs_as_a_tombstone(client, user):

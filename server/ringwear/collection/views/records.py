@@ -19,6 +19,7 @@ from ringwear.collection.serializers.records import (
     RecordUpdateSerializer,
 )
 from ringwear.collection.services import records as services
+from ringwear.collection.services.photos import add_record_photo, remove_record_photo
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer, get_page
 
@@ -128,14 +129,12 @@ class RecordPhotoListView(APIView):
     )
     def post(self, request: Request, record_id: UUID) -> Response:
         fields = RecordPhotoSerializer.parse(request.data)
-        services.add_record_photo(owner_id=get_user_id(request), record_id=record_id, **fields)
+        add_record_photo(owner_id=get_user_id(request), record_id=record_id, **fields)
         return build_record_response(record_id, status=201)
 
 
 class RecordPhotoDetailView(APIView):
     @extend_schema(operation_id="remove_record_photo", responses={204: None})
     def delete(self, request: Request, record_id: UUID, media_id: UUID) -> Response:
-        services.remove_record_photo(
-            owner_id=get_user_id(request), record_id=record_id, media_id=media_id
-        )
+        remove_record_photo(owner_id=get_user_id(request), record_id=record_id, media_id=media_id)
         return Response(status=204)

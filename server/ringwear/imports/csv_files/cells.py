@@ -7,12 +7,12 @@ from django.conf import settings
 
 from ringwear.catalog.discogs import mapping
 from ringwear.catalog.discogs.grades import SLEEVE_GRADES_BY_NAME
+from ringwear.catalog.models import MAX_RELEASE_ID
 from ringwear.collection.models import RecordSource
 from ringwear.common.genres import GENRES
 from ringwear.common.grades import MediaGrade, SleeveGrade
 from ringwear.imports.csv_files.errors import CellError
 
-MAX_RELEASE_ID = 2**31 - 1
 GENRE_SEPARATOR = "|"
 # Includes leading apostrophes, so that escaping is reversible for a text such as `'=1`.
 FORMULA_PATTERN = re.compile(r"'*[=+\-@\t\r]")

@@ -74,5 +74,7 @@ def map_columns(header_cells: list[str]) -> list[tuple[int, Column]]:
         accepted_names = map(normalize_header, (column.header, *column.aliases))
         column_name = next((name for name in accepted_names if name in names), None)
         if column.parse:
-            indexed_columns += [(i, column) for i, name in enumerate(names) if name == column_name]
+            indexed_columns += [
+                (index, column) for index, name in enumerate(names) if name == column_name
+            ]
     return indexed_columns

@@ -3,14 +3,14 @@
 import calendar
 import re
 from collections.abc import Sequence
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, datetime, time
 
 from django.utils import timezone
 
+from ringwear.collection.utc_offsets import MAX_UTC_OFFSET
+
 FIELD_ORDERS = ("dmy", "mdy", "ymd")
 EARLIEST_DATE = datetime(1900, 1, 1, tzinfo=UTC)
-# A date without an offset is read as UTC, and may have been written this far ahead of it.
-MAX_UTC_OFFSET = timedelta(hours=14)
 # Noon UTC falls on the same calendar day in nearly every time zone.
 DEFAULT_TIME = time(12)
 MONTHS_BY_NAME = {
@@ -27,6 +27,7 @@ ISO_DATE_TIME_PATTERN = re.compile(r"\d{4}-\d\d-\d\d[T ]\d\d:")
 
 def parse_dates(texts: Sequence[str]) -> list[set[datetime]]:
     """Return the possible values of each text: none if unreadable, several if ambiguous."""
+    # A date without an offset is read as UTC, and may have been written in a zone ahead of it.
     latest_date = timezone.now() + MAX_UTC_OFFSET
     candidates = [
         {

@@ -4,8 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
-from ringwear.collection.models import Record
-from ringwear.collection.serializers.records import MAX_NOTES_LENGTH
+from ringwear.collection.models import MAX_NOTES_LENGTH, Record
 from ringwear.imports.csv_files.cells import has_vinyl_segment, unescape_formula
 from ringwear.imports.csv_files.columns import Column
 from ringwear.imports.csv_files.dates import parse_dates
@@ -98,7 +97,9 @@ def find_invalid_cause(parsed: ParsedRow, table: Table) -> str | None:
         return "broken_quoting"
     if any(map(str.strip, cells[table.header_cell_count :])):
         return "extra_cells"
-    absent_field_names = {column.field_name for i, column in table.columns if i >= len(cells)}
+    absent_field_names = {
+        column.field_name for index, column in table.columns if index >= len(cells)
+    }
     if absent_field_names & REQUIRED_FIELD_NAMES:
         return "missing_cells"
     if not (parsed.fields.get("artist") and parsed.fields.get("title")):

@@ -31,7 +31,7 @@ def start_discogs_import(*, owner_id: UUID, job_id: UUID) -> ImportJob:
     if link.needs_reconnect:
         raise TokenRevokedError
     with lock_collection(owner_id):
-        job = lock_own_job(owner_id)
+        job = lock_latest_job(owner_id)
         if job and job.id == job_id:
             return job
         if job and job.source == ImportSource.DISCOGS and job.state in UNFINISHED_STATES:
@@ -50,7 +50,7 @@ def start_file_import(
 ) -> ImportJob:
     """Start importing the items that were parsed from an uploaded file."""
     with lock_collection(owner_id):
-        job = lock_own_job(owner_id)
+        job = lock_latest_job(owner_id)
         if job and job.id == job_id:
             return job
         new_job = ImportJob(
@@ -68,7 +68,7 @@ def start_file_import(
 @transaction.atomic
 def resume_import(*, owner_id: UUID, job_id: UUID) -> ImportJob:
     """Continue a paused job after its last_page. A running job is left as it is."""
-    job = get_object_or_404(get_own_jobs(owner_id).select_for_update(no_key=True), id=job_id)
+    job = lock_job(owner_id=owner_id, job_id=job_id)
     if job.state != ImportState.RUNNING:
         enforce_rate_limit(RESUMES_PER_USER, action="resume_import", subject=owner_id)
         save_state(job, ImportState.RUNNING)
@@ -79,13 +79,17 @@ def resume_import(*, owner_id: UUID, job_id: UUID) -> ImportJob:
 @transaction.atomic
 def cancel_import(*, owner_id: UUID, job_id: UUID) -> ImportJob:
     """Stop the job and keep what it has imported. A finished job is left as it is."""
-    job = get_object_or_404(get_own_jobs(owner_id).select_for_update(no_key=True), id=job_id)
+    job = lock_job(owner_id=owner_id, job_id=job_id)
     if job.state in UNFINISHED_STATES:
         save_state(job, ImportState.CANCELLED)
     return job
 
 
-def lock_own_job(owner_id: UUID) -> ImportJob | None:
+def lock_job(*, owner_id: UUID, job_id: UUID) -> ImportJob:
+    return get_object_or_404(get_own_jobs(owner_id).select_for_update(no_key=True), id=job_id)
+
+
+def lock_latest_job(owner_id: UUID) -> ImportJob | None:
     return get_own_jobs(owner_id).select_for_update().first()
 
 

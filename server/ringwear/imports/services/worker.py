@@ -9,7 +9,6 @@ from collections.abc import Callable
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from ringwear.catalog.discogs.errors import (
@@ -60,7 +59,7 @@ def store_page(read_job: ImportJob, page: ImportPage) -> ImportJob | None:
     """Commit page and return the updated job, or None if the job has changed since read_job."""
     create_missing_releases(page.items)
     with lock_collection(read_job.owner_id) as counter:
-        job = lock_same_revision(read_job).first()
+        job = lock_unchanged_job(read_job)
         if job is None:
             return None
         job.done += store_items(job, counter, page.items)
@@ -74,7 +73,7 @@ def store_page(read_job: ImportJob, page: ImportPage) -> ImportJob | None:
 
 @transaction.atomic
 def interrupt_job(read_job: ImportJob, error: Exception) -> None:
-    job = lock_same_revision(read_job).first()
+    job = lock_unchanged_job(read_job)
     if job is None:
         return
     if isinstance(error, BudgetExhaustedError):
@@ -82,7 +81,9 @@ def interrupt_job(read_job: ImportJob, error: Exception) -> None:
     elif isinstance(error, AccountChangedError):
         save_state(job, ImportState.FAILED)
     else:
-        reason = next(reason for cls, reason in PAUSE_REASONS if isinstance(error, cls))
+        reason = next(
+            reason for error_type, reason in PAUSE_REASONS if isinstance(error, error_type)
+        )
         if reason == PauseReason.SERVER_ERROR:
             logger.error("Import %s failed after page %d.", job.id, job.last_page, exc_info=error)
         save_state(job, ImportState.PAUSED, pause_reason=reason)
@@ -97,5 +98,7 @@ def claim_due_jobs() -> list[UUID]:
     return job_ids
 
 
-def lock_same_revision(job: ImportJob) -> QuerySet[ImportJob]:
-    return ImportJob.objects.select_for_update(no_key=True).filter(id=job.id, revision=job.revision)
+def lock_unchanged_job(read_job: ImportJob) -> ImportJob | None:
+    """Lock and return the stored job, or return None if its revision differs from read_job's."""
+    jobs = ImportJob.objects.select_for_update(no_key=True)
+    return jobs.filter(id=read_job.id, revision=read_job.revision).first()

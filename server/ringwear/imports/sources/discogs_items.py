@@ -6,7 +6,7 @@ from typing import Any
 from ringwear.catalog.discogs.grades import MEDIA_GRADES_BY_NAME, SLEEVE_GRADES_BY_NAME
 from ringwear.catalog.discogs.mapping import Json, clean_text, is_vinyl
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, Release
-from ringwear.collection.serializers.records import MAX_NOTES_LENGTH
+from ringwear.collection.models import MAX_NOTES_LENGTH
 from ringwear.imports.items import ImportItem
 
 # Discogs' own placeholders. The API and the CSV import refuse a record without these two fields.

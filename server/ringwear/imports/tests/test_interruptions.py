@@ -170,14 +170,14 @@ def test_concurrent_workers_duplicate_nothing(client, queued_job):
     assert (get_status(client), Record.objects.count()) == (("done", None, 250), 250)
 
 
-def test_simultaneous_taps_start_one_job(user):
+def test_concurrent_requests_start_one_job(user):
     with patch("ringwear.imports.tasks.run_import.delay") as delay:
         job_ids = run_concurrently(*[lambda: start_import(create_client(user)).json()["id"]] * 2)
 
     assert (len(set(job_ids)), delay.call_count) == (1, 1)
 
 
-def test_second_tap_resumes_a_paused_job(client, paused_job):
+def test_second_start_request_resumes_a_paused_job(client, paused_job):
     assert start_import(client).json()["id"] == paused_job["id"]
     assert get_status(client) == ("done", None, 250)
 

@@ -48,7 +48,7 @@ def test_second_import_keeps_the_users_edits(user, client):
     assert Record.objects.get().notes == "Mine"
 
 
-def test_deleted_record_does_not_come_back(user, client):
+def test_deleted_record_is_not_imported_again(user, client):
     import_items(user, build_copies(1))
     client.delete(f"/records/{Record.objects.get().id}")
 
@@ -57,7 +57,7 @@ def test_deleted_record_does_not_come_back(user, client):
     assert get_skipped_counts(client) == {"removed_earlier": 1}
 
 
-def test_corrected_record_does_not_come_back(user, client):
+def test_corrected_record_is_not_imported_again(user, client):
     import_items(user, build_copies(1))
     client.patch(f"/records/{Record.objects.get().id}", {"release_id": ReleaseFactory().id})
 

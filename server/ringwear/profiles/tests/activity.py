@@ -17,7 +17,8 @@ from ringwear.chat.services.messages import send_message
 from ringwear.chat.services.rooms import create_room, join_room
 from ringwear.chat.services.threads import open_thread
 from ringwear.collection.services.gear import create_gear
-from ringwear.collection.services.records import add_record_photo, create_record
+from ringwear.collection.services.photos import add_record_photo
+from ringwear.collection.services.records import create_record
 from ringwear.collection.services.spins import create_spin
 from ringwear.imports.services.jobs import start_file_import
 from ringwear.imports.tests.factories import build_item

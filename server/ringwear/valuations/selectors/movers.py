@@ -14,7 +14,7 @@ from ringwear.valuations.selectors.collection_value import (
     get_records_with_value,
     select_grade_price,
 )
-from ringwear.valuations.selectors.valuations import get_price_changes
+from ringwear.valuations.selectors.valuations import get_price_changes, get_valuations
 
 MOVER_COUNT = 5
 
@@ -27,8 +27,8 @@ class Movement(NamedTuple):
 def get_movers(*, owner_id: UUID, since: date = date.min) -> dict[str, list[dict[str, Any]]]:
     """Return the records whose price rose and fell most after since, while owner_id held them."""
     movements = list_movements(owner_id, since)
-    rises = heapq.nlargest(MOVER_COUNT, (each for each in movements if each.amount > 0))
-    falls = heapq.nsmallest(MOVER_COUNT, (each for each in movements if each.amount < 0))
+    rises = [rise for rise in heapq.nlargest(MOVER_COUNT, movements) if rise.amount > 0]
+    falls = [fall for fall in heapq.nsmallest(MOVER_COUNT, movements) if fall.amount < 0]
     return {"risers": build_movers(owner_id, rises), "fallers": build_movers(owner_id, falls)}
 
 
@@ -40,9 +40,14 @@ def list_movements(owner_id: UUID, since: date) -> list[Movement]:
         date__gte=OuterRef("release_assigned_at__date"),
     )
     # Inside the subquery, the current price is read only for a release that has a change.
-    price = select_grade_price(F("release__valuation__prices"), OuterRef("media_grade"))
+    valuations = get_valuations().filter(release=OuterRef("release"))
+    price = valuations.values(
+        price=select_grade_price(F("prices"), OuterRef(OuterRef("media_grade")))
+    )
     previous_price = select_grade_price(F("previous_prices"), OuterRef("media_grade"))
-    movement = Subquery(changes.order_by("date").values(amount=price - previous_price)[:1])
+    movement = Subquery(
+        changes.order_by("date").values(amount=Subquery(price) - previous_price)[:1]
+    )
     rows = (
         get_owned_records(owner_id)
         .filter(media_grade__isnull=False)
