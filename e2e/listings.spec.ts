@@ -1,5 +1,5 @@
-import { confirmDialog } from './support/deals';
 import { getData } from './support/api';
+import { confirmDialog } from './support/deals';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
 import { addPhotoFromLibrary, listRecords } from './support/records';

@@ -1,5 +1,5 @@
-import { confirmDialog } from './support/deals';
 import { getData } from './support/api';
+import { confirmDialog } from './support/deals';
 import { addPost } from './support/feed';
 import { expect, test } from './support/fixtures';
 import {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expectHeading, getOpenDealId, moveDeadlines } from './support/deals';
 import { getData } from './support/api';
+import { expectHeading, getOpenDealId, moveDeadlines } from './support/deals';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
 import { createModerator, openSection } from './support/moderation';

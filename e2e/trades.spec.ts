@@ -1,6 +1,6 @@
 import { pressButton } from './support/account';
-import { confirmDialog, expectHeading, getOpenDealId, moveDeadlines } from './support/deals';
 import { getData } from './support/api';
+import { confirmDialog, expectHeading, getOpenDealId, moveDeadlines } from './support/deals';
 import { expect, test } from './support/fixtures';
 import { createListing } from './support/listings';
 import { fillAddress, submitPayment } from './support/orders';

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from '../support/account';
-import { confirmDialog } from '../support/deals';
 import { getData } from '../support/api';
+import { confirmDialog } from '../support/deals';
 import { addresses } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createListing } from '../support/listings';

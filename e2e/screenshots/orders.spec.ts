@@ -77,13 +77,13 @@ test('checkout', async ({ app, page, user }) => {
 
 test('loading, failed and empty states, and the dispute form', async ({ app, page, user }) => {
   const orderPath = '/order/00000000-0000-4000-8000-000000000000';
-  let releaseRequest = () => {};
-  const release = new Promise<void>((resolve) => (releaseRequest = resolve));
-  await page.route('**/orders/0000*', (route) => release.then(() => route.continue()));
+  let continueRequest = () => {};
+  const barrier = new Promise<void>((resolve) => (continueRequest = resolve));
+  await page.route('**/orders/0000*', (route) => barrier.then(() => route.continue()));
   await app.openAs(user, orderPath);
   await expect(page.getByRole('heading', { name: 'Order' })).toBeVisible();
   await saveScreenshots(page, 'order-loading');
-  releaseRequest();
+  continueRequest();
   await expect(page.getByText('That no longer exists.')).toBeVisible();
   await saveScreenshots(page, 'order-error');
 

@@ -43,7 +43,6 @@ export const market = {
     seller: 'In the market',
     release: 'Copies in the market',
     more: 'More from {{handle}}',
-    seeAll: 'See all',
     sellerTitle: 'Listings by {{handle}}',
     empty: 'Nothing listed right now',
     emptyMessage: 'These have been sold or withdrawn. The Market has more.',

@@ -108,8 +108,11 @@ export const orders = {
     refundDetail: '{{amount}} to the original payment method',
   },
   declined: { title: 'Payment declined.', message: 'Nothing was charged. You can try again.' },
-  openRecord: 'See it in your collection',
-  openEarnings: 'See your earnings',
+  links: {
+    record: 'See it in your collection',
+    earnings: 'See your earnings',
+    listing: 'See the listing',
+  },
   listed: 'As it was listed',
   actions: {
     pay: 'Pay now',
@@ -117,7 +120,7 @@ export const orders = {
     ship: 'Add tracking',
     confirm_received: 'Confirm received',
     dispute: 'Open dispute',
-    rate: 'Rate {{handle}}',
+    rate: 'Rate this order',
   },
   cancel: {
     title: 'Cancel this order?',
@@ -171,7 +174,6 @@ export const orders = {
     sellerDeadline: 'Ship by {{deadline}}',
     emptyTitle: 'No orders yet',
     emptyMessage: 'Records that you buy or sell appear here, with what to do next.',
-    browse: 'Browse the market',
   },
   earnings: {
     due: 'Due',
@@ -193,9 +195,9 @@ export const orders = {
     isParty: 'You are part of this one, so another moderator has to settle it.',
     sheetTitle: 'Settle the dispute',
     refunded: 'Refund',
-    refundedDetail: 'Any payment is returned, and no record changes collection.',
+    refundedDetail: 'Any payment goes back, and each record stays in its owner’s collection.',
     completed: 'Complete',
-    completedDetail: 'Records change collection, and any payment is paid out.',
+    completedDetail: 'Each record moves to its new owner, and any payment is paid out.',
     noteLabel: 'Note to both sides (optional)',
     noteHint: 'A settlement can’t be undone.',
     submit: 'Settle dispute',

@@ -7,8 +7,6 @@ export const trades = {
   topUp: 'Cash top-up',
   outdated: 'Changed or no longer available',
   openRecord: 'Now in your collection',
-  rating_one: '{{stars}} out of 5 · {{count}} rating',
-  rating_other: '{{stars}} out of 5 · {{count, number}} ratings',
   balance: {
     even: 'An even trade',
     ahead: '{{amount}} in your favour',
@@ -101,7 +99,7 @@ export const trades = {
     ship: 'Add tracking',
     confirm_received: 'Confirm received',
     dispute: 'Open dispute',
-    rate: 'Rate {{handle}}',
+    rate: 'Rate this trade',
   },
   confirmations: {
     accept: {
@@ -158,7 +156,7 @@ export const trades = {
     unavailableTitle: 'Not open to offers',
   },
   picker: {
-    search: 'Search by artist or title',
+    search: 'Artist or title',
     otherScope: 'You see what {{handle}} lists for trade or has offered, and a public collection.',
     limit: 'A trade holds up to {{count}} records a side.',
     done: 'Done · {{count}} chosen',

@@ -15,7 +15,10 @@ export function CounterpartyRow({
   const { t } = useTranslation();
   const rating =
     user.seller_rating === null
-      ? t('orders.rating.emptyTitle')
-      : t('trades.rating', { stars: user.seller_rating.toFixed(1), count: user.rating_count });
+      ? t('market.detail.noRatings')
+      : t('market.detail.sellerRating', {
+          rating: user.seller_rating.toFixed(1),
+          count: user.rating_count,
+        });
   return <UserRow user={user} subtitle={rating} trailing={trailing} isCompact />;
 }

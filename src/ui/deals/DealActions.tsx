@@ -7,6 +7,7 @@ import { useIsOnline } from '@/providers/SessionProvider';
 import type { Confirmation } from '@/services/device/dialogs';
 import { Button } from '@/ui/components/Button';
 import { Row } from '@/ui/components/Layout';
+import { getHandleText } from '@/ui/deals/dealText';
 import { RatingSheet } from '@/ui/deals/RatingSheet';
 import { TrackingSheet } from '@/ui/deals/TrackingSheet';
 
@@ -24,7 +25,7 @@ export interface ActionHandler {
 interface DealActionsProps<Action extends string> {
   kind: 'order' | 'trade';
   dealId: string;
-  counterpartyHandle: string;
+  counterparty: { handle: string } | null;
   secondaryActions: readonly Action[];
   primaryAction: Action | undefined;
   getLabel: (action: Action) => string;
@@ -76,7 +77,7 @@ export function DealActions<Action extends string>(props: DealActionsProps<Actio
       />
       <RatingSheet
         subject={kind === 'order' ? { order_id: dealId } : { trade_id: dealId }}
-        handle={props.counterpartyHandle}
+        handle={getHandleText(props.counterparty)}
         isOpen={openSheet === 'rating'}
         onClose={closeSheet}
       />

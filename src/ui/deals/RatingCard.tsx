@@ -21,12 +21,14 @@ export function RatingCard({ rating, title }: { rating: Schemas['Rating']; title
           {stars}
         </Row>
       ) : (
-        <UserRow
-          user={rating.rater}
-          subtitle={formatDate(new Date(rating.created_at))}
-          trailing={stars}
-          isCompact
-        />
+        <>
+          <UserRow
+            user={rating.rater}
+            subtitle={formatDate(new Date(rating.created_at))}
+            isCompact
+          />
+          {stars}
+        </>
       )}
       {!!rating.text && <AppText>{rating.text}</AppText>}
     </Card>

@@ -5,7 +5,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useRequestId } from '@/ui/deals/useRequestId';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
 import { useApi } from '@/providers/SessionProvider';
@@ -16,6 +15,7 @@ import { Sheet } from '@/ui/components/Sheet';
 import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { StarPicker } from '@/ui/deals/Stars';
+import { useRequestId } from '@/ui/deals/useRequestId';
 import { playHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/toast';
 

@@ -1,9 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
-import { unwrap } from '@/services/api/client';
-import { useApi } from '@/providers/SessionProvider';
 import type { Schemas } from '@/core/types';
+import { useApi } from '@/providers/SessionProvider';
+import { unwrap } from '@/services/api/client';
 import { playHaptic } from '@/ui/haptics';
 
 type DealResource = 'orders' | 'trades';

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Column, Row } from '@/ui/components/Layout';
 import type { Listing } from '@/ui/market/queries';
 import { BuyButton } from '@/ui/orders/BuyButton';
@@ -6,17 +8,19 @@ import { ProposeTradeButton } from '@/ui/trades/ProposeTradeButton';
 /** The ways to get an active listing's record. */
 export function BuyerActions({ listing }: { listing: Listing }) {
   return (
-    <Row>
+    <Row isWrapping>
       {listing.kind !== 'sale' && (
-        <Column isFlexible>
+        <Column style={styles.action}>
           <ProposeTradeButton listing={listing} />
         </Column>
       )}
       {listing.kind !== 'trade' && (
-        <Column isFlexible>
+        <Column style={styles.action}>
           <BuyButton listing={listing} />
         </Column>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });

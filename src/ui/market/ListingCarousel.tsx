@@ -42,7 +42,7 @@ export function ListingCarousel({ title, excludedListingId, ...scope }: ListingC
   return (
     <Section
       title={title ?? t(scope.releaseId ? 'market.carousel.release' : 'market.carousel.seller')}
-      action={hasNextPage ? { label: t('market.carousel.seeAll'), onPress: showAll } : undefined}
+      action={hasNextPage ? { label: t('common.seeAll'), onPress: showAll } : undefined}
     >
       <ScrollView
         horizontal

@@ -5,7 +5,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { omitPhotos } from '@/ui/market/omitPhotos';
 import { toMinorUnits } from '@/core/money';
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { joinDetails } from '@/i18n/format';
@@ -24,10 +23,12 @@ import { ListingCarousel } from '@/ui/market/ListingCarousel';
 import { ListingGallery } from '@/ui/market/ListingGallery';
 import { ListingGuard } from '@/ui/market/ListingGuard';
 import { ListingHeading } from '@/ui/market/ListingHeading';
+import { omitPhotos } from '@/ui/market/omitPhotos';
 import { PayoutSummary } from '@/ui/market/PayoutSummary';
 import { type Listing, useListing } from '@/ui/market/queries';
 import { ReportAction } from '@/ui/market/ReportAction';
 import { ReservationLink } from '@/ui/market/ReservationLink';
+import { SellButton } from '@/ui/market/SellButton';
 import { SellerActions } from '@/ui/market/SellerActions';
 import { SellerSection } from '@/ui/market/SellerSection';
 import { ValueComparison } from '@/ui/market/ValueComparison';
@@ -45,24 +46,23 @@ export function ListingDetailScreen({ listingId }: { listingId: string }) {
   );
 }
 
-function renderFooter(listing: Listing) {
-  if (listing.state === 'active') {
-    return listing.is_own ? (
-      <SellerActions listing={listing} />
-    ) : (
-      <BuyerActions listing={listing} />
-    );
-  }
-  return listing.order_id || listing.trade_id ? <ReservationLink listing={listing} /> : null;
-}
-
 function ListingDetail({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(useListing(listing.id).refetch);
   const { state, is_own: isOwn, seller } = listing;
   const price = listing.price === null ? null : toMinorUnits(listing.price);
+  const ownedRecord = useOwnedRecords().find(({ id }) => id === listing.record_id);
+
+  function renderFooter() {
+    if (state === 'active') {
+      return isOwn ? <SellerActions listing={listing} /> : <BuyerActions listing={listing} />;
+    }
+    if (listing.order_id || listing.trade_id) return <ReservationLink listing={listing} />;
+    return state === 'withdrawn' && ownedRecord && <SellButton record={ownedRecord} />;
+  }
+
   return (
-    <ScrollScreen refreshControl={refreshControl} footer={renderFooter(listing)}>
+    <ScrollScreen refreshControl={refreshControl} footer={renderFooter()}>
       {!isOwn && <ReportAction listingId={listing.id} />}
       <OfflineBanner />
       {state !== 'active' && (

@@ -1,20 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { omitPhotos } from '@/ui/market/omitPhotos';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
-import { Banner, ErrorBanner, OfflineBanner } from '@/ui/components/Banner';
-import { Button } from '@/ui/components/Button';
+import { Banner, OfflineBanner } from '@/ui/components/Banner';
 import { ListCard } from '@/ui/components/Card';
 import type { CoverSource } from '@/ui/components/Cover';
 import { RecordRow } from '@/ui/components/RecordRow';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { playHaptic } from '@/ui/haptics';
 import { ConditionFields } from '@/ui/market/ConditionFields';
 import {
@@ -23,6 +22,7 @@ import {
   PHOTO_COUNT_RANGE,
   toListingTerms,
 } from '@/ui/market/listingFormSchema';
+import { omitPhotos } from '@/ui/market/omitPhotos';
 import { PhotoPickerGrid } from '@/ui/market/PhotoPickerGrid';
 import type { ListingTerms } from '@/ui/market/queries';
 import { TermsFields } from '@/ui/market/TermsFields';
@@ -44,7 +44,6 @@ export function ListingForm({
   onSaved,
 }: ListingFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(listingFormSchema),
     defaultValues: initialValues,
@@ -52,21 +51,20 @@ export function ListingForm({
   const photos = useController({ control, name: 'photos' });
   const { allowClose } = useDiscardConfirmation(formState.isDirty);
   const [isUploading, setIsUploading] = useState(false);
-  const [saveError, setSaveError] = useState<unknown>(null);
-  const [firstError] = Object.values(formState.errors);
+  const hasInvalidFields = Object.keys(formState.errors).length > 0;
+  const submission = useMutation({
+    mutationFn: (values: ListingFormValues) => onSubmit(toListingTerms(values)),
+    onSuccess: () => playHaptic('success'),
+    onError: () => playHaptic('error'),
+  });
 
-  async function saveValues(values: ListingFormValues): Promise<void> {
-    setSaveError(null);
-    try {
-      await onSubmit(toListingTerms(values));
-    } catch (error) {
-      playHaptic('error');
-      setSaveError(error);
-      return;
-    }
-    playHaptic('success');
-    allowClose();
-    onSaved();
+  function saveValues(values: ListingFormValues): void {
+    submission.mutate(values, {
+      onSuccess() {
+        allowClose();
+        onSaved();
+      },
+    });
   }
 
   return (
@@ -74,15 +72,13 @@ export function ListingForm({
       footer={
         <>
           <OfflineBanner />
-          {firstError ? (
+          {hasInvalidFields && (
             <Banner icon={CircleAlert} message={t('market.form.incomplete')} isError />
-          ) : (
-            <ErrorBanner error={saveError} />
           )}
-          <Button
+          <SubmitButton
             label={submitLabel}
-            isBusy={formState.isSubmitting}
-            isDisabled={!isOnline || isUploading}
+            mutation={submission}
+            isDisabled={isUploading}
             onPress={handleSubmit(saveValues, () => playHaptic('error'))}
           />
         </>

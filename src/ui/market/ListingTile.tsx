@@ -3,7 +3,6 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/ui/theme';
 import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Cover } from '@/ui/components/Cover';
@@ -13,6 +12,7 @@ import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
 import { AskingPrice } from '@/ui/market/AskingPrice';
 import type { ListingSummary } from '@/ui/market/queries';
+import { createThemedStyles } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 
 export function ListingTile({ listing, size }: { listing: ListingSummary; size: number }) {

@@ -2,7 +2,6 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { parseTypedAmount } from '@/core/money';
@@ -10,8 +9,10 @@ import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { i18n } from '@/i18n';
 import { Button } from '@/ui/components/Button';
 import { Chip } from '@/ui/components/Chip';
-import { Column, Row } from '@/ui/components/Layout';
+import { CurrencyLabel } from '@/ui/components/CurrencyLabel';
+import { Row } from '@/ui/components/Layout';
 import { FormTextField } from '@/ui/components/TextField';
+import { AmountFieldRow } from '@/ui/market/AmountFieldRow';
 import { describePriceRange, type PriceRange } from '@/ui/market/marketFilter';
 
 const PRESET_RANGES: PriceRange[] = [
@@ -52,19 +53,19 @@ export function PriceRangeFields({ onSubmit }: { onSubmit: (range: PriceRange) =
           />
         ))}
       </Row>
-      <Row gap="md" style={styles.fields}>
+      <AmountFieldRow>
         {(['min', 'max'] as const).map((name) => (
-          <Column key={name} isFlexible>
-            <FormTextField
-              control={form.control}
-              name={name}
-              label={t(`market.filters.${name}Price`)}
-              inputMode="decimal"
-              Input={BottomSheetTextInput}
-            />
-          </Column>
+          <FormTextField
+            key={name}
+            control={form.control}
+            name={name}
+            label={t(`market.filters.${name}Price`)}
+            inputMode="decimal"
+            trailing={<CurrencyLabel />}
+            Input={BottomSheetTextInput}
+          />
         ))}
-      </Row>
+      </AmountFieldRow>
       <Button
         label={t('market.filters.show')}
         onPress={form.handleSubmit((range) => onSubmit(range))}
@@ -72,5 +73,3 @@ export function PriceRangeFields({ onSubmit }: { onSubmit: (range: PriceRange) =
     </>
   );
 }
-
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });

@@ -37,16 +37,17 @@ export function SellerActions({ listing: { id, title } }: { listing: Listing }) 
         isDisabled={!isOnline}
         isBusy={withdrawal.isPending}
         onPress={() => withdrawListing().catch(showErrorToast)}
+        style={styles.secondary}
       />
       <Button
         label={t('market.detail.edit')}
         icon={Pencil}
         isDisabled={!isOnline}
         onPress={() => router.push(`/listing/${id}/edit`)}
-        style={styles.mainAction}
+        style={styles.primary}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ mainAction: { flexGrow: 1 } });
+const styles = StyleSheet.create({ primary: { flexGrow: 6 }, secondary: { flexGrow: 1 } });

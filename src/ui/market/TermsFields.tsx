@@ -1,15 +1,15 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useValuations } from '@/hooks/useCollection';
 import { AppText } from '@/ui/components/AppText';
 import { CountryField } from '@/ui/components/CountryField';
 import { CurrencyLabel } from '@/ui/components/CurrencyLabel';
-import { Column, Row } from '@/ui/components/Layout';
+import { Column } from '@/ui/components/Layout';
 import { Section } from '@/ui/components/Section';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { FormTextField } from '@/ui/components/TextField';
+import { AmountFieldRow } from '@/ui/market/AmountFieldRow';
 import {
   LISTING_KINDS,
   type ListingFormValues,
@@ -80,20 +80,14 @@ function AmountFields({ control }: Pick<TermsFieldsProps, 'control'>) {
   const { t } = useTranslation();
   const sharedProps = { control, inputMode: 'decimal', trailing: <CurrencyLabel /> } as const;
   return (
-    <Row gap="md" style={styles.amounts}>
-      <Column isFlexible>
-        <FormTextField {...sharedProps} name="price" label={t('market.form.price')} />
-      </Column>
-      <Column isFlexible>
-        <FormTextField
-          {...sharedProps}
-          name="shipping_price"
-          label={t('market.form.shipping')}
-          hint={t('market.form.shippingHint')}
-        />
-      </Column>
-    </Row>
+    <AmountFieldRow>
+      <FormTextField {...sharedProps} name="price" label={t('market.form.price')} />
+      <FormTextField
+        {...sharedProps}
+        name="shipping_price"
+        label={t('market.form.shipping')}
+        hint={t('market.form.shippingHint')}
+      />
+    </AmountFieldRow>
   );
 }
-
-const styles = StyleSheet.create({ amounts: { alignItems: 'flex-start' } });

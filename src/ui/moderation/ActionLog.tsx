@@ -41,7 +41,7 @@ export function ActionLog() {
       query={useLoggedActions()}
       renderItem={(action) => {
         const { title, details } = describeAction(action);
-        const subtitle = action.summary ? `${formatActionSummary(action)}\n${details}` : details;
+        const subtitle = [formatActionSummary(action), details].filter(Boolean).join('\n');
         return <ListRow icon={ICONS[action.kind]} title={title} subtitle={subtitle} />;
       }}
       emptyState={

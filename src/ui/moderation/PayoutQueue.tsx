@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/core/types';
-import { joinDetails } from '@/i18n/format';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { useAccount } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
@@ -12,6 +11,7 @@ import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
+import { Column } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { UserRow } from '@/ui/components/UserRow';
 import { formatAmount, formatShortDate, getHandleText } from '@/ui/deals/dealText';
@@ -59,9 +59,14 @@ function PayoutCard({ payout, onRecord }: { payout: DuePayout; onRecord: () => v
     <Card>
       <AppText variant="heading">{formatAmount(payout.amount, payout.currency)}</AppText>
       {payout.recipient && <UserRow user={payout.recipient} subtitle={dueSince} isCompact />}
-      <AppText selectable variant="detail" color="textMuted">
-        {joinDetails([payout.description, payout.recipient_email])}
-      </AppText>
+      <Column>
+        <AppText variant="detail" color="textMuted">
+          {payout.description}
+        </AppText>
+        <AppText selectable variant="detail">
+          {payout.recipient_email}
+        </AppText>
+      </Column>
       {isOwn ? (
         <Banner icon={Info} message={t('orders.payoutQueue.isOwn')} />
       ) : (

@@ -5,7 +5,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { SubmitButton } from '@/ui/components/SubmitButton';
 import { GENRES } from '@/core/genres';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { i18n } from '@/i18n';
@@ -16,6 +15,7 @@ import { OfflineBanner } from '@/ui/components/Banner';
 import { GenreChips } from '@/ui/components/GenreChips';
 import { Column } from '@/ui/components/Layout';
 import { ScrollScreen } from '@/ui/components/Screen';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { getErrorText } from '@/ui/errors';
 import { playHaptic } from '@/ui/haptics';

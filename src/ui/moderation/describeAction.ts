@@ -1,9 +1,9 @@
-import { formatAmount } from '@/ui/deals/dealText';
 import { parseLocalDate } from '@/core/localDate';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { formatTimeAgo } from '@/i18n/formatTimeAgo';
+import { formatAmount } from '@/ui/deals/dealText';
 
 /** Returns what a log entry did, and a line that says to what, by whom and when. */
 export function describeAction(action: Schemas['ModerationAction']): {

@@ -5,7 +5,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '@/ui/components/SubmitButton';
 import { toDecimalAmount, toMinorUnits } from '@/core/money';
 import type { Schemas } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
@@ -14,6 +13,7 @@ import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
+import { SubmitButton } from '@/ui/components/SubmitButton';
 import { AddressFields } from '@/ui/deals/AddressFields';
 import { formatAmount } from '@/ui/deals/dealText';
 import { useAddressForm } from '@/ui/deals/useAddressForm';

@@ -3,7 +3,6 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckoutForm } from '@/ui/orders/CheckoutForm';
 import { Button } from '@/ui/components/Button';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { QueryContent } from '@/ui/components/QueryContent';
@@ -11,6 +10,7 @@ import { ScrollScreen } from '@/ui/components/Screen';
 import { DealSkeleton } from '@/ui/deals/DealSkeleton';
 import { useListing } from '@/ui/market/queries';
 import { goBack } from '@/ui/navigation/goBack';
+import { CheckoutForm } from '@/ui/orders/CheckoutForm';
 import { useIsPaymentAvailable } from '@/ui/orders/queries';
 
 export function CheckoutScreen({ listingId }: { listingId: string }) {

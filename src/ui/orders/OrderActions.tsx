@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsPaying } from '@/ui/deals/usePayment';
 import type { Schemas } from '@/core/types';
 import { DealActions } from '@/ui/deals/DealActions';
-import { formatAmount, getHandleText } from '@/ui/deals/dealText';
+import { formatAmount } from '@/ui/deals/dealText';
+import { useIsPaying } from '@/ui/deals/usePayment';
 import { getCounterparty } from '@/ui/orders/orderText';
 import {
   useCancelOrder,
@@ -26,7 +26,6 @@ export function OrderActions({ order }: { order: Schemas['Order'] }) {
   const cancellation = useCancelOrder(order.id);
   const shipment = useShipOrder(order.id);
   const receipt = useConfirmReceived(order.id);
-  const handle = getHandleText(getCounterparty(order));
   const amount = formatAmount(order.total, order.currency);
   const isAllowed = (action: OrderAction) => order.actions.includes(action);
 
@@ -34,10 +33,10 @@ export function OrderActions({ order }: { order: Schemas['Order'] }) {
     <DealActions
       kind="order"
       dealId={order.id}
-      counterpartyHandle={handle}
+      counterparty={getCounterparty(order)}
       secondaryActions={SECONDARY_ACTIONS.filter(isAllowed)}
       primaryAction={PRIMARY_ACTIONS.find(isAllowed)}
-      getLabel={(action) => t(`orders.actions.${action}`, { handle })}
+      getLabel={(action) => t(`orders.actions.${action}`)}
       onShip={shipment.mutateAsync}
       handlers={{
         pay: { onPress: () => startPayment(order.id), isBusy: isPaying },

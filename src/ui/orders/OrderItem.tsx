@@ -1,9 +1,9 @@
-import { omitPhotos } from '@/ui/market/omitPhotos';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
 import { Cover, type CoverSource } from '@/ui/components/Cover';
 import { Column, Row } from '@/ui/components/Layout';
 import { GradeChips, type Grades } from '@/ui/market/GradeChips';
+import { omitPhotos } from '@/ui/market/omitPhotos';
 
 interface OrderItemProps {
   item: CoverSource & Grades;
@@ -23,7 +23,7 @@ export function OrderItem({ item, detail }: OrderItemProps) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {item.title}
           </AppText>
-          <AppText variant="detail" color="textMuted" numberOfLines={2}>
+          <AppText variant="detail" color="textMuted">
             {joinDetails([item.artist, detail])}
           </AppText>
         </Column>

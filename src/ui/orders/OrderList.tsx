@@ -3,7 +3,6 @@ import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useActionCount } from '@/ui/deals/queries';
 import type { Schemas } from '@/core/types';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -14,6 +13,7 @@ import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { Touchable } from '@/ui/components/Touchable';
 import { formatAmount, formatShortDate, STATUS_COLORS } from '@/ui/deals/dealText';
+import { useActionCount } from '@/ui/deals/queries';
 import { describeCounterparty, formatDeadline, getOrderHeadline } from '@/ui/orders/orderText';
 import { useOrders } from '@/ui/orders/queries';
 import { SPACING } from '@/ui/tokens';
@@ -34,7 +34,7 @@ export function OrderList() {
           title={t('orders.list.emptyTitle')}
           message={t('orders.list.emptyMessage')}
         >
-          <Button label={t('orders.list.browse')} onPress={() => router.dismissTo('/market')} />
+          <Button label={t('market.detail.browse')} onPress={() => router.dismissTo('/market')} />
         </EmptyState>
       }
     />

@@ -1,14 +1,10 @@
-import { router } from 'expo-router';
-import Disc3 from 'lucide-react-native/icons/disc-3';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { CounterpartyRow } from '@/ui/deals/CounterpartyRow';
 import type { Schemas } from '@/core/types';
 import { AppText } from '@/ui/components/AppText';
-import { Card, ListCard } from '@/ui/components/Card';
-import { ListRow } from '@/ui/components/ListRow';
+import { Card } from '@/ui/components/Card';
 import { AddressCard } from '@/ui/deals/AddressCard';
+import { CounterpartyRow } from '@/ui/deals/CounterpartyRow';
 import { DealScreen } from '@/ui/deals/DealScreen';
 import { DeclinedBanner } from '@/ui/deals/DeclinedBanner';
 import { DisputeCard } from '@/ui/deals/DisputeCard';
@@ -20,6 +16,7 @@ import { OrderActions } from '@/ui/orders/OrderActions';
 import { OrderItem } from '@/ui/orders/OrderItem';
 import { describeCounterparty, getCounterparty, getOrderHeadline } from '@/ui/orders/orderText';
 import { buildOrderTimeline } from '@/ui/orders/orderTimeline';
+import { OutcomeLink } from '@/ui/orders/OutcomeLink';
 import { useOrder } from '@/ui/orders/queries';
 
 type Order = Schemas['Order'];
@@ -52,24 +49,7 @@ function OrderDetails({ order }: { order: Order }) {
       <Card>
         <OrderItem item={order} detail={describeCounterparty(order)} />
       </Card>
-      {isBuyer && order.buyer_record_id && (
-        <ListCard>
-          <ListRow
-            icon={Disc3}
-            title={t('orders.openRecord')}
-            onPress={() => router.push(`/record/${order.buyer_record_id}`)}
-          />
-        </ListCard>
-      )}
-      {!isBuyer && order.state === 'completed' && (
-        <ListCard>
-          <ListRow
-            icon={Wallet}
-            title={t('orders.openEarnings')}
-            onPress={() => router.push('/my-market?section=earnings')}
-          />
-        </ListCard>
-      )}
+      <OutcomeLink order={order} />
       <Timeline steps={buildOrderTimeline(order)} />
       {order.dispute && <DisputeCard dispute={order.dispute} />}
       {!isBuyer && <ShipTo order={order} />}

@@ -1,16 +1,15 @@
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
 import { formatTime } from '@/i18n/formatDay';
-import { formatShortDate, getHandleText } from '@/ui/deals/dealText';
+import { formatShortDate, formatShortDateTime, getHandleText } from '@/ui/deals/dealText';
 
 type OrderSummary = Schemas['OrderSummary'];
 
-/** Returns the time of day for the 30-minute payment deadline, and the day for the others. */
+/** The two short deadlines, to pay and to open a dispute, include the time of day. */
 export function formatDeadline({ state, deadline_at: deadlineAt }: OrderSummary): string {
   if (!deadlineAt) return '';
-  return state === 'pending_payment'
-    ? formatTime(new Date(deadlineAt))
-    : formatShortDate(deadlineAt);
+  if (state === 'pending_payment') return formatTime(new Date(deadlineAt));
+  return state === 'delivered' ? formatShortDateTime(deadlineAt) : formatShortDate(deadlineAt);
 }
 
 export function getCounterparty(order: OrderSummary): Schemas['RatedUser'] | null {

@@ -37,10 +37,12 @@ export function BalanceCard({ given, received }: BalanceCardProps) {
         <SideTotal label={t('trades.give')} value={givenValue} />
         <SideTotal label={t('trades.get')} value={receivedValue} isTrailing />
       </Row>
-      <Row gap="xs">
-        <View style={[styles.bar, styles.given, { flexGrow: givenValue.amount || 1 }]} />
-        <View style={[styles.bar, styles.received, { flexGrow: receivedValue.amount || 1 }]} />
-      </Row>
+      {givenValue.amount + receivedValue.amount > 0 && (
+        <Row gap="xs">
+          <View style={[styles.bar, styles.given, { flexGrow: givenValue.amount }]} />
+          <View style={[styles.bar, styles.received, { flexGrow: receivedValue.amount }]} />
+        </Row>
+      )}
       {unvaluedCount === 0 ? (
         <AppText variant="bodyStrong" color={difference > 0 ? 'success' : 'text'}>
           {isEven ? t('trades.balance.even') : differenceText}
@@ -50,7 +52,6 @@ export function BalanceCard({ given, received }: BalanceCardProps) {
           {t('trades.balance.unvalued', { count: unvaluedCount })}
         </AppText>
       )}
-
       {(givenValue.isEstimate || receivedValue.isEstimate) && <DiscogsAttribution />}
     </Card>
   );

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useIsPaying } from '@/ui/deals/usePayment';
 import type { Schemas } from '@/core/types';
 import { type ActionHandler, DealActions } from '@/ui/deals/DealActions';
-import { formatAmount, getHandleText } from '@/ui/deals/dealText';
+import { formatAmount } from '@/ui/deals/dealText';
+import { useIsPaying } from '@/ui/deals/usePayment';
 import { showErrorToast } from '@/ui/toast';
 import {
   type ConfirmedAction,
@@ -27,7 +27,6 @@ export function TradeActions({ trade }: { trade: Trade }) {
   const startPayment = useTopUpPayment();
   const isPaying = useIsPaying(trade.id);
   const shipment = useShipTrade(trade.id);
-  const handle = getHandleText(getCounterparty(trade));
   const amount = formatAmount(trade.terms.cash_top_up, trade.terms.currency);
   const isAllowed = (action: TradeAction) => trade.actions.includes(action);
 
@@ -48,10 +47,10 @@ export function TradeActions({ trade }: { trade: Trade }) {
     <DealActions
       kind="trade"
       dealId={trade.id}
-      counterpartyHandle={handle}
+      counterparty={getCounterparty(trade)}
       secondaryActions={SECONDARY_ACTIONS.filter(isAllowed)}
       primaryAction={trade.required_action ?? PRIMARY_ACTIONS.find(isAllowed)}
-      getLabel={(action) => t(`trades.actions.${action}`, { handle, amount })}
+      getLabel={(action) => t(`trades.actions.${action}`, { amount })}
       onShip={shipment.mutateAsync}
       handlers={{
         accept: {

@@ -3,7 +3,6 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useActionCount } from '@/ui/deals/queries';
 import type { Schemas } from '@/core/types';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/components/AppText';
@@ -13,6 +12,7 @@ import { Column, Row } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
 import { Touchable } from '@/ui/components/Touchable';
 import { formatShortDate, getHandleText, STATUS_COLORS } from '@/ui/deals/dealText';
+import { useActionCount } from '@/ui/deals/queries';
 import { SPACING } from '@/ui/tokens';
 import { CoverPair } from '@/ui/trades/CoverPair';
 import { useTrades } from '@/ui/trades/queries';
@@ -33,7 +33,7 @@ export function TradeList() {
           title={t('trades.list.emptyTitle')}
           message={t('trades.list.emptyMessage')}
         >
-          <Button label={t('orders.list.browse')} onPress={() => router.dismissTo('/market')} />
+          <Button label={t('market.detail.browse')} onPress={() => router.dismissTo('/market')} />
         </EmptyState>
       }
     />

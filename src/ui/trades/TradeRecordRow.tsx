@@ -36,7 +36,7 @@ export function TradeRecordRow({ record, note, trailing }: TradeRecordRowProps) 
             <AppText variant="bodyStrong" numberOfLines={2}>
               {record.title}
             </AppText>
-            <AppText variant="detail" color="textMuted" numberOfLines={2}>
+            <AppText variant="detail" color="textMuted">
               {joinDetails([record.artist, record.year, record.variant])}
             </AppText>
           </Column>

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { CounterpartyRow } from '@/ui/deals/CounterpartyRow';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Banner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card, Separator } from '@/ui/components/Card';
 import { AddressCard } from '@/ui/deals/AddressCard';
+import { CounterpartyRow } from '@/ui/deals/CounterpartyRow';
 import { DealScreen } from '@/ui/deals/DealScreen';
 import { DeclinedBanner } from '@/ui/deals/DeclinedBanner';
 import { DisputeCard } from '@/ui/deals/DisputeCard';

@@ -1,12 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useRequestId } from '@/ui/deals/useRequestId';
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { getPollInterval, useDealMutation, usePollingOptions } from '@/ui/deals/queries';
 import { usePayment } from '@/ui/deals/usePayment';
+import { useRequestId } from '@/ui/deals/useRequestId';
 
 /** The actions that need only the user's confirmation. */
 export type ConfirmedAction = 'accept' | 'decline' | 'withdraw' | 'cancel' | 'confirm_received';

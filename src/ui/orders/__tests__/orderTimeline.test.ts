@@ -28,6 +28,12 @@ test.each([
   expect(buildOrderTimeline(buildOrder({ role }))[2]?.detail).toMatch(expectedDetail);
 });
 
+test('the deadline for a dispute has a time of day', () => {
+  const steps = buildOrderTimeline(buildOrder({ state: 'delivered' }));
+
+  expect(steps.at(-1)?.detail).toMatch(/\d:\d\d.*unless you open a dispute$/);
+});
+
 test('a dispute replaces the remaining steps', () => {
   const events = buildOrderEvents('created', 'paid', 'shipped', 'disputed');
 

@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { GeneratedCover } from '@/ui/components/GeneratedCover';
 import type { Schemas } from '@/core/types';
 import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
+import { GeneratedCover } from '@/ui/components/GeneratedCover';
 import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
 import { buildListing } from '@dev/api/listingRows';
@@ -22,6 +22,7 @@ const UNPAID_ORDER = buildOrder({
 function createOrderApi(order: Schemas['Order']) {
   const api = new FakeApi();
   api.on('get', '/orders/{order_id}', () => order);
+  api.on('get', '/orders/action-count', () => ({ count: 0 }));
   api.on('post', '/orders/{order_id}/payment/refresh', () => order);
   return api;
 }
@@ -205,11 +206,23 @@ describe('Order Status', () => {
     expect(api.requests.map(({ path }) => path)).not.toContain('/orders/order-1/receive');
   });
 
+  test.each([
+    ['See it in your collection', { state: 'completed', buyer_record_id: 'r1' }, '/record/r1'],
+    ['See your earnings', { state: 'completed', role: 'seller' }, '/my-market'],
+    ['See the listing', { state: 'cancelled' }, '/listing/listing-1'],
+  ] as const)('offers "%s" for %o', async (label, fields, expectedPath) => {
+    await renderApp('/order/order-1', createOrderApi(buildOrder(fields)));
+
+    await pressButton(label);
+
+    expect(screen).toHavePathname(expectedPath);
+  });
+
   test('sends a rating', async () => {
     const api = createOrderApi(buildOrder({ state: 'completed', actions: ['rate'] }));
     await renderApp('/order/order-1', api);
 
-    await pressButton('Rate theo_digs');
+    await pressButton('Rate this order');
     fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
     await pressButton('Send rating');
 

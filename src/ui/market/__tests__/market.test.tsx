@@ -70,6 +70,15 @@ test('a listing that is gone says so', async () => {
   expect(screen.getByRole('heading', { name: 'No longer listed' })).toBeOnTheScreen();
 });
 
+test('a withdrawn listing offers to list its record again', async () => {
+  const listing = buildListing({ state: 'withdrawn', is_own: true, record_id: record.id });
+  await renderApp(`/listing/${listing.id}`, createApi(listing));
+
+  await pressButton('Sell or trade');
+
+  expect(screen).toHavePathname('/listing/new');
+});
+
 test('the form shows the fee and what the seller receives', async () => {
   await renderApp(`/listing/new?recordId=${record.id}`, createApi());
 
