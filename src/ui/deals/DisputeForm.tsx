@@ -10,10 +10,8 @@ import type { Photo, Schemas } from '@/core/types';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { i18n } from '@/i18n';
 import { AppText } from '@/ui/components/AppText';
-import { OfflineBanner } from '@/ui/components/Banner';
-import { ScrollScreen } from '@/ui/components/Screen';
+import { OnlineFormScreen } from '@/ui/components/OnlineFormScreen';
 import { Section } from '@/ui/components/Section';
-import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { PhotoPickerGrid } from '@/ui/market/PhotoPickerGrid';
 import { goBack } from '@/ui/navigation/goBack';
@@ -52,18 +50,15 @@ export function DisputeForm({ onSubmit }: DisputeFormProps) {
   });
 
   return (
-    <ScrollScreen
-      footer={
-        <SubmitButton
-          label={t('orders.dispute.submit')}
-          mutation={submission}
-          isDisabled={isUploading}
-          onPress={handleSubmit(({ reason }) => submission.mutate(reason))}
-        />
-      }
+    <OnlineFormScreen
+      submit={{
+        label: t('orders.dispute.submit'),
+        mutation: submission,
+        isDisabled: isUploading,
+        onPress: handleSubmit(({ reason }) => submission.mutate(reason)),
+      }}
     >
       <Stack.Screen options={{ title: t('orders.dispute.title') }} />
-      <OfflineBanner />
       <AppText color="textMuted">{t('orders.dispute.intro')}</AppText>
       <FormTextField
         control={control}
@@ -84,6 +79,6 @@ export function DisputeForm({ onSubmit }: DisputeFormProps) {
           maxCount={MAX_PHOTO_COUNT}
         />
       </Section>
-    </ScrollScreen>
+    </OnlineFormScreen>
   );
 }

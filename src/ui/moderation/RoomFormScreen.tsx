@@ -11,11 +11,9 @@ import { i18n } from '@/i18n';
 import { useServices } from '@/providers/ServicesProvider';
 import { hasErrorCode } from '@/services/api/errors';
 import { AppText } from '@/ui/components/AppText';
-import { OfflineBanner } from '@/ui/components/Banner';
 import { GenreChips } from '@/ui/components/GenreChips';
 import { Column } from '@/ui/components/Layout';
-import { ScrollScreen } from '@/ui/components/Screen';
-import { SubmitButton } from '@/ui/components/SubmitButton';
+import { OnlineFormScreen } from '@/ui/components/OnlineFormScreen';
 import { FormTextField } from '@/ui/components/TextField';
 import { getErrorText } from '@/ui/errors';
 import { playHaptic } from '@/ui/haptics';
@@ -48,13 +46,14 @@ export function RoomFormScreen() {
   });
   const { field: genresField } = useController({ control, name: 'genres' });
   const { allowClose } = useDiscardConfirmation(formState.isDirty);
+  const bannerError = hasErrorCode(mutation.error, 'room_name_taken') ? null : mutation.error;
 
   function createRoom(values: z.output<typeof roomSchema>): void {
     mutation.mutate(
       { id, ...values },
       {
         onSuccess: ({ name, topic, genres }) => {
-          // If an earlier request arrived and its response was lost, the server has kept its values.
+          // After a lost response, the server returns the room of the earlier request.
           const isAsSent = JSON.stringify({ name, topic, genres }) === JSON.stringify(values);
           playHaptic('success');
           showToast({
@@ -72,20 +71,14 @@ export function RoomFormScreen() {
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <SubmitButton
-          label={t('moderation.rooms.create')}
-          mutation={{
-            ...mutation,
-            error: hasErrorCode(mutation.error, 'room_name_taken') ? null : mutation.error,
-          }}
-          onPress={handleSubmit(createRoom)}
-        />
-      }
+    <OnlineFormScreen
+      submit={{
+        label: t('moderation.rooms.create'),
+        mutation: { isPending: mutation.isPending, error: bannerError },
+        onPress: handleSubmit(createRoom),
+      }}
     >
       <Stack.Screen options={{ title: t('moderation.rooms.new') }} />
-      <OfflineBanner />
       <FormTextField
         control={control}
         name="name"
@@ -112,6 +105,6 @@ export function RoomFormScreen() {
         </AppText>
       </Column>
       <GenreChips value={genresField.value} onChange={genresField.onChange} />
-    </ScrollScreen>
+    </OnlineFormScreen>
   );
 }

@@ -9,11 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useApi } from '@/providers/SessionProvider';
 import { hasErrorCode } from '@/services/api/errors';
-import { Banner, OfflineBanner } from '@/ui/components/Banner';
+import { Banner } from '@/ui/components/Banner';
+import { OnlineFormScreen } from '@/ui/components/OnlineFormScreen';
 import { QueryScreen } from '@/ui/components/QueryScreen';
-import { ScrollScreen } from '@/ui/components/Screen';
 import { ListSkeleton } from '@/ui/components/Skeleton';
-import { SubmitButton } from '@/ui/components/SubmitButton';
 import { FormTextField } from '@/ui/components/TextField';
 import { BalanceCard } from '@/ui/trades/BalanceCard';
 import {
@@ -124,13 +123,10 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
     );
   }
   return (
-    <ScrollScreen
-      footer={
-        <SubmitButton label={props.submitLabel} mutation={submission} onPress={submitTerms} />
-      }
+    <OnlineFormScreen
+      submit={{ label: props.submitLabel, mutation: submission, onPress: submitTerms }}
     >
       <Stack.Screen options={{ title: props.title }} />
-      <OfflineBanner />
       {hasDroppedRecords && <Banner icon={Info} message={t('trades.form.droppedRecords')} />}
       {roles.map((role) => (
         <RecordsField
@@ -157,6 +153,6 @@ function LoadedTermsForm(props: TermsFormProps & { initialRecords: RecordsByRole
         maxLength={MAX_MESSAGE_LENGTH}
         multiline
       />
-    </ScrollScreen>
+    </OnlineFormScreen>
   );
 }

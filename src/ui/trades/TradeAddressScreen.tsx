@@ -1,9 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, OfflineBanner } from '@/ui/components/Banner';
-import { ScrollScreen } from '@/ui/components/Screen';
-import { SubmitButton } from '@/ui/components/SubmitButton';
+import { Banner } from '@/ui/components/Banner';
+import { OnlineFormScreen } from '@/ui/components/OnlineFormScreen';
 import { AddressFields } from '@/ui/deals/AddressFields';
 import { useAddressForm } from '@/ui/deals/useAddressForm';
 import { goBack } from '@/ui/navigation/goBack';
@@ -33,18 +32,11 @@ function AddressForm({ trade }: { trade: Trade }) {
     }),
   );
   return (
-    <ScrollScreen
-      footer={
-        <SubmitButton
-          label={t('trades.address.submit')}
-          mutation={update}
-          onPress={submitAddress}
-        />
-      }
+    <OnlineFormScreen
+      submit={{ label: t('trades.address.submit'), mutation: update, onPress: submitAddress }}
     >
-      <OfflineBanner />
       <Banner icon={ShieldCheck} message={t('trades.address.privacy')} />
       <AddressFields form={form} />
-    </ScrollScreen>
+    </OnlineFormScreen>
   );
 }
