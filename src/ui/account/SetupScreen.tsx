@@ -46,6 +46,8 @@ export function SetupScreen() {
           aria-live="polite"
           variant="detailStrong"
           color="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.stepLabel}
         >
           {t('account.setup.progress', {

@@ -4,7 +4,7 @@ import { type ReactElement, type RefObject, useCallback, useMemo, useState } fro
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { countCopiesByReleaseId } from '@/core/recordCounts';
+import { getOwnership } from '@/core/ownership';
 import { getIndexSections } from '@/core/recordSort';
 import type { CollectionRecord } from '@/core/types';
 import { useRequestSync } from '@/hooks/useSync';
@@ -57,7 +57,6 @@ export function RecordList({
   const [quickActions, setQuickActions] = useState({ recordId: '', isOpen: false });
   useScrollToTop(ref);
 
-  const copyCounts = useMemo(() => countCopiesByReleaseId(ownedRecords), [ownedRecords]);
   const hasIndex = !hasSearchText && results.length >= MIN_INDEXED_RECORD_COUNT;
   const indexSections = useMemo(
     () => (hasIndex ? getIndexSections(results, sort.field) : []),
@@ -84,7 +83,7 @@ export function RecordList({
   function renderItem({ item: record, index }: ListRenderItemInfo<CollectionRecord>) {
     const itemProps = {
       record,
-      copyCount: record.release_id === null ? 1 : (copyCounts.get(record.release_id) ?? 1),
+      copyCount: getOwnership(ownedRecords, record).copies.length,
       spinDetail: getSpinDetail(record.id),
       isSelected: selection.selectedIds?.has(record.id),
       onPress: selection.isActive ? selection.toggle : openRecord,

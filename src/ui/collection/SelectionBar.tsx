@@ -14,7 +14,7 @@ import { Icon } from '@/ui/components/Icon';
 import { Row } from '@/ui/components/Layout';
 import { Touchable } from '@/ui/components/Touchable';
 import { createThemedStyles } from '@/ui/theme';
-import { SPACING, TOUCH_TARGET } from '@/ui/tokens';
+import { SPACING } from '@/ui/tokens';
 
 /** The bulk actions. It stays mounted outside selection mode, so that its sheets can slide away. */
 export function SelectionBar({ selection }: { selection: Selection }) {
@@ -81,9 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   action: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: TOUCH_TARGET,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm + 2,

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listShelfLocations } from '@/core/recordCounts';
+import { listShelfLocations } from '@/core/shelfLocations';
 import { useOwnedRecords } from '@/hooks/useCollection';
 import { Button } from '@/ui/components/Button';
 import { Chip } from '@/ui/components/Chip';

@@ -1,20 +1,17 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { AppText } from '@/ui/components/AppText';
 import { Column, Row } from '@/ui/components/Layout';
 import { createThemedStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 
-/** Below this window width, at the standard text size, a bar goes under its label. */
-const MIN_INLINE_WIDTH = 300;
-
-/** A horizontal bar chart of amounts. */
+/** A horizontal bar chart of amounts. On a narrow screen each bar goes under its label. */
 export function AmountBars({ bars }: { bars: readonly { label: string; amount: number }[] }) {
   const styles = useStyles();
   const { formatRounded } = useMoneyFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline = !useIsNarrow();
   const maxAmount = Math.max(1, ...bars.map(({ amount }) => amount));
   return bars.map(({ label, amount }) => {
     const bar = <View style={[styles.bar, { width: `${(amount / maxAmount) * 100}%` }]} />;

@@ -97,14 +97,18 @@ function PeriodCard({
   );
   const { total: totalChange, ...amountsByCause } = useMemo(() => splitChange(points), [points]);
 
+  function getHeading(): string {
+    if (!selectedPoint) return t(`value.periods.names.${period}`);
+    // `today` is a UTC day, which can differ from the date on the phone.
+    return selectedPoint.date === today
+      ? t('value.chart.today')
+      : formatUtcDate(selectedPoint.date);
+  }
+
   return (
     <Card>
       <Column gap="xs">
-        <AmountRow
-          label={
-            selectedPoint ? formatUtcDate(selectedPoint.date) : t(`value.periods.names.${period}`)
-          }
-        >
+        <AmountRow label={getHeading()}>
           <AppText variant="bodyStrong">
             {selectedPoint ? formatRounded(selectedPoint.amount) : formatChange(totalChange)}
           </AppText>
