@@ -9,6 +9,8 @@ from ringwear.accounts.models import User
 from ringwear.market.models.listings import Listing
 
 MAX_MESSAGE_LENGTH = 2000
+MAX_ROOM_NAME_LENGTH = 60
+MAX_ROOM_TOPIC_LENGTH = 200
 
 
 class Conversation(models.Model):
@@ -22,8 +24,8 @@ class Conversation(models.Model):
 
 
 class Room(Conversation):
-    name = models.CharField(max_length=60)
-    topic = models.CharField(max_length=200)
+    name = models.CharField(max_length=MAX_ROOM_NAME_LENGTH)
+    topic = models.CharField(max_length=MAX_ROOM_TOPIC_LENGTH)
     genres = ArrayField(models.CharField(max_length=40), default=list)
     member_count = models.PositiveIntegerField(default=0)
 

@@ -13,7 +13,7 @@ from ringwear.discovery.serializers import (
     SuggestionsSerializer,
 )
 
-SEARCHES_PER_USER = "240/minute"
+SEARCH_RATE = "240/minute"
 
 
 class SuggestionsView(APIView):
@@ -33,6 +33,6 @@ class SearchView(APIView):
         """Return the best matches among the stored releases, the collectors and the rooms."""
         query = SearchQuerySerializer.parse(request.query_params)
         viewer_id = get_user_id(request)
-        enforce_rate_limit(SEARCHES_PER_USER, action="search_everything", subject=viewer_id)
+        enforce_rate_limit(SEARCH_RATE, action="search_everything", subject=viewer_id)
         results = search_everything(viewer_id=viewer_id, text=query["q"])
         return Response(SearchResultsSerializer(results).data)

@@ -1,4 +1,4 @@
-"""Presence events, limited to one per conversation and interval however many users come and go."""
+"""Presence events, limited to one per conversation and ANNOUNCEMENT_INTERVAL_MS."""
 
 import asyncio
 import json

@@ -39,7 +39,7 @@ class ChatConsumer(AsyncWebsocketConsumer):
         self.conversation_ids: set[UUID] = set()
         self.is_closed = False
         self.is_authenticated = asyncio.Event()
-        self.supervisor: asyncio.Task[None] | None = None
+        self.monitor_task: asyncio.Task[None] | None = None
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
@@ -48,21 +48,21 @@ class ChatConsumer(AsyncWebsocketConsumer):
             await self.release_resources()
 
     async def dispatch(self, message: dict[str, Any]) -> None:
-        # The base method visits a thread to close database connections, once per recipient of a
-        # broadcast. run_in_thread closes them wherever they are used.
+        # The base method switches to a thread to close database connections, once per recipient of
+        # a broadcast. run_in_thread closes them wherever they are used.
         if not self.is_closed or message["type"] == "websocket.disconnect":
             await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
         await self.accept()
-        self.supervisor = asyncio.create_task(self.supervise())
+        self.monitor_task = asyncio.create_task(self.monitor_access())
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         event = decode_frame(text_data)
         if event is None:
-            await self.close_with(CloseCode.MALFORMED_FRAME)
+            await self.close_with_code(CloseCode.MALFORMED_FRAME)
         elif self.caller is None:
-            await self.authenticate(event)
+            await self.authenticate_socket(event)
         else:
             try:
                 await self.handle_event(self.caller, actions.parse_event(event))
@@ -72,12 +72,12 @@ class ChatConsumer(AsyncWebsocketConsumer):
                     {"type": "error", "code": error.default_code, "message_id": message_id}
                 )
 
-    async def authenticate(self, event: dict[str, Any]) -> None:
+    async def authenticate_socket(self, event: dict[str, Any]) -> None:
         try:
             token = actions.parse_event(event).get("token", "")
             self.caller = await run_in_thread(actions.authenticate_caller, token)
         except APIException:
-            await self.close_with(CloseCode.UNAUTHENTICATED)
+            await self.close_with_code(CloseCode.UNAUTHENTICATED)
             return
         await self.channel_layer.group_add(get_user_group(self.caller.user_id), self.channel_name)
         self.is_authenticated.set()
@@ -118,9 +118,9 @@ class ChatConsumer(AsyncWebsocketConsumer):
             await self.send_frame(event["frame"])
 
     async def close_socket(self, event: dict[str, Any]) -> None:
-        await self.close_with(CloseCode.ACCESS_CHANGED)
+        await self.close_with_code(CloseCode.ACCESS_CHANGED)
 
-    async def supervise(self) -> None:
+    async def monitor_access(self) -> None:
         """Close the socket when its token is late or expires, it loses access, or a check fails."""
         close_code = CloseCode.UNAUTHENTICATED
         try:
@@ -132,7 +132,7 @@ class ChatConsumer(AsyncWebsocketConsumer):
         except TimeoutError:
             pass
         finally:
-            await self.close_with(close_code)
+            await self.close_with_code(close_code)
 
     async def send_heartbeats(self, caller: actions.Caller) -> None:
         """Return once caller has lost access, which covers a `close.socket` that Redis lost."""
@@ -154,15 +154,15 @@ class ChatConsumer(AsyncWebsocketConsumer):
             with suppress(OSError):
                 await self.send(frame)
 
-    async def close_with(self, code: CloseCode) -> None:
+    async def close_with_code(self, code: CloseCode) -> None:
         if not self.is_closed:
             self.is_closed = True
             await self.close(code)
 
     async def release_resources(self) -> None:
         self.is_closed = True
-        if self.supervisor:
-            self.supervisor.cancel()
+        if self.monitor_task:
+            self.monitor_task.cancel()
         if self.caller:
             group = get_user_group(self.caller.user_id)
             await self.channel_layer.group_discard(group, self.channel_name)

@@ -1,11 +1,15 @@
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
-from django.db.models.functions import Coalesce
+from django.db.models import OuterRef, Q, QuerySet, Subquery, Sum
 
 from ringwear.accounts.selectors import get_hidden_user_ids
 from ringwear.chat.models import Membership, Message, Thread
 from ringwear.chat.selectors.deals import build_open_deal_condition
+from ringwear.common.counts import SubqueryCount
+from ringwear.common.pagination import get_page
+from ringwear.market.selectors.listings import SUMMARY_FIELD_PATHS
+from ringwear.market.selectors.pages import load_page_rows
 
 
 def get_visible_threads(viewer_id: UUID) -> QuerySet[Thread]:
@@ -20,7 +24,7 @@ def has_open_deal(conversation_id: UUID) -> bool:
     return Thread.objects.filter(build_open_deal_condition(), pk=conversation_id).exists()
 
 
-def build_unread_count(viewer_id: UUID) -> Coalesce:
+def build_unread_count(viewer_id: UUID) -> SubqueryCount:
     membership = Membership.objects.filter(
         conversation_id=OuterRef(OuterRef("pk")), user_id=viewer_id
     )
@@ -29,24 +33,36 @@ def build_unread_count(viewer_id: UUID) -> Coalesce:
         number__gt=Subquery(membership.values("last_read_number")),
         is_removed=False,
     ).exclude(author_id=viewer_id)
-    counts = unread_messages.values("conversation_id").annotate(count=Count("*")).values("count")
-    return Coalesce(Subquery(counts), 0)
+    return SubqueryCount(unread_messages.values("id"))
 
 
-def get_thread_summaries(viewer_id: UUID) -> QuerySet[Thread]:
-    """Return the visible threads with everything that ThreadSerializer reads."""
+def add_thread_details(threads: QuerySet[Thread], viewer_id: UUID) -> QuerySet[Thread]:
+    """Load what ThreadSerializer renders in the same query as threads."""
     messages = Message.objects.filter(conversation_id=OuterRef("pk"), is_removed=False)
     last_message = messages.order_by("-number")[:1]
     return (
-        get_visible_threads(viewer_id)
-        .select_related("buyer__avatar", "listing__seller__avatar", "listing__record__release")
-        .defer("listing__record__release__tracklist", "listing__record__release__identifiers")
+        threads.select_related(
+            "buyer__avatar", "listing__seller__avatar", "listing__record__release"
+        )
+        .only("last_message_at", "buyer", *(f"listing__{path}" for path in SUMMARY_FIELD_PATHS))
         .annotate(
             unread_count=build_unread_count(viewer_id),
             last_text=Subquery(last_message.values("text")),
             last_author_id=Subquery(last_message.values("author_id")),
         )
     )
+
+
+def get_thread_page(*, viewer_id: UUID, limit: int, cursor: str | None = None) -> dict[str, Any]:
+    """Return a page of the visible threads that have had a message, latest first."""
+    threads = get_visible_threads(viewer_id).filter(last_message_at__isnull=False)
+    page = get_page(
+        threads.values("id", "last_message_at"),
+        sort_field="last_message_at",
+        limit=limit,
+        cursor=cursor,
+    )
+    return load_page_rows(page, add_thread_details(Thread.objects.all(), viewer_id))
 
 
 def count_unread_messages(viewer_id: UUID) -> int:

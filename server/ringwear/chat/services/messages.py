@@ -65,7 +65,7 @@ def encode_message_event(message: Message) -> str:
 
 def broadcast_message(message: Message) -> None:
     """The event carries the encoded frame and who must not get it, so a socket needs no query."""
-    # In a thread, a block either refuses the message or gives way to an open deal.
+    # A thread excludes nobody: check_membership has already applied its rule for blocks.
     is_in_room = Room.objects.filter(pk=message.conversation_id).exists()
     excluded_user_ids = get_blocked_user_ids(message.author_id) if is_in_room else []
     event = {

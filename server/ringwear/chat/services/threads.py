@@ -41,7 +41,7 @@ def open_thread(*, listing_id: UUID, user_id: UUID, counterparty_id: UUID) -> Th
 
 
 def mark_thread_read(thread: Thread, *, user_id: UUID, number: int) -> None:
-    """Mark the messages up to number as read. The marker never moves back."""
+    """Mark the messages up to number as read. last_read_number never decreases."""
     number = min(number, thread.last_number)
     thread.memberships.filter(user_id=user_id, last_read_number__lt=number).update(
         last_read_number=number

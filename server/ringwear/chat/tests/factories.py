@@ -27,11 +27,11 @@ class MessageFactory(factory.django.DjangoModelFactory):
     conversation = factory.SubFactory(RoomFactory)
     author = factory.SubFactory(UserFactory)
     text = "Which pressing is that?"
-    number = factory.LazyAttribute(lambda message: take_number(message.conversation))
+    number = factory.LazyAttribute(lambda message: allocate_number(message.conversation))
     version = factory.SelfAttribute("number")
 
 
-def take_number(conversation):
+def allocate_number(conversation):
     conversation.refresh_from_db()
     conversation.last_number += 1
     conversation.save()

@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from ringwear.accounts.models import Block, User
+from ringwear.accounts.models import User
 from ringwear.accounts.tests.factories import UserFactory
 from ringwear.chat.errors import NotMemberError
 from ringwear.chat.selectors import conversations
@@ -11,6 +11,7 @@ from ringwear.chat.tests.factories import MessageFactory, RoomFactory, send_text
 from ringwear.common.errors import IdConflictError
 from ringwear.common.tests.concurrency import run_concurrently
 from ringwear.common.tests.queries import count_queries
+from ringwear.social.tests.factories import create_block
 
 
 def get_history(client, room, **query):
@@ -33,7 +34,7 @@ def test_simultaneous_messages_get_consecutive_numbers(transactional_db, room, u
 def test_a_repeated_id_saves_nothing(room, user):
     message = send_text(room, user, "First")
     send_message(id=message.id, conversation_id=room.id, author_id=user.id, text="Second")
-    assert [each.text for each in room.messages.all()] == ["First"]
+    assert [saved_message.text for saved_message in room.messages.all()] == ["First"]
 
 
 def test_the_id_of_another_users_message_is_refused(room, user, other_user):
@@ -64,7 +65,7 @@ def test_changes_hold_later_messages_and_removals(client, room):
     MessageFactory(conversation=room)
     remove_message(first.id)
     changes = get_changes(client, room, after=2)
-    assert [(each["number"], each["is_removed"]) for each in changes["results"]] == [
+    assert [(message["number"], message["is_removed"]) for message in changes["results"]] == [
         (3, False),
         (1, True),
     ]
@@ -79,13 +80,12 @@ def test_changes_come_in_pages(client, room, monkeypatch):
     assert (list_numbers(second_page), second_page["has_more"]) == ([3], False)
 
 
-@pytest.mark.parametrize("is_viewer_blocker", [True, False])
+@pytest.mark.parametrize("is_user_blocker", [True, False])
 def test_a_block_hides_messages_but_not_their_numbers(
-    client, room, user, other_user, is_viewer_blocker
+    client, room, user, other_user, is_user_blocker
 ):
     send_text(room, other_user)
-    blocker, blocked = (user, other_user) if is_viewer_blocker else (other_user, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, other_user, is_user_blocker=is_user_blocker)
     for page in [get_history(client, room), get_changes(client, room, after=0)]:
         assert (page["results"], page["last_number"]) == ([], 1)
 

@@ -18,6 +18,7 @@ from ringwear.chat.tests.factories import RoomFactory, create_room_with
 from ringwear.common.genres import GENRES
 from ringwear.common.tests.concurrency import run_concurrently
 from ringwear.common.tests.queries import count_queries
+from ringwear.social.tests.factories import create_block
 
 
 def list_handles(client, room, query=""):
@@ -71,13 +72,12 @@ def test_a_suspended_user_cannot_join(room):
 def test_the_list_can_be_limited_to_joined_rooms(client, room):
     RoomFactory()
     rooms = client.get("/rooms?is_member=true").json()["results"]
-    assert [each["id"] for each in rooms] == [str(room.id)]
+    assert [joined_room["id"] for joined_room in rooms] == [str(room.id)]
 
 
-@pytest.mark.parametrize("is_viewer_blocker", [True, False])
-def test_a_block_hides_a_member(client, room, user, other_user, is_viewer_blocker):
-    blocker, blocked = (user, other_user) if is_viewer_blocker else (other_user, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_a_block_hides_a_member(client, room, user, other_user, is_user_blocker):
+    create_block(user, other_user, is_user_blocker=is_user_blocker)
     assert list_handles(client, room) == [user.handle]
 
 

@@ -5,7 +5,7 @@ import pytest
 from django.db.backends.utils import CursorWrapper
 from rest_framework_simplejwt.tokens import AccessToken
 
-from ringwear.accounts.models import Block, Session, User
+from ringwear.accounts.models import Session, User
 from ringwear.accounts.tests.factories import UserFactory
 from ringwear.chat import presence
 from ringwear.chat.models import MAX_MESSAGE_LENGTH, Message
@@ -18,6 +18,7 @@ from ringwear.chat.services.sockets import disconnect_user
 from ringwear.chat.tests.factories import RoomFactory, create_thread, send_text
 from ringwear.chat.tests.sockets import open_chat_client, run_server_process
 from ringwear.market.tests.factories import ListingFactory
+from ringwear.social.tests.factories import create_block
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -97,11 +98,10 @@ def test_delivery_runs_no_query_per_recipient(connect, room, user, monkeypatch):
     assert count_delivery_queries([connect(user, room) for _ in range(20)]) == expected_count
 
 
-@pytest.mark.parametrize("is_reader_blocker", [True, False])
-def test_a_block_applies_to_an_open_socket(connect, room, user, other_user, is_reader_blocker):
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_a_block_applies_to_an_open_socket(connect, room, user, other_user, is_user_blocker):
     reader = connect(user, room)
-    blocker, blocked = (user, other_user) if is_reader_blocker else (other_user, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, other_user, is_user_blocker=is_user_blocker)
     send_text(room, other_user, "Hidden")
     send_text(room, user, "Shown")
     assert reader.receive_text() == "Shown"
@@ -121,7 +121,7 @@ def test_leaving_the_room_closes_an_open_socket(connect, room, user):
     assert reader.receive_close_code() == CloseCode.ACCESS_CHANGED
 
 
-def test_disconnect_user_spares_other_users(connect, room, user, other_user):
+def test_disconnect_user_keeps_other_users_connected(connect, room, user, other_user):
     reader = connect(other_user, room)
     disconnect_user(user.id)
     send_text(room, user, "Still there")
@@ -207,18 +207,18 @@ def test_messages_above_the_rate_are_refused(connect, room, user, monkeypatch):
     assert Message.objects.count() == 2
 
 
-def test_presence_follows_arrivals_and_departures(connect, room, user, other_user):
-    watcher = connect(user, room)
-    visitor = connect(other_user, room)
-    while watcher.receive("presence")["here_count"] != 2:
+def test_presence_is_updated_on_join_and_disconnect(connect, room, user, other_user):
+    first_client = connect(user, room)
+    second_client = connect(other_user, room)
+    while first_client.receive("presence")["here_count"] != 2:
         pass
-    visitor.websocket.close()
-    while watcher.receive("presence")["here_count"] != 1:
+    second_client.websocket.close()
+    while first_client.receive("presence")["here_count"] != 1:
         pass
     assert presence.get_present_user_ids(room.id) == [user.id]
 
 
-def test_many_arrivals_schedule_one_presence_event(connect, room, monkeypatch):
+def test_many_joins_schedule_one_presence_event(connect, room, monkeypatch):
     monkeypatch.setattr(presence, "ANNOUNCEMENT_INTERVAL_MS", 3_600_000)
     earlier_announcements = set(pending_announcements)
     for member in UserFactory.create_batch(5):

@@ -14,6 +14,7 @@ from ringwear.common.tests.queries import count_queries
 from ringwear.market.models.orders import Order
 from ringwear.market.models.trades import Trade
 from ringwear.market.tests.factories import ListingFactory
+from ringwear.social.tests.factories import create_block
 
 
 @pytest.fixture
@@ -42,7 +43,7 @@ def create_trade(listing, proposer, state):
     Trade.objects.create(listing=listing, proposer=proposer, receiver=listing.seller, state=state)
 
 
-def get_unread_count(client):
+def fetch_unread_count(client):
     return client.get("/threads/unread-count").json()["count"]
 
 
@@ -99,7 +100,7 @@ def test_the_list_has_the_latest_thread_first_and_no_empty_one(client, user, thr
     send_text(create_thread(ListingFactory(), user), user, "Earlier")
     send_text(thread, user, "Later")
     threads = client.get("/threads").json()["results"]
-    assert [each["last_text"] for each in threads] == ["Later", "Earlier"]
+    assert [summary["last_text"] for summary in threads] == ["Later", "Earlier"]
 
 
 def test_unread_counts_leave_out_own_and_removed_messages(client, user, listing, thread):
@@ -107,30 +108,31 @@ def test_unread_counts_leave_out_own_and_removed_messages(client, user, listing,
     send_text(thread, listing.seller)
     remove_message(send_text(thread, listing.seller).id)
     assert client.get(f"/threads/{thread.id}").json()["unread_count"] == 1
-    assert get_unread_count(client) == 1
+    assert fetch_unread_count(client) == 1
 
 
-def test_the_read_marker_never_moves_back(client, listing, thread):
+def test_the_read_number_never_decreases(client, listing, thread):
     for _ in range(3):
         send_text(thread, listing.seller)
     for number in [2, 1]:
         client.post(f"/threads/{thread.id}/read", {"number": number})
-    assert get_unread_count(client) == 1
+    assert fetch_unread_count(client) == 1
 
 
 def test_future_messages_cannot_be_marked_read(client, listing, thread):
     client.post(f"/threads/{thread.id}/read", {"number": 99})
     send_text(thread, listing.seller)
-    assert get_unread_count(client) == 1
+    assert fetch_unread_count(client) == 1
 
 
-@pytest.mark.parametrize("is_buyer_blocker", [True, False])
-def test_a_block_cuts_off_a_thread(client, user, listing, thread, is_buyer_blocker):
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_a_block_hides_a_thread_and_refuses_messages(
+    client, user, listing, thread, is_user_blocker
+):
     send_text(thread, listing.seller)
-    blocker, blocked = (user, listing.seller) if is_buyer_blocker else (listing.seller, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, listing.seller, is_user_blocker=is_user_blocker)
     assert client.get("/threads").json()["results"] == []
-    assert get_unread_count(client) == 0
+    assert fetch_unread_count(client) == 0
     assert post_thread(client, listing, listing.seller).status_code == 404
     with pytest.raises(NotMemberError):
         send_text(thread, user)
@@ -152,7 +154,9 @@ def test_an_open_deal_keeps_a_thread_across_a_block(client, user, listing, creat
 @pytest.mark.parametrize(
     ("create_deal", "state"), [(create_order, "completed"), (create_trade, "proposed")]
 )
-def test_other_deals_do_not_outweigh_a_block(client, user, listing, thread, create_deal, state):
+def test_a_deal_that_is_not_open_does_not_override_a_block(
+    client, user, listing, thread, create_deal, state
+):
     create_deal(listing, user, state)
     Block.objects.create(blocker=listing.seller, blocked=user)
     assert client.get(f"/threads/{thread.id}").status_code == 404

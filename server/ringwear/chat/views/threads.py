@@ -7,8 +7,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from ringwear.chat.selectors.threads import (
+    add_thread_details,
     count_unread_messages,
-    get_thread_summaries,
+    get_thread_page,
     get_visible_threads,
 )
 from ringwear.chat.serializers.threads import (
@@ -20,15 +21,16 @@ from ringwear.chat.serializers.threads import (
 )
 from ringwear.chat.services.threads import mark_thread_read, open_thread
 from ringwear.common.callers import get_user_id
-from ringwear.common.pagination import PageQuerySerializer, get_page
+from ringwear.common.pagination import PageQuerySerializer
 from ringwear.common.rate_limits import enforce_rate_limit
 
-OPEN_RATE = "120/hour"
+OPEN_THREAD_RATE = "120/hour"
 
 
 def build_thread_response(request: Request, thread_id: UUID) -> Response:
-    thread = get_object_or_404(get_thread_summaries(get_user_id(request)), pk=thread_id)
-    return Response(ThreadSerializer(thread).data)
+    viewer_id = get_user_id(request)
+    threads = add_thread_details(get_visible_threads(viewer_id), viewer_id)
+    return Response(ThreadSerializer(get_object_or_404(threads, pk=thread_id)).data)
 
 
 class ThreadListView(APIView):
@@ -40,8 +42,7 @@ class ThreadListView(APIView):
     def get(self, request: Request) -> Response:
         """List the caller's threads that have had a message, latest first."""
         query = PageQuerySerializer.parse(request.query_params)
-        threads = get_thread_summaries(get_user_id(request)).filter(last_message_at__isnull=False)
-        page = get_page(threads, sort_field="last_message_at", **query)
+        page = get_thread_page(viewer_id=get_user_id(request), **query)
         return Response(ThreadPageSerializer(page).data)
 
     @extend_schema(
@@ -51,7 +52,7 @@ class ThreadListView(APIView):
         """Return the one thread of this listing and counterparty, creating it on first use."""
         fields = ThreadOpenSerializer.parse(request.data)
         user_id = get_user_id(request)
-        enforce_rate_limit(OPEN_RATE, action="open_thread", subject=user_id)
+        enforce_rate_limit(OPEN_THREAD_RATE, action="open_thread", subject=user_id)
         return build_thread_response(request, open_thread(user_id=user_id, **fields).id)
 
 

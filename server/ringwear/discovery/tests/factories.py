@@ -1,4 +1,3 @@
-from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import UserFactory
 from ringwear.catalog.tests.factories import ReleaseFactory
 from ringwear.collection.tests.factories import RecordFactory
@@ -20,8 +19,3 @@ def create_public_release(**fields):
     release = ReleaseFactory(**fields)
     add_copy(UserFactory(collection_public=True), release)
     return release
-
-
-def create_block(user, other_user, *, is_user_blocker):
-    blocker, blocked = (user, other_user) if is_user_blocker else (other_user, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)

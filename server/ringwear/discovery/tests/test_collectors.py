@@ -3,8 +3,8 @@ from django.utils import timezone
 
 from ringwear.accounts.tests.factories import UserFactory
 from ringwear.catalog.tests.factories import ReleaseFactory
-from ringwear.discovery.tests.factories import add_artists, add_copy, create_block
-from ringwear.social.tests.factories import FollowFactory
+from ringwear.discovery.tests.factories import add_artists, add_copy
+from ringwear.social.tests.factories import FollowFactory, create_block
 
 
 def get_collectors(client):

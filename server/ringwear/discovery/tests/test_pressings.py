@@ -5,9 +5,9 @@ from ringwear.common.tests.queries import count_queries
 from ringwear.discovery.tests.factories import (
     add_artists,
     add_copy,
-    create_block,
     create_public_release,
 )
+from ringwear.social.tests.factories import create_block
 
 
 def get_pressings(client):

@@ -7,8 +7,7 @@ from ringwear.accounts.tests.factories import UserFactory
 from ringwear.catalog.tests.factories import ReleaseFactory
 from ringwear.chat.tests.factories import RoomFactory
 from ringwear.common.tests.queries import count_queries
-from ringwear.discovery.tests.factories import create_block
-from ringwear.social.tests.factories import FollowFactory
+from ringwear.social.tests.factories import FollowFactory, create_block
 
 
 def search_text(client, text):

@@ -16,7 +16,8 @@ def create_logged_room(
     """Create a room. A repeated id is a conflict unless moderator_id created that room."""
     kind = ModerationActionKind.ROOM_CREATED
     if Room.objects.filter(id=id).exists():
-        if ModerationAction.objects.filter(moderator_id=moderator_id, kind=kind, target_id=id):
+        actions = ModerationAction.objects.filter(moderator_id=moderator_id, kind=kind)
+        if actions.filter(target_id=id).exists():
             return
         raise IdConflictError
     create_room(id=id, name=name, topic=topic, genres=genres)

@@ -2,7 +2,7 @@ import uuid
 
 import pytest
 
-from ringwear.accounts.tests.factories import UserFactory, create_client
+from ringwear.accounts.tests.factories import create_client
 from ringwear.catalog.tests.factories import ReleaseFactory
 from ringwear.collection.models import Record
 from ringwear.common.tests.queries import count_queries
@@ -18,11 +18,6 @@ from ringwear.payments.models import Payout
 from ringwear.valuations.models import Sale
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def moderator():
-    return UserFactory(role="moderator")
 
 
 @pytest.fixture

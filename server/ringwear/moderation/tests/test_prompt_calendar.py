@@ -1,14 +1,7 @@
-from datetime import timedelta
-
 import pytest
-from django.utils import timezone
 
 from ringwear.social.prompt_rotation import get_rotation_text
-from ringwear.social.tests.factories import PostFactory, PromptFactory
-
-
-def get_date(day_offset=0):
-    return timezone.now().date() + timedelta(days=day_offset)
+from ringwear.social.tests.factories import PostFactory, PromptFactory, get_date
 
 
 def put_prompt(client, date, text="Best B-side?"):

@@ -17,7 +17,7 @@ from ringwear.moderation.tests.reporting import (
     post_report,
 )
 from ringwear.social.models import Post
-from ringwear.social.tests.factories import CommentFactory, PostFactory
+from ringwear.social.tests.factories import CommentFactory, PostFactory, create_block
 
 for_each_target_type = pytest.mark.parametrize("target_type", TARGET_FACTORIES)
 
@@ -40,12 +40,11 @@ def test_own_content_cannot_be_reported(client, user, target_type):
 
 
 @for_each_target_type
-@pytest.mark.parametrize("is_reporter_blocker", [True, False])
-def test_content_across_a_block_can_be_reported(client, user, target_type, is_reporter_blocker):
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_content_across_a_block_can_be_reported(client, user, target_type, is_user_blocker):
     author = UserFactory()
     target = TARGET_FACTORIES[target_type](author)
-    blocker, blocked = (user, author) if is_reporter_blocker else (author, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, author, is_user_blocker=is_user_blocker)
 
     assert post_report(client, target_type, target).status_code == 201
 

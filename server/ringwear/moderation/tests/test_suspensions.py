@@ -12,14 +12,14 @@ from ringwear.social.models import Post
 from ringwear.social.tests.factories import PostFactory
 
 
-def suspend_over_profile(moderator_client, user):
+def report_and_suspend_user(moderator_client, user):
     return post_decision(moderator_client, create_case("user", user), "suspend")
 
 
 def test_suspension_hides_the_user_and_tells_them(moderator_client, client):
     author = UserFactory()
 
-    suspend_over_profile(moderator_client, author)
+    report_and_suspend_user(moderator_client, author)
 
     assert client.get(f"/users/{author.handle}").status_code == 404
     assert get_notification_kinds(author) == ["account_suspended"]
@@ -44,14 +44,14 @@ def test_suspension_withdraws_active_listings_and_keeps_a_reserved_one(moderator
 
 def test_suspension_closes_the_sockets_of_the_user(moderator_client, user):
     with patch("ringwear.moderation.services.suspensions.disconnect_user") as disconnect_user:
-        suspend_over_profile(moderator_client, user)
+        report_and_suspend_user(moderator_client, user)
 
     disconnect_user.assert_called_once_with(user.id)
 
 
 def test_second_suspension_does_not_notify_again(moderator_client, user):
     case = create_case("post", PostFactory(author=user))
-    suspend_over_profile(moderator_client, user)
+    report_and_suspend_user(moderator_client, user)
 
     post_decision(moderator_client, case, "suspend")
 
@@ -59,13 +59,13 @@ def test_second_suspension_does_not_notify_again(moderator_client, user):
 
 
 def test_moderator_cannot_be_suspended(moderator_client):
-    response = suspend_over_profile(moderator_client, UserFactory(role="moderator"))
+    response = report_and_suspend_user(moderator_client, UserFactory(role="moderator"))
 
     assert (response.status_code, response.data["code"]) == (409, "moderator_not_suspendable")
 
 
 def test_list_holds_only_suspended_users(moderator_client, user):
-    suspend_over_profile(moderator_client, user)
+    report_and_suspend_user(moderator_client, user)
 
     results = moderator_client.get("/moderation/suspensions").data["results"]
 
@@ -74,7 +74,7 @@ def test_list_holds_only_suspended_users(moderator_client, user):
 
 def test_lifting_restores_the_profile(moderator_client, client):
     author = UserFactory(bio="Dub and roots")
-    suspend_over_profile(moderator_client, author)
+    report_and_suspend_user(moderator_client, author)
 
     moderator_client.delete(f"/moderation/suspensions/{author.id}")
 

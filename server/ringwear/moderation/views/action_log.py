@@ -10,7 +10,7 @@ from ringwear.moderation.serializers.action_log import ModerationActionPageSeria
 
 
 class ActionListView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(
         operation_id="list_moderation_actions",

@@ -14,7 +14,7 @@ from ringwear.moderation.services.decisions import decide_case
 
 
 class CaseListView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(
         operation_id="list_report_cases",
@@ -30,7 +30,7 @@ class CaseListView(APIView):
 
 
 class CaseDecisionView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(
         operation_id="decide_report_case", request=CaseDecisionSerializer, responses={204: None}

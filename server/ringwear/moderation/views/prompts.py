@@ -27,7 +27,7 @@ def parse_calendar_date(text: str) -> datetime.date:
 
 
 class PromptCalendarView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(
         operation_id="list_calendar_prompts",
@@ -49,7 +49,7 @@ class PromptCalendarView(APIView):
 
 @extend_schema(parameters=[OpenApiParameter("date", OpenApiTypes.DATE, OpenApiParameter.PATH)])
 class CalendarPromptView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(operation_id="get_calendar_prompt", responses=CalendarPromptSerializer)
     def get(self, request: Request, date: str) -> Response:

@@ -10,7 +10,7 @@ from ringwear.moderation.services.reports import create_report
 
 
 class ReportListView(APIView):
-    permission_classes = [CanParticipate]
+    permission_classes = (CanParticipate,)
 
     @extend_schema(
         operation_id="create_report",

@@ -12,7 +12,7 @@ from ringwear.moderation.services.rooms import create_logged_room
 
 
 class RoomCreateView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(
         operation_id="create_room", request=RoomCreateSerializer, responses={201: RoomSerializer}

@@ -14,7 +14,7 @@ from ringwear.moderation.services.suspensions import lift_suspension
 
 
 class SuspensionListView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(
         operation_id="list_suspensions",
@@ -28,7 +28,7 @@ class SuspensionListView(APIView):
 
 
 class SuspensionView(APIView):
-    permission_classes = [IsModerator]
+    permission_classes = (IsModerator,)
 
     @extend_schema(operation_id="lift_suspension", responses={204: None})
     def delete(self, request: Request, user_id: UUID) -> Response:

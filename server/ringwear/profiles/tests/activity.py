@@ -49,16 +49,16 @@ MARKER = "private_marker"
 
 def create_active_user(gateway, fake_discogs):
     """Return a user with rows in every table, and nothing that blocks their deletion."""
-    user = UserFactory(handle="leaving_user", role=Role.MODERATOR)
+    user = UserFactory(handle="deleted_user", role=Role.MODERATOR)
     other_user = UserFactory()
     moderator = UserFactory(role=Role.MODERATOR)
     set_up_account(user, fake_discogs)
     build_collection(user)
-    use_feed(user, other_user)
-    use_chat(user, other_user)
+    create_feed_activity(user, other_user)
+    create_chat_activity(user, other_user)
     complete_orders(user, other_user, moderator, gateway)
     complete_trades(user, other_user)
-    exchange_reports(user, other_user, moderator)
+    create_reports(user, other_user, moderator)
     block_user(blocker_id=user.id, handle=UserFactory().handle)
     block_user(blocker_id=UserFactory().id, handle=user.handle)
     return user
@@ -101,7 +101,7 @@ def build_collection(user):
     create_snapshots()
 
 
-def use_feed(user, other_user):
+def create_feed_activity(user, other_user):
     photo_id = upload_photo(user).id
     own_post = create_post(author_id=user.id, post_id=uuid4(), text=MARKER, photo_id=photo_id)
     other_post = create_post(author_id=other_user.id, post_id=uuid4(), text="Side B first.")
@@ -129,7 +129,7 @@ def list_record(user):
     return Listing.objects.get(id=listing_id)
 
 
-def use_chat(user, other_user):
+def create_chat_activity(user, other_user):
     room = create_room(id=uuid4(), name="Jazz", topic="Jazz", genres=["Jazz"])
     join_room(room_id=room.id, user_id=user.id)
     send_message(id=uuid4(), conversation_id=room.id, author_id=user.id, text=MARKER)
@@ -200,7 +200,7 @@ def report_profile(reporter, user, reason=MARKER):
     return ReportCase.objects.get(target_id=user.id)
 
 
-def exchange_reports(user, other_user, moderator):
+def create_reports(user, other_user, moderator):
     """Leave an open and a closed report about user, one by user, and a decision by user."""
     case = report_profile(other_user, user)
     decide_case(moderator_id=moderator.id, case_id=case.id, decision="dismiss")

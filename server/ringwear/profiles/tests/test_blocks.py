@@ -5,7 +5,7 @@ from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.common.tests.concurrency import run_concurrently
 from ringwear.common.tests.queries import count_queries
 from ringwear.social.models import Follow
-from ringwear.social.tests.factories import FollowFactory
+from ringwear.social.tests.factories import FollowFactory, create_block
 
 
 @pytest.fixture
@@ -13,7 +13,7 @@ def theo(db):
     return UserFactory(handle="theo", collection_public=True)
 
 
-@pytest.mark.parametrize("is_caller_blocker", [True, False])
+@pytest.mark.parametrize("is_user_blocker", [True, False])
 @pytest.mark.parametrize(
     ("method", "path"),
     [
@@ -25,9 +25,8 @@ def theo(db):
         ("delete", "/follow"),
     ],
 )
-def test_block_hides_every_user_route(client, user, theo, is_caller_blocker, method, path):
-    blocker, blocked = (user, theo) if is_caller_blocker else (theo, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+def test_block_hides_every_user_route(client, user, theo, is_user_blocker, method, path):
+    create_block(user, theo, is_user_blocker=is_user_blocker)
 
     assert getattr(client, method)(f"/users/theo{path}").status_code == 404
 

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer
 from ringwear.profiles.selectors.blocks import get_block_page
-from ringwear.profiles.serializers.users import BlockPageSerializer
+from ringwear.profiles.serializers.blocks import BlockPageSerializer
 from ringwear.profiles.services.blocks import block_user, unblock_user
 
 

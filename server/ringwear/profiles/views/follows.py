@@ -8,12 +8,12 @@ from ringwear.accounts.selectors import get_visible_user
 from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import PageQuerySerializer
 from ringwear.profiles.selectors.follows import FollowSide, get_follow_page
-from ringwear.profiles.serializers.users import FollowPageSerializer
+from ringwear.profiles.serializers.follows import FollowPageSerializer
 from ringwear.social.services.follows import follow_user, unfollow_user
 
 
 class FollowView(APIView):
-    permission_classes = [CanParticipate]
+    permission_classes = (CanParticipate,)
 
     @extend_schema(operation_id="follow_user", request=None, responses={204: None})
     def put(self, request: Request, handle: str) -> Response:

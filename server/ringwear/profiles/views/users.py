@@ -8,11 +8,11 @@ from ringwear.common.callers import get_user_id
 from ringwear.common.pagination import get_page
 from ringwear.profiles.selectors.records import get_public_records
 from ringwear.profiles.selectors.users import get_profile
-from ringwear.profiles.serializers.users import (
-    ProfileSerializer,
+from ringwear.profiles.serializers.records import (
     PublicRecordPageSerializer,
     PublicRecordQuerySerializer,
 )
+from ringwear.profiles.serializers.users import ProfileSerializer
 
 
 class ProfileView(APIView):

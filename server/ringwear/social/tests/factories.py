@@ -1,7 +1,9 @@
 from datetime import date, timedelta
 
 import factory
+from django.utils import timezone
 
+from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import UserFactory
 from ringwear.social.models import Comment, Follow, Post, Prompt
 
@@ -37,3 +39,12 @@ class CommentFactory(factory.django.DjangoModelFactory):
     post = factory.SubFactory(PostFactory)
     author = factory.SubFactory(UserFactory)
     text = "That pressing sounds wonderful."
+
+
+def create_block(user, other_user, *, is_user_blocker):
+    blocker, blocked = (user, other_user) if is_user_blocker else (other_user, user)
+    Block.objects.create(blocker=blocker, blocked=blocked)
+
+
+def get_date(day_offset=0):
+    return timezone.now().date() + timedelta(days=day_offset)

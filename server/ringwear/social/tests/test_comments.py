@@ -7,7 +7,7 @@ from ringwear.accounts.models import Block
 from ringwear.common.tests.queries import count_queries
 from ringwear.media.tests.factories import MediaFactory
 from ringwear.notifications.models import Notification
-from ringwear.social.tests.factories import CommentFactory, PostFactory
+from ringwear.social.tests.factories import CommentFactory, PostFactory, create_block
 
 
 @pytest.fixture
@@ -80,11 +80,10 @@ def test_only_its_author_deletes_a_comment(client):
     assert client.delete(f"/comments/{CommentFactory().id}").status_code == 404
 
 
-@pytest.mark.parametrize("is_caller_blocker", [True, False])
-def test_block_hides_comments_on_a_third_users_post(client, user, post, is_caller_blocker):
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_block_hides_comments_on_a_third_users_post(client, user, post, is_user_blocker):
     author = CommentFactory(post=post).author
-    blocker, blocked = (user, author) if is_caller_blocker else (author, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, author, is_user_blocker=is_user_blocker)
 
     assert list_comment_texts(client, post) == []
 

@@ -4,11 +4,10 @@ from random import Random
 import pytest
 from django.utils import timezone
 
-from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import UserFactory
 from ringwear.common.tests.queries import count_queries
 from ringwear.media.tests.factories import MediaFactory
-from ringwear.social.tests.factories import FollowFactory, PostFactory, PromptFactory
+from ringwear.social.tests.factories import FollowFactory, PostFactory, PromptFactory, create_block
 
 
 @pytest.fixture
@@ -84,11 +83,10 @@ def test_feed_omits_a_suspended_followee(client, user):
     assert list_post_ids(client) == []
 
 
-@pytest.mark.parametrize("is_caller_blocker", [True, False])
-def test_block_hides_posts_from_every_list(client, user, followee, is_caller_blocker):
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_block_hides_posts_from_every_list(client, user, followee, is_user_blocker):
     post = PostFactory(author=followee, prompt=PromptFactory())
-    blocker, blocked = (user, followee) if is_caller_blocker else (followee, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, followee, is_user_blocker=is_user_blocker)
 
     assert list_post_ids(client) == []
     assert list_post_ids(client, prompt_id=post.prompt_id) == []

@@ -4,14 +4,13 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from ringwear.accounts.models import Block
 from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.collection.tests.factories import RecordFactory
 from ringwear.media.tests.factories import MediaFactory
 from ringwear.notifications.models import Notification
 from ringwear.social.models import Post
 from ringwear.social.services.posts import hide_post, restore_post
-from ringwear.social.tests.factories import PostFactory, PromptFactory
+from ringwear.social.tests.factories import PostFactory, PromptFactory, create_block
 
 
 def send_post(client, **fields):
@@ -151,10 +150,9 @@ def test_restored_post_is_visible_again(client):
     assert request_every_post_route(client, post) == {200, 201}
 
 
-@pytest.mark.parametrize("is_caller_blocker", [True, False])
-def test_block_hides_a_post_on_every_route(client, user, is_caller_blocker):
+@pytest.mark.parametrize("is_user_blocker", [True, False])
+def test_block_hides_a_post_on_every_route(client, user, is_user_blocker):
     post = PostFactory()
-    blocker, blocked = (user, post.author) if is_caller_blocker else (post.author, user)
-    Block.objects.create(blocker=blocker, blocked=blocked)
+    create_block(user, post.author, is_user_blocker=is_user_blocker)
 
     assert request_every_post_route(client, post) == {404}

@@ -1,16 +1,9 @@
-from datetime import timedelta
-
 import pytest
-from django.utils import timezone
 
 from ringwear.social.errors import PromptAnsweredError
 from ringwear.social.prompt_rotation import ROTATION
 from ringwear.social.services.prompts import clear_prompt, get_prompt_calendar, set_prompt
-from ringwear.social.tests.factories import PostFactory, PromptFactory
-
-
-def get_date(day_offset=0):
-    return timezone.now().date() + timedelta(days=day_offset)
+from ringwear.social.tests.factories import PostFactory, PromptFactory, get_date
 
 
 def fetch_daily_prompt(client, day_offset=0):

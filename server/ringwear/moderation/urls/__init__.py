@@ -1,3 +1,0 @@
-from ringwear.moderation.urls import community, market
-
-urlpatterns = [*community.urlpatterns, *market.urlpatterns]
