@@ -138,6 +138,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "ringwear.common.negotiation.IgnoreAcceptNegotiation",
     "DEFAULT_SCHEMA_CLASS": "ringwear.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "ringwear.common.errors.handle_api_exception",
     "NUM_PROXIES": PROXY_COUNT,

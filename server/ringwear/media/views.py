@@ -1,5 +1,3 @@
-from typing import Any
-
 from django.core.files.storage import default_storage
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
@@ -40,7 +38,3 @@ class MediaFileView(PublicView):
             raise NotFound from error
         headers = {"Cache-Control": "private, max-age=31536000, immutable"}
         return HttpResponse(content, content_type="image/jpeg", headers=headers)
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # Image loaders send `Accept: image/*`, which no JSON renderer satisfies.
-        return super().perform_content_negotiation(request, force=True)

@@ -2,14 +2,14 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import timedelta
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from statistics import median
 
+from ringwear.common.money import round_to_cents
 from ringwear.valuations.models import GRADES
 
 SALE_WINDOW = timedelta(days=90)
 MINIMUM_SALE_COUNT = 3
-CENT = Decimal("0.01")
 
 Prices = list[Decimal | None]
 
@@ -23,6 +23,6 @@ def resolve_prices(
     for index, grade in enumerate(GRADES):
         sale_prices = sale_prices_by_grade.get(grade, [])
         if len(sale_prices) >= MINIMUM_SALE_COUNT:
-            prices[index] = median(sale_prices).quantize(CENT, rounding=ROUND_HALF_UP)
+            prices[index] = round_to_cents(median(sale_prices))
             sale_counts[index] = len(sale_prices)
     return prices, sale_counts

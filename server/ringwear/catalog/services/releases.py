@@ -6,7 +6,7 @@ interactive gets only the budget that imports leave (see `discogs.budget`).
 """
 
 from collections.abc import Iterable
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 from django.conf import settings
 from django.db import transaction
@@ -19,8 +19,8 @@ from ringwear.catalog.discogs.mapping import parse_release_details
 from ringwear.catalog.models import PRESSING_FIELD_NAMES, CoverChange, Release
 from ringwear.common.bulk import insert_rows
 from ringwear.common.grades import MediaGrade
+from ringwear.common.money import round_to_cents
 
-CENT = Decimal("0.01")
 # A record has no copy of these. Phones receive them with each of its versions.
 COVER_FIELD_NAMES = ["master_id", "cover_url", "thumbnail_url"]
 SUMMARY_FIELD_NAMES = [*PRESSING_FIELD_NAMES, *COVER_FIELD_NAMES]
@@ -93,7 +93,7 @@ def fetch_price_suggestions(release_id: int, *, is_interactive: bool) -> dict[Me
     """
     suggestions = client.fetch_suggestions(release_id, priority=get_priority(is_interactive))
     return {
-        grade: Decimal(str(suggestion["value"])).quantize(CENT, ROUND_HALF_UP)
+        grade: round_to_cents(Decimal(str(suggestion["value"])))
         for name, grade in MEDIA_GRADES_BY_NAME.items()
         if (suggestion := suggestions.get(name))
         and suggestion.get("currency") == settings.CURRENCY_CODE

@@ -1,5 +1,3 @@
-from typing import Any
-
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -23,7 +21,3 @@ class CollectionExportView(APIView):
             content_type="text/csv; charset=utf-8",
             headers={"Cache-Control": "no-store"},
         )
-
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # No JSON renderer satisfies `Accept: text/csv`.
-        return super().perform_content_negotiation(request, force=True)
