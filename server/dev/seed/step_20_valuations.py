@@ -7,7 +7,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from itertools import pairwise
 from math import ceil
 from random import Random
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from django.conf import settings
 from django.db.models import F
@@ -178,7 +178,7 @@ def create_snapshots(user: User, histories: dict[int, PriceHistory]) -> None:
     first_date, today = records[0].created_at.date(), timezone.localdate()
     snapshots = []
     total_value = Decimal(0)
-    states: dict[UUID, RecordState] = {}
+    states: dict[str, RecordState] = {}
     for day in map(date.fromordinal, range(first_date.toordinal(), today.toordinal())):
         changes = []
         for index, record in enumerate(records):
@@ -191,8 +191,9 @@ def create_snapshots(user: User, histories: dict[int, PriceHistory]) -> None:
             history = histories.get(record.release_id)
             value = history.get_value(day, grade) if history and grade else None
             state = RecordState(record.release_id, grade, value)
-            changes.append(RecordChange(record.id, states.get(record.id), state))
-            states[record.id] = state
+            record_id = str(record.id)
+            changes.append(RecordChange(record_id, states.get(record_id), state))
+            states[record_id] = state
         amounts = calculate_snapshot_amounts(total_value, changes)
         snapshots.append(
             ValueSnapshot(owner=user, date=day, currency=settings.CURRENCY_CODE, **amounts)

@@ -3,7 +3,6 @@
 from collections.abc import Iterable
 from decimal import Decimal
 from typing import NamedTuple
-from uuid import UUID
 
 CHANGE_FIELD_NAMES = [
     "price_change",
@@ -24,7 +23,7 @@ class RecordState(NamedTuple):
 class RecordChange(NamedTuple):
     """A state is None while the record is not in the collection."""
 
-    record_id: UUID
+    record_id: str
     previous: RecordState | None
     current: RecordState | None
 

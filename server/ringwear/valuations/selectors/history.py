@@ -5,7 +5,14 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import BigIntegerField, QuerySet
+from django.db.models import (
+    BigIntegerField,
+    BooleanField,
+    ExpressionWrapper,
+    Q,
+    QuerySet,
+    TextField,
+)
 from django.db.models.functions import Cast
 from django.utils import timezone
 
@@ -64,16 +71,21 @@ def list_changes(
     records: QuerySet[Record], baseline: SnapshotBaseline | None
 ) -> list[RecordChange]:
     """Return a change for each of records whose state differs from its state in baseline."""
-    rows = records.annotate(value=Cast(select_record_value() * 100, BigIntegerField())).values_list(
-        "id",
+    rows = records.values_list(
+        # As text, because building 10,000 UUID objects takes longer than the query.
+        Cast("id", TextField()),
         "deleted",
-        *RecordState._fields,
-        "baseline",
-        *(f"baseline__{name}" for name in RecordState._fields),
+        "release_id",
+        "media_grade",
+        Cast(select_record_value() * 100, BigIntegerField()),
+        ExpressionWrapper(Q(baseline__isnull=False), BooleanField()),
+        "baseline__release_id",
+        "baseline__media_grade",
+        "baseline__value",
     )
     changes = []
-    for record_id, is_deleted, release_id, grade, value, baseline_id, *previous_fields in rows:
-        previous = RecordState(*previous_fields) if baseline and baseline_id else None
+    for record_id, is_deleted, release_id, grade, value, has_previous, *previous_fields in rows:
+        previous = RecordState(*previous_fields) if baseline and has_previous else None
         current = None if is_deleted else RecordState(release_id, grade, value)
         if previous != current:
             changes.append(RecordChange(record_id, previous, current))

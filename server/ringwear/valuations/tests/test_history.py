@@ -222,7 +222,7 @@ record_states = st.none() | st.builds(
 
 
 @hypothesis_settings(derandomize=True, deadline=None, database=None)
-@given(changes=st.lists(st.builds(RecordChange, st.uuids(), record_states, record_states)))
+@given(changes=st.lists(st.builds(RecordChange, st.text(), record_states, record_states)))
 def test_changes_lead_to_the_sum_of_the_current_values(changes):
     previous_total = Decimal(sum(get_value(change.previous) for change in changes)) / 100
 
