@@ -3,7 +3,7 @@
 from bisect import bisect_right
 from dataclasses import dataclass
 from datetime import date, timedelta
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from itertools import pairwise
 from math import ceil
 from random import Random
@@ -17,6 +17,7 @@ from dev.fake_discogs.catalog.releases import generate_release
 from dev.fake_discogs.payloads import build_price_suggestions
 from ringwear.accounts.models import User
 from ringwear.collection.selectors import get_owned_records
+from ringwear.common.money import round_to_cents
 from ringwear.valuations.changes import RecordChange, RecordState, calculate_snapshot_amounts
 from ringwear.valuations.models import (
     GRADES,
@@ -29,7 +30,7 @@ from ringwear.valuations.models import (
     Valuation,
     ValueSnapshot,
 )
-from ringwear.valuations.rules import CENT, Prices
+from ringwear.valuations.rules import Prices
 from ringwear.valuations.selectors.collection_value import (
     get_collection_value,
     get_records_with_value,
@@ -96,7 +97,7 @@ def postpone_pricing(user: User, release_id: int) -> None:
 
 
 def round_price(price: float) -> Decimal:
-    return Decimal(str(price)).quantize(CENT, ROUND_HALF_UP)
+    return round_to_cents(Decimal(str(price)))
 
 
 def build_valuation(release_id: int) -> Valuation:

@@ -12,7 +12,7 @@ from ringwear.accounts.models import Block
 from ringwear.accounts.services.sessions import create_session
 from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.catalog.tests.factories import ReleaseFactory, link_account
-from ringwear.catalog.tests.test_links import authorize
+from ringwear.catalog.tests.test_links import authorize_link
 from ringwear.chat.tests.factories import MessageFactory, create_room_with, create_thread
 from ringwear.collection.tests.factories import GearFactory, SpinFactory
 from ringwear.imports.models import ImportJob
@@ -90,7 +90,7 @@ class Scenario:
 
     @cached_property
     def link_consent(self):
-        return authorize(create_client(self.owner))
+        return authorize_link(create_client(self.owner))
 
     @cached_property
     def photos(self):
