@@ -1,6 +1,6 @@
-import type { Account, CollectionRecord, Gear, Photo, Schemas, Spin } from '@/core/types';
+import type { Account, CollectionRecord, Gear, Schemas, Spin } from '@/core/types';
 import { FakeRouter } from '@dev/api/FakeRouter';
-import { buildAccount, buildGear, buildRecord } from '@dev/api/rows';
+import { buildAccount, buildGear, buildPhoto, buildRecord } from '@dev/api/rows';
 
 export interface FakeApiData {
   account?: Account;
@@ -8,10 +8,6 @@ export interface FakeApiData {
   gear?: Gear[];
   spins?: Spin[];
   valuations?: Schemas['ReleaseValuation'][];
-}
-
-function buildPhoto(id: string): Photo {
-  return { id, url: `https://api.test/${id}.jpg`, thumbnail_url: `https://api.test/${id}.jpg` };
 }
 
 /** Rows with the version at which each was last written. */

@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Photo, Schemas } from '@/core/types';
-
-export function buildPhoto(): Photo {
-  const id = randomUUID();
-  return { id, url: `https://api.test/${id}.jpg`, thumbnail_url: `https://api.test/${id}-s.jpg` };
-}
+import type { Schemas } from '@/core/types';
+import { buildPhoto } from '@dev/api/rows';
 
 /** By default another collector's active listing at 20.00, with shipping of 5.00. */
 export function buildListing(fields: Partial<Schemas['Listing']> = {}): Schemas['Listing'] {

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addLocalDays } from '@/core/localDate';
-import type { Account, CollectionRecord, Gear, Schemas, Spin } from '@/core/types';
+import type { Account, CollectionRecord, Gear, Photo, Schemas, Spin } from '@/core/types';
 
 const CREATED_AT = '2026-01-01T12:00:00Z';
 
@@ -60,6 +60,10 @@ export function buildRecord(fields: Partial<CollectionRecord> = {}): CollectionR
     photos: [],
     ...fields,
   };
+}
+
+export function buildPhoto(id: string = randomUUID()): Photo {
+  return { id, url: `https://api.test/${id}.jpg`, thumbnail_url: `https://api.test/${id}-s.jpg` };
 }
 
 export function buildGear(fields: Partial<Gear> = {}): Gear {

@@ -1,5 +1,5 @@
 import { listingFormSchema, toListingTerms } from '@/ui/market/listingFormSchema';
-import { buildPhoto } from '@dev/api/listingRows';
+import { buildPhoto } from '@dev/api/rows';
 
 const VALID_VALUES = {
   photos: [buildPhoto(), buildPhoto()],

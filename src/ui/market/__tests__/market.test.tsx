@@ -4,8 +4,8 @@ import { pressButton } from '@/testing/pressButton';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
-import { buildListing, buildPhoto } from '@dev/api/listingRows';
-import { buildRecord, buildValuation } from '@dev/api/rows';
+import { buildListing } from '@dev/api/listingRows';
+import { buildPhoto, buildRecord, buildValuation } from '@dev/api/rows';
 
 const record = buildRecord({
   media_grade: 'VG+',
