@@ -138,6 +138,14 @@ export class LocalCollection {
     });
   }
 
+  /** Returns the gear with the outbox's edits applied, but not its deletions. */
+  getGearBeforeDeletions(): Tables['gear'] {
+    const gearEdits = this.store
+      .getState()
+      .outbox.filter(({ operation: { type } }) => type === 'createGear' || type === 'updateGear');
+    return applyOutbox(this.cache.tables, gearEdits, this.photoFiles.getUri).gear;
+  }
+
   private publish(outbox: readonly OutboxEntry[]): void {
     const visibleEntries = outbox.filter(({ status }) => status !== 'failed');
     this.store.setState({

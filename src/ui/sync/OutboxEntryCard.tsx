@@ -6,6 +6,7 @@ import type { OutboxEntry } from '@/db/outbox';
 import { useCollection, useRepositories } from '@/hooks/useCollection';
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatDate, joinDetails } from '@/i18n/format';
+import { useUserData } from '@/providers/UserProvider';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
@@ -22,7 +23,7 @@ const TIME_FORMAT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '
 export function OutboxEntryCard({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
   const records = useCollection((state) => state.records);
-  const gear = useCollection((state) => state.gear);
+  const gear = useUserData().collection.getGearBeforeDeletions();
   const { subject, cover, enteredValues } = describeOperation(entry.operation, { records, gear });
   const isFailed = entry.status === 'failed';
   return (

@@ -5,7 +5,7 @@ import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
-import { buildRecord } from '@dev/api/rows';
+import { buildGear, buildRecord } from '@dev/api/rows';
 
 const record = buildRecord();
 let api;
@@ -31,6 +31,19 @@ test('an edit made offline is listed as waiting', async () => {
 
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
   expect(screen.getByText('Blue Hours')).toBeOnTheScreen();
+});
+
+test('gear that was deleted offline keeps its name', async () => {
+  const gear = buildGear({ brand: 'Rega', model: 'Planar 3' });
+  api = new FakeApi({ gear: [gear] });
+  const device = await openDevice(api);
+  await device.sync();
+  await device.gear.remove(gear.id);
+  api.isReachable = false;
+
+  await renderApp('/sync', api, device.services);
+
+  expect(screen.getByText('Rega Planar 3')).toBeOnTheScreen();
 });
 
 test('a refused edit shows the reason and what was typed', async () => {
