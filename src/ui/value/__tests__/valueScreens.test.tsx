@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { addLocalDays } from '@/core/localDate';
 import { getUtcDate } from '@/core/valueHistory';
@@ -72,6 +72,25 @@ describe('the Value screen', () => {
     await renderApp('/value', createApi([GRADED]));
 
     expect(screen.getByRole('img', { name: /from \$20 on .* to \$70 today/ })).toBeOnTheScreen();
+  });
+
+  test('ends the date axis with “Today”', async () => {
+    await renderApp('/value', createApi([GRADED]));
+
+    expect(screen.getByText('Today')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the latest point “Today”', 0, 2],
+    ['no earlier point “Today”', 1, 1],
+  ])('labels %s while it is touched', async (_, ageDays, expectedLabelCount) => {
+    await renderApp('/value', createApi([GRADED]));
+    const { date } = buildSnapshot(ageDays);
+
+    fireEvent(screen.getByRole('img', { name: /Chart/ }), 'select', { date, amount: 7000 });
+
+    // The date axis has one of the labels.
+    expect(screen.getAllByText('Today')).toHaveLength(expectedLabelCount);
   });
 
   test('rounds the subtotals of 10.50 and 20.50 to the total of 31', async () => {
