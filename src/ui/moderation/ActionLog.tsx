@@ -16,7 +16,7 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import type { IconComponent } from '@/ui/components/Icon';
 import { ListRow } from '@/ui/components/ListRow';
 import { PagedList } from '@/ui/components/PagedList';
-import { describeAction, formatActionSummary } from '@/ui/moderation/describeAction';
+import { describeAction } from '@/ui/moderation/describeAction';
 import { useLoggedActions } from '@/ui/moderation/queries';
 
 const ICONS: Record<Schemas['ModerationActionKind'], IconComponent> = {
@@ -41,7 +41,7 @@ export function ActionLog() {
       query={useLoggedActions()}
       renderItem={(action) => {
         const { title, details } = describeAction(action);
-        const subtitle = [formatActionSummary(action), details].filter(Boolean).join('\n');
+        const subtitle = [action.summary, details].filter(Boolean).join('\n');
         return <ListRow icon={ICONS[action.kind]} title={title} subtitle={subtitle} />;
       }}
       emptyState={

@@ -1,9 +1,7 @@
-import { parseLocalDate } from '@/core/localDate';
 import type { Schemas } from '@/core/types';
 import { i18n } from '@/i18n';
-import { formatDate, joinDetails } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import { formatTimeAgo } from '@/i18n/formatTimeAgo';
-import { formatAmount } from '@/ui/deals/dealText';
 
 /** Returns what a log entry did, and a line that says to what, by whom and when. */
 export function describeAction(action: Schemas['ModerationAction']): {
@@ -24,17 +22,4 @@ export function describeAction(action: Schemas['ModerationAction']): {
       formatTimeAgo(action.created_at),
     ]),
   };
-}
-
-const LEADING_ISO_DATE = /^\d{4}-\d{2}-\d{2}/;
-
-/** A prompt's `summary` starts with an ISO date, and a payout's is an amount and a currency code. */
-export function formatActionSummary({ kind, summary }: Schemas['ModerationAction']): string {
-  if (kind === 'prompt_set' || kind === 'prompt_cleared') {
-    return summary.replace(LEADING_ISO_DATE, (date) => formatDate(parseLocalDate(date)));
-  }
-  const [amount, currency] = summary.split(' ');
-  return kind === 'payout_recorded' && amount && currency
-    ? formatAmount(amount, currency)
-    : summary;
 }
