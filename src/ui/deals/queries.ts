@@ -1,24 +1,36 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import {
+  queryOptions,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
-import type { Schemas } from '@/core/types';
+import type { Photo, Schemas } from '@/core/types';
+import { usePollingOptions } from '@/hooks/usePollingOptions';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { playHaptic } from '@/ui/haptics';
 
 type DealResource = 'orders' | 'trades';
 
-const POLL_INTERVAL_MS = 20_000;
-
-/** Returns false once `deal` is closed and no refund is pending. */
-export function getPollInterval(deal: Schemas['Order'] | Schemas['Trade'] | undefined) {
-  const isFinal = deal?.group === 'closed' && deal.payment_status !== 'refund_pending';
-  return !isFinal && POLL_INTERVAL_MS;
-}
-
-/** Returns the options of a query that the other party can change, which runs while it is visible. */
-export function usePollingOptions() {
-  return { enabled: useIsFocused(), refetchInterval: POLL_INTERVAL_MS };
+/** Loads an order or a trade, and polls it until it is closed and no refund is pending. */
+export function useDealQuery<Deal extends Schemas['Order'] | Schemas['Trade']>(
+  resource: DealResource,
+  dealId: string,
+  queryFn: () => Promise<Deal>,
+) {
+  const { enabled, refetchInterval } = usePollingOptions();
+  return useQuery({
+    queryKey: [resource, dealId],
+    queryFn,
+    staleTime: 0,
+    enabled,
+    refetchInterval({ state: { data: deal } }) {
+      const isFinal = deal?.group === 'closed' && deal.payment_status !== 'refund_pending';
+      return !isFinal && refetchInterval;
+    },
+  });
 }
 
 /** Loads the number of the user's orders or trades that wait for the user. */
@@ -50,4 +62,9 @@ export function useDealMutation<Deal extends { id: string }, Input = void>(
       void queryClient.invalidateQueries({ queryKey: ['listings'] });
     },
   });
+}
+
+/** PhotoRow fills this query for the viewer, which shows photos of orders, trades and disputes. */
+export function getPhotoGroupOptions(photoId: string) {
+  return queryOptions<readonly Photo[]>({ queryKey: ['photoGroups', photoId], queryFn: skipToken });
 }

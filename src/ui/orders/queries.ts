@@ -2,9 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePollingOptions } from '@/hooks/usePollingOptions';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { getPollInterval, useDealMutation, usePollingOptions } from '@/ui/deals/queries';
+import { useDealMutation, useDealQuery } from '@/ui/deals/queries';
 import { usePayment } from '@/ui/deals/usePayment';
 import { useRequestId } from '@/ui/deals/useRequestId';
 
@@ -32,17 +33,12 @@ export function useOrders() {
 /** Loads an order. While a payment is open, it also has the server ask the provider. */
 export function useOrder(orderId: string) {
   const api = useApi();
-  return useQuery({
-    queryKey: ['orders', orderId],
-    async queryFn() {
-      const params = toOrderParams(orderId);
-      const order = await unwrap(api.GET('/orders/{order_id}', params));
-      if (order.payment_status !== 'unpaid' || !order.payment_ref) return order;
-      // The server keeps asking a provider that does not answer now.
-      return unwrap(api.POST('/orders/{order_id}/payment/refresh', params)).catch(() => order);
-    },
-    staleTime: 0,
-    refetchInterval: ({ state }) => getPollInterval(state.data),
+  return useDealQuery('orders', orderId, async () => {
+    const params = toOrderParams(orderId);
+    const order = await unwrap(api.GET('/orders/{order_id}', params));
+    if (order.payment_status !== 'unpaid' || !order.payment_ref) return order;
+    // The server keeps asking a provider that does not answer now.
+    return unwrap(api.POST('/orders/{order_id}/payment/refresh', params)).catch(() => order);
   });
 }
 

@@ -1,10 +1,11 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePollingOptions } from '@/hooks/usePollingOptions';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
-import { getPollInterval, useDealMutation, usePollingOptions } from '@/ui/deals/queries';
+import { useDealMutation, useDealQuery } from '@/ui/deals/queries';
 import { usePayment } from '@/ui/deals/usePayment';
 import { useRequestId } from '@/ui/deals/useRequestId';
 
@@ -24,12 +25,9 @@ export function useTrades() {
 
 export function useTrade(tradeId: string) {
   const api = useApi();
-  return useQuery({
-    queryKey: ['trades', tradeId],
-    queryFn: () => unwrap(api.GET('/trades/{trade_id}', toTradeParams(tradeId))),
-    staleTime: 0,
-    refetchInterval: ({ state }) => getPollInterval(state.data),
-  });
+  return useDealQuery('trades', tradeId, () =>
+    unwrap(api.GET('/trades/{trade_id}', toTradeParams(tradeId))),
+  );
 }
 
 export function useProposeTrade() {

@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Schemas } from '@/core/types';
@@ -9,6 +10,7 @@ import { FakeApi } from '@dev/api/FakeApi';
 import { createErrorResponse } from '@dev/api/FakeRouter';
 import { buildListing } from '@dev/api/listingRows';
 import { ADDRESS, buildOrder, buildOrderEvents } from '@dev/api/orderRows';
+import { buildPhoto } from '@dev/api/rows';
 
 const CHECKOUT_URL = 'https://pay.example/1';
 const UNPAID_ORDER = buildOrder({
@@ -228,4 +230,33 @@ describe('Order Status', () => {
 
     expect(getPostedBody(api, '/ratings')).toMatchObject({ order_id: 'order-1', stars: 4 });
   });
+});
+
+describe('an order’s photos', () => {
+  const photos = [buildPhoto('front'), buildPhoto('back')];
+
+  test('open in the viewer at the one that was tapped', async () => {
+    await renderApp('/order/order-1', createOrderApi(buildOrder({ photos })));
+
+    await pressButton(/photo 2/i);
+
+    expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('are not opened by a link, which leads to the collection', async () => {
+    await renderApp('/photos/front', createOrderApi(buildOrder({ photos })));
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+test('an order is not polled while another screen covers it', async () => {
+  const { api } = await renderApp('/order/order-1', createOrderApi(buildOrder()));
+  act(() => router.push('/about'));
+  const requestCount = api.requests.length;
+
+  await advanceTime(60_000);
+
+  const paths = api.requests.slice(requestCount).map(({ path }) => path);
+  expect(paths.filter((path) => path.startsWith('/orders'))).toEqual([]);
 });
