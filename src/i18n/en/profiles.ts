@@ -12,7 +12,7 @@ export const profiles = {
   streak_other: '{{count, number}}-day streak',
   coverLabel: '{{title}} by {{artist}}',
   own: {
-    listeningDetail: '{{spins}}, and what to play next',
+    listeningDetail: '{{spins}} · Calendar and milestones',
     recentlyAdded: 'Recently added',
     noRecordsTitle: 'Add your first record',
     noRecordsMessage: 'Your newest covers show up here.',

@@ -20,6 +20,9 @@ const MIN_BAR_HEIGHT = 2;
 /** Wider than a month's bars, whose labels overhang them. */
 const LABEL_WIDTH = 32;
 
+/** Longer numbers above adjacent bars would overlap. */
+const MAX_LABELLED_COUNT = 99;
+
 const AXIS_FORMATS: Record<PeriodKind, Intl.DateTimeFormatOptions> = {
   week: { weekday: 'narrow' },
   month: { day: 'numeric' },
@@ -35,16 +38,18 @@ function formatLocalDate(date: LocalDate, options: Intl.DateTimeFormatOptions): 
   return formatDate(parseLocalDate(date), options);
 }
 
+/** A hidden label keeps its height, so that all bars share one baseline. */
 function BarLabel({ text, isVisible }: { text: string; isVisible: boolean }) {
+  const styles = useStyles();
   return (
     <AppText
       variant="tag"
       color="textMuted"
       numberOfLines={1}
       maxFontSizeMultiplier={1.2}
-      style={useStyles().label}
+      style={[styles.label, !isVisible && styles.hiddenLabel]}
     >
-      {isVisible ? text : ' '}
+      {text}
     </AppText>
   );
 }
@@ -60,6 +65,7 @@ export function ActivitySection({ period }: { period: Period }) {
   );
   const unit = period.kind === 'year' ? 'month' : 'day';
   const isDense = period.kind === 'month';
+  const showsEveryCount = !isDense && peak.spinCount <= MAX_LABELLED_COUNT;
 
   return (
     <Section title={t(`recaps.details.activity.${unit}`)}>
@@ -72,7 +78,7 @@ export function ActivitySection({ period }: { period: Period }) {
               <View key={startDate} style={styles.column}>
                 <BarLabel
                   text={formatNumber(spinCount)}
-                  isVisible={isDense ? bucket === peak : spinCount > 0}
+                  isVisible={showsEveryCount ? spinCount > 0 : bucket === peak}
                 />
                 <View
                   style={[
@@ -106,6 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   denseChart: { gap: SPACING.xs / 2 },
   column: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
   label: { width: LABEL_WIDTH, maxWidth: LABEL_WIDTH, textAlign: 'center' },
+  hiddenLabel: { opacity: 0 },
   bar: {
     alignSelf: 'stretch',
     borderTopLeftRadius: RADIUS.cover,

@@ -41,7 +41,7 @@ describe('Profile', () => {
     await renderApp('/profile', new FakeApi({ records, spins: [spin] }));
 
     expect(screen.getByLabelText('2 records')).toBeOnTheScreen();
-    expect(screen.getByText('1 spin, and what to play next')).toBeOnTheScreen();
+    expect(screen.getByText('1 spin · Calendar and milestones')).toBeOnTheScreen();
     expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   });
 
