@@ -8,6 +8,7 @@ import {
   getBubble,
   openMessageMenu,
   sendConfirmedMessage,
+  sendMessage,
   SocketProxy,
 } from './support/chat';
 import { expect, test } from './support/fixtures';
@@ -130,7 +131,8 @@ test('a message is reported after its author has blocked the reader', async ({
   await expect(getBubble(page, text)).toBeVisible();
 
   await seller.api.PUT('/users/{handle}/block', getUserParams(user));
-  await expect(page.getByText('This conversation has ended.')).toBeVisible({ timeout: 40_000 });
+  await sendMessage(page, 'Are you still there?');
+  await expect(page.getByText('This conversation has ended.')).toBeVisible();
   await reportMessage(page, text);
 
   await expectOpenCase(text);

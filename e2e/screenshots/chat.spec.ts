@@ -106,7 +106,8 @@ test('a thread after a block', async ({ app, page, user }) => {
   await app.openAs(user, `/messages/${(await createThread(user, seller)).id}`);
   await sendConfirmedMessage(page, 'I’d rather pay in the app.');
   await seller.api.PUT('/users/{handle}/block', getUserParams(user));
-  await expect(page.getByText('This conversation has ended.')).toBeVisible({ timeout: 40_000 });
+  await sendMessage(page, 'Are you still there?');
+  await expect(page.getByText('This conversation has ended.')).toBeVisible();
   await saveScreenshots(page, 'chat-thread-ended');
 
   await page.getByRole('button', { name: 'View profile' }).click();

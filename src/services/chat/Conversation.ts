@@ -156,10 +156,13 @@ export class Conversation {
   }
 
   private handleRefusal({ code, message_id: messageId }: Schemas['RefusalEvent']): void {
-    if (messageId) return this.setErrorCode(messageId, code);
-    if (code !== 'not_a_member') return this.socket.reconnect();
-    this.socket.stop();
-    this.setDisconnected('refused');
+    if (messageId) this.setErrorCode(messageId, code);
+    if (code === 'not_a_member') {
+      this.socket.stop();
+      this.setDisconnected('refused');
+    } else if (!messageId) {
+      this.socket.reconnect();
+    }
   }
 
   private setDisconnected(status: ConnectionStatus): void {

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import type { Schemas } from '@/core/types';
 import { useIsOnline } from '@/providers/SessionProvider';
-import { ConversationPlaceholder } from '@/ui/chat/ConversationPlaceholder';
 import { ConversationView } from '@/ui/chat/ConversationView';
 import { formatRoomCounts } from '@/ui/chat/formatRoomCounts';
+import { MessagesSkeleton } from '@/ui/chat/MessagesSkeleton';
 import { RoomDisc } from '@/ui/chat/RoomDisc';
 import { useRoom, useSetMembership } from '@/ui/chat/roomQueries';
 import { useConversation } from '@/ui/chat/useConversation';
@@ -17,6 +17,7 @@ import { SleeveWithDisc } from '@/ui/components/Disc';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Icon } from '@/ui/components/Icon';
 import { Column, Row } from '@/ui/components/Layout';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { Touchable } from '@/ui/components/Touchable';
 
 function RoomHeader({ room, hereCount }: { room: Schemas['Room']; hereCount: number }) {
@@ -60,14 +61,10 @@ function JoinPrompt({ roomId }: { roomId: string }) {
   );
 }
 
-export function RoomScreen({ roomId }: { roomId: string }) {
+function LoadedRoom({ room, refetch }: { room: Schemas['Room']; refetch: () => unknown }) {
   const { t } = useTranslation();
-  const query = useRoom(roomId);
-  const conversation = useConversation(roomId);
+  const conversation = useConversation(room.id);
   const liveHereCount = useStore(conversation.store, ({ hereCount }) => hereCount);
-  const room = query.data;
-
-  if (!room) return <ConversationPlaceholder query={query} />;
   const hereCount = liveHereCount ?? (room.is_member ? 0 : room.here_count);
   return (
     <>
@@ -83,9 +80,18 @@ export function RoomScreen({ roomId }: { roomId: string }) {
             message={t('chat.room.emptyMessage')}
           />
         }
-        readOnlyFooter={!room.is_member && <JoinPrompt roomId={roomId} />}
-        onRefused={query.refetch}
+        readOnlyFooter={!room.is_member && <JoinPrompt roomId={room.id} />}
+        onRefused={refetch}
       />
     </>
+  );
+}
+
+export function RoomScreen({ roomId }: { roomId: string }) {
+  const query = useRoom(roomId);
+  return (
+    <QueryScreen query={query} skeleton={<MessagesSkeleton />}>
+      {(room) => <LoadedRoom room={room} refetch={query.refetch} />}
+    </QueryScreen>
   );
 }

@@ -7,14 +7,15 @@ import { useStore } from 'zustand';
 
 import type { Schemas } from '@/core/types';
 import { hasErrorCode } from '@/services/api/errors';
-import { ConversationPlaceholder } from '@/ui/chat/ConversationPlaceholder';
 import { ConversationView } from '@/ui/chat/ConversationView';
+import { MessagesSkeleton } from '@/ui/chat/MessagesSkeleton';
 import { ThreadListing } from '@/ui/chat/ThreadListing';
 import { useCounterparty, useReadMarker, useThread } from '@/ui/chat/threadQueries';
 import { useConversation } from '@/ui/chat/useConversation';
 import { Banner } from '@/ui/components/Banner';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { IconButton } from '@/ui/components/IconButton';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { openProfile } from '@/ui/profile/openProfile';
 import { ReportUserButton } from '@/ui/profile/ReportUserButton';
@@ -78,19 +79,23 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
   const { t } = useTranslation();
   const query = useThread(threadId);
   const isUnavailable = hasErrorCode(query.error, 'not_found');
-  if (query.data) {
+  if (isUnavailable && !query.data) {
     return (
-      <LoadedThread thread={query.data} isUnavailable={isUnavailable} refetch={query.refetch} />
+      <ScrollScreen>
+        <Stack.Screen options={{ title: t('chat.inbox.title') }} />
+        <EmptyState
+          icon={MessageSquareOff}
+          title={t('chat.thread.unavailableTitle')}
+          message={t('chat.thread.unavailableMessage')}
+        />
+      </ScrollScreen>
     );
   }
-  if (!isUnavailable) return <ConversationPlaceholder query={query} />;
   return (
-    <ScrollScreen>
-      <EmptyState
-        icon={MessageSquareOff}
-        title={t('chat.thread.unavailableTitle')}
-        message={t('chat.thread.unavailableMessage')}
-      />
-    </ScrollScreen>
+    <QueryScreen query={query} skeleton={<MessagesSkeleton />}>
+      {(thread) => (
+        <LoadedThread thread={thread} isUnavailable={isUnavailable} refetch={query.refetch} />
+      )}
+    </QueryScreen>
   );
 }

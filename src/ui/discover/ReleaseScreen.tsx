@@ -10,8 +10,7 @@ import type { ReleaseSummary } from '@/ui/catalog/releaseFields';
 import { useAddRelease } from '@/ui/catalog/useAddRelease';
 import { OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
-import { QueryContent } from '@/ui/components/QueryContent';
-import { ScrollScreen } from '@/ui/components/Screen';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { Section } from '@/ui/components/Section';
 import { Skeleton, SkeletonBlock } from '@/ui/components/Skeleton';
 import { ReleaseValueCard } from '@/ui/discover/ReleaseValueCard';
@@ -38,11 +37,9 @@ export function ReleaseScreen({ releaseId }: { releaseId: number }) {
       {hasErrorCode(query.error, 'not_found') ? (
         <NotFoundScreen />
       ) : (
-        <ScrollScreen>
-          <QueryContent query={query} skeleton={<ReleaseSkeleton />}>
-            {() => null}
-          </QueryContent>
-        </ScrollScreen>
+        <QueryScreen query={query} skeleton={<ReleaseSkeleton />}>
+          {(loadedRelease) => <ReleaseDetail release={loadedRelease} />}
+        </QueryScreen>
       )}
     </>
   );

@@ -6,13 +6,12 @@ import type { TextInput } from 'react-native';
 
 import { hasErrorCode } from '@/services/api/errors';
 import { AppText } from '@/ui/components/AppText';
-import { OfflineBanner } from '@/ui/components/Banner';
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Column } from '@/ui/components/Layout';
 import { PagedList } from '@/ui/components/PagedList';
-import { QueryContent } from '@/ui/components/QueryContent';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { ListSkeleton } from '@/ui/components/Skeleton';
 import { CommentBar } from '@/ui/feed/CommentBar';
@@ -23,6 +22,7 @@ import { PostCard } from '@/ui/feed/PostCard';
 import { PostSkeleton } from '@/ui/feed/PostSkeleton';
 import { usePost } from '@/ui/feed/queries';
 import { goBack } from '@/ui/navigation/goBack';
+import { ReportUserButton } from '@/ui/profile/ReportUserButton';
 
 function PostWithComments({ post, onRefresh }: { post: Post; onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
@@ -60,35 +60,35 @@ function PostWithComments({ post, onRefresh }: { post: Post; onRefresh: () => Pr
   );
 }
 
-function MissingPost() {
+/** `authorId` is known if the post was loaded before it became unavailable. */
+function MissingPost({ authorId }: { authorId?: string }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={EyeOff} title={t('feed.post.goneTitle')} message={t('feed.post.goneMessage')}>
-      <Button label={t('feed.post.backToFeed')} onPress={() => router.dismissTo('/feed')} />
-    </EmptyState>
+    <ScrollScreen>
+      <EmptyState
+        icon={EyeOff}
+        title={t('feed.post.goneTitle')}
+        message={t('feed.post.goneMessage')}
+      >
+        <Button label={t('feed.post.backToFeed')} onPress={() => router.dismissTo('/feed')} />
+        {!!authorId && <ReportUserButton userId={authorId} />}
+      </EmptyState>
+    </ScrollScreen>
   );
 }
 
 export function PostScreen({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const query = usePost(postId);
-  const isMissing = hasErrorCode(query.error, 'not_found');
   return (
     <>
       <Stack.Screen options={{ title: t('feed.post.title') }} />
-      {query.data && !isMissing ? (
-        <PostWithComments post={query.data} onRefresh={query.refetch} />
+      {hasErrorCode(query.error, 'not_found') ? (
+        <MissingPost authorId={query.data?.author.id} />
       ) : (
-        <ScrollScreen>
-          <OfflineBanner />
-          {isMissing ? (
-            <MissingPost />
-          ) : (
-            <QueryContent query={query} skeleton={<PostSkeleton postCount={1} />}>
-              {() => null}
-            </QueryContent>
-          )}
-        </ScrollScreen>
+        <QueryScreen query={query} skeleton={<PostSkeleton postCount={1} />}>
+          {(post) => <PostWithComments post={post} onRefresh={query.refetch} />}
+        </QueryScreen>
       )}
     </>
   );

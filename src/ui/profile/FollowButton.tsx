@@ -1,17 +1,14 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/providers/SessionProvider';
 import { useAccount } from '@/providers/UserProvider';
 import { Button } from '@/ui/components/Button';
 import { IconButton } from '@/ui/components/IconButton';
 import { playHaptic } from '@/ui/haptics';
 import { useFollowing } from '@/ui/profile/queries';
-
-/** Above this text size, a labelled button would crowd the handle out of its row. */
-const MAX_LABELLED_FONT_SCALE = 1.3;
 
 interface FollowButtonProps {
   handle: string;
@@ -25,7 +22,7 @@ export function FollowButton({ handle, isFollowing, isCompact = true }: FollowBu
   const account = useAccount();
   const isOnline = useIsOnline();
   const [isOn, setIsOn] = useFollowing(handle, isFollowing);
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   if (handle === account.handle) return null;
 
   const buttonProps = {
@@ -37,7 +34,8 @@ export function FollowButton({ handle, isFollowing, isCompact = true }: FollowBu
       setIsOn(!isOn);
     },
   } as const;
-  if (isCompact && fontScale > MAX_LABELLED_FONT_SCALE) {
+  // A label would leave too little of a narrow row for the handle.
+  if (isCompact && isNarrow) {
     return <IconButton {...buttonProps} icon={isOn ? UserCheck : UserPlus} />;
   }
   const label = t(isOn ? 'profiles.follow.following' : 'profiles.follow.follow');

@@ -3,14 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/providers/SessionProvider';
+import { useAccount } from '@/providers/UserProvider';
 import { Button } from '@/ui/components/Button';
 import { ReportSheet } from '@/ui/moderation/ReportSheet';
 
-/** Reports a collector from a screen that is no longer available, so that a block hides no abuse. */
+/** For content that a block may have hidden. Renders nothing for the signed-in user's own id. */
 export function ReportUserButton({ userId }: { userId: string }) {
   const { t } = useTranslation();
+  const account = useAccount();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
+  if (userId === account.id) return null;
   return (
     <>
       <Button

@@ -14,7 +14,7 @@ import { Banner } from '@/ui/components/Banner';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { IconButton } from '@/ui/components/IconButton';
 import { PagedList } from '@/ui/components/PagedList';
-import { QueryContent } from '@/ui/components/QueryContent';
+import { QueryScreen } from '@/ui/components/QueryScreen';
 import { ScrollScreen } from '@/ui/components/Screen';
 import { Section } from '@/ui/components/Section';
 import { PostCard } from '@/ui/feed/PostCard';
@@ -61,32 +61,24 @@ export function UserScreen({ handle, userId }: UserScreenProps) {
             ),
         }}
       />
-      {profile ? (
-        <>
-          <ProfileContent profile={profile} isOwn={isOwn} />
-          <ProfileMenu
-            user={profile.user}
-            isOpen={isMenuOpen}
-            onClose={() => setIsMenuOpen(false)}
-          />
-        </>
-      ) : (
+      {isUnavailable ? (
         <ScrollScreen>
-          {isUnavailable ? (
-            <EmptyState
-              icon={UserRoundX}
-              title={t('profiles.unavailable.title')}
-              message={t('profiles.unavailable.message')}
-            >
-              <FindCollectorsButton />
-              {!!userId && !isOwn && <ReportUserButton userId={userId} />}
-            </EmptyState>
-          ) : (
-            <QueryContent query={query} skeleton={<ProfileSkeleton />}>
-              {() => null}
-            </QueryContent>
-          )}
+          <EmptyState
+            icon={UserRoundX}
+            title={t('profiles.unavailable.title')}
+            message={t('profiles.unavailable.message')}
+          >
+            <FindCollectorsButton />
+            {!!userId && <ReportUserButton userId={userId} />}
+          </EmptyState>
         </ScrollScreen>
+      ) : (
+        <QueryScreen query={query} skeleton={<ProfileSkeleton />}>
+          {(loadedProfile) => <ProfileContent profile={loadedProfile} isOwn={isOwn} />}
+        </QueryScreen>
+      )}
+      {profile && (
+        <ProfileMenu user={profile.user} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
       )}
     </>
   );

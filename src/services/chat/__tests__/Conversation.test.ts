@@ -105,7 +105,7 @@ describe('the connection', () => {
     expect(listNumbers(conversation)).toEqual([2, 1]);
   });
 
-  it('gives up when the user is not a member', async () => {
+  it('stops reconnecting when the user is not a member', async () => {
     const { server, conversation } = await openConversation();
     server.emit({ type: 'error', code: 'not_a_member', message_id: null });
     await advanceTime(60_000);
@@ -187,6 +187,13 @@ describe('sending', () => {
     server.publish(buildMessage(2, { id }));
     await advanceTime(1100);
     expect(server.sentMessages).toHaveLength(1);
+  });
+
+  it('stops the connection when a message is refused with not_a_member', async () => {
+    const { server, conversation } = await openConversation();
+    const { id } = sendText(conversation, 'Hello');
+    server.emit({ type: 'error', code: 'not_a_member', message_id: id });
+    expect(conversation.store.getState().status).toBe('refused');
   });
 
   it('marks a message as failed after 10 seconds, and keeps its text', async () => {

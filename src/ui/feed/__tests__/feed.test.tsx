@@ -46,6 +46,15 @@ test('a post’s menu blocks its author', async () => {
   expect(listWrites(api, '/users/theo_digs/block')).toMatchObject([{ method: 'put' }]);
 });
 
+test('a listed post that has become unavailable still offers to report its author', async () => {
+  const { api } = await renderApp('/feed', createApi());
+  api.on('get', '/posts/{post_id}', () => createErrorResponse(404, 'not_found'));
+
+  await pressButton('0 comments');
+
+  expect(screen.getByRole('button', { name: 'Report collector' })).toBeOnTheScreen();
+});
+
 describe('likes', () => {
   test('fast taps show at once and reach the server one at a time, in order', async () => {
     const { api } = await renderApp('/feed', createApi());
