@@ -73,8 +73,8 @@ USE_I18N = False
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["OPTIONS"] = {
     "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
-    # Compiling a query over a large collection takes longer than running it.
-    "options": "-c jit=off",
+    # Compiling a query, or starting parallel workers for it, takes longer than running it.
+    "options": "-c jit=off -c max_parallel_workers_per_gather=0",
     **DATABASES["default"].get("OPTIONS", {}),
 }
 
