@@ -23,7 +23,12 @@ export const common = {
     profile: 'Profile',
     moderator: 'Moderator',
   },
-  timeAgo: { now: 'just now', minutes: '{{minutes}} min', hours: '{{hours}} h', days: '{{days}} d' },
+  timeAgo: {
+    now: 'just now',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    days: '{{days}} d',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
