@@ -8,9 +8,12 @@ from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 
 from ringwear.accounts.models import User
-from ringwear.accounts.tests.factories import create_client
+from ringwear.accounts.tests.factories import UserFactory, create_client
 from ringwear.catalog.tests.factories import ReleaseFactory
+from ringwear.collection.services.market import move_record
+from ringwear.collection.services.versions import lock_collections
 from ringwear.collection.tests.factories import GearFactory, RecordFactory
+from ringwear.imports.tests.factories import build_item, import_items
 from ringwear.valuations.changes import (
     CHANGE_FIELD_NAMES,
     RecordChange,
@@ -87,6 +90,24 @@ def test_removed_record_is_not_price_movement(client, record):
     client.delete(f"/records/{record.id}")
 
     assert get_changes_of_today(client) == {"removed_change": "-30.00"}
+
+
+def test_sold_record_moves_its_value_to_the_buyers_history(client, user, record):
+    buyer = UserFactory()
+
+    with lock_collections(user.id, buyer.id) as counters:
+        move_record(counters, record, new_owner_id=buyer.id, purchase_price=Decimal(25))
+
+    assert get_changes_of_today(client) == {"removed_change": "-30.00"}
+    assert get_changes_of_today(create_client(buyer)) == {"added_change": "30.00"}
+
+
+def test_imported_record_is_not_price_movement(client, user, record):
+    item = build_item(1, ValuationFactory().release_id, fields={"media_grade": "VG+"})
+
+    import_items(user, [item])
+
+    assert get_changes_of_today(client) == {"added_change": "24.00"}
 
 
 def test_regraded_record_is_not_price_movement(client, record):
