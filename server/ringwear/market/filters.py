@@ -1,6 +1,7 @@
 import django_filters as filters
 from django.db.models import QuerySet
 
+from ringwear.catalog.models import MAX_RELEASE_ID
 from ringwear.collection.models import SEARCHED_FIELD_NAMES
 from ringwear.common.genres import GENRE_CHOICES
 from ringwear.common.grades import MediaGrade
@@ -32,7 +33,7 @@ class MarketFilter(filters.FilterSet):
         help_text="A listing of kind both matches every value.",
     )
     seller = filters.CharFilter("seller__handle", max_length=20, help_text="A handle.")
-    release_id = filters.NumberFilter("record__release_id", min_value=1, max_value=2**31 - 1)
+    release_id = filters.NumberFilter("record__release_id", min_value=1, max_value=MAX_RELEASE_ID)
 
     def filter_by_text(self, listings: Listings, name: str, text: str) -> Listings:
         return filter_by_words(listings, search_text=LISTING_SEARCH_TEXT, text=text)

@@ -11,6 +11,7 @@ from ringwear.chat.models import Room
 from ringwear.chat.selectors.rooms import get_rooms
 from ringwear.common.search import SearchText, find_matching_ids, split_search_words
 from ringwear.discovery.selectors.releases import get_release_summaries
+from ringwear.market.selectors.pages import load_rows_in_order
 from ringwear.social.selectors.follows import build_is_following
 
 RESULT_COUNT = 40
@@ -35,9 +36,3 @@ def search_everything(*, viewer_id: UUID, text: str) -> dict[str, Any]:
         "collectors": load_rows_in_order(users, user_ids),
         "rooms": load_rows_in_order(get_rooms(viewer_id), room_ids),
     }
-
-
-def load_rows_in_order(rows: QuerySet[Any], ids: list[Any]) -> list[Any]:
-    if not ids:
-        return []
-    return sorted(rows.filter(id__in=ids), key=lambda row: ids.index(row.id))
