@@ -34,7 +34,8 @@ def get_value_history(owner_id: UUID) -> list[dict[str, Any]]:
     rows = snapshots.order_by("date").values("date", "total_value", *CHANGE_FIELD_NAMES)
     baseline = get_baseline(owner_id)
     records = get_records_changed_since(baseline) if baseline else get_all_records(owner_id)
-    amounts = calculate_snapshot_amounts(get_total(baseline), list_changes(records, baseline))
+    changes = list_changes(records, baseline)
+    amounts = calculate_snapshot_amounts(get_baseline_total(baseline), changes)
     return [*map(dict, rows), {"date": timezone.localdate(), **amounts}]
 
 
@@ -45,7 +46,7 @@ def get_baseline(owner_id: UUID) -> SnapshotBaseline | None:
     ).first()
 
 
-def get_total(baseline: SnapshotBaseline | None) -> Decimal:
+def get_baseline_total(baseline: SnapshotBaseline | None) -> Decimal:
     return baseline.total_value if baseline else Decimal(0)
 
 

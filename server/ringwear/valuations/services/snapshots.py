@@ -17,7 +17,7 @@ from ringwear.valuations.models import RecordBaseline, SnapshotBaseline, ValueSn
 from ringwear.valuations.selectors.history import (
     get_all_records,
     get_baseline,
-    get_total,
+    get_baseline_total,
     list_changes,
 )
 
@@ -40,7 +40,7 @@ def create_snapshot(*, owner_id: UUID, snapshot_date: date) -> None:
         changes = list_changes(get_all_records(owner_id), baseline)
         if not baseline and not changes:
             return
-        amounts = calculate_snapshot_amounts(get_total(baseline), changes)
+        amounts = calculate_snapshot_amounts(get_baseline_total(baseline), changes)
         ValueSnapshot.objects.create(
             owner_id=owner_id, date=snapshot_date, currency=settings.CURRENCY_CODE, **amounts
         )
