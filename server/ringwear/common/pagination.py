@@ -68,3 +68,18 @@ def get_page(
     last_position = [str(get_attribute(results[limit - 1], [name])) for name in (sort_field, "id")]
     next_cursor = get_cursor_signer(rows, sort_field).sign_object(last_position)
     return {"results": results[:limit], "next_cursor": next_cursor}
+
+
+def load_page_rows(page: dict[str, Any], rows: QuerySet[Any]) -> dict[str, Any]:
+    """Return page, whose results are dicts with an id, with the models from rows as its results.
+
+    Sorting ids and then joining one page is faster than sorting joined rows.
+    """
+    ids = [result["id"] for result in page["results"]]
+    return {**page, "results": load_rows_in_order(rows, ids)}
+
+
+def load_rows_in_order(rows: QuerySet[Any], ids: list[Any]) -> list[Any]:
+    """Return the models of rows in the order of ids. An id without a row is left out."""
+    rows_by_id = rows.in_bulk(ids)
+    return [rows_by_id[row_id] for row_id in ids if row_id in rows_by_id]

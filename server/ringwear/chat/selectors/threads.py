@@ -7,9 +7,8 @@ from ringwear.accounts.selectors import get_hidden_user_ids
 from ringwear.chat.models import Membership, Message, Thread
 from ringwear.chat.selectors.deals import build_open_deal_condition
 from ringwear.common.counts import SubqueryCount
-from ringwear.common.pagination import get_page
+from ringwear.common.pagination import get_page, load_page_rows
 from ringwear.market.selectors.listings import SUMMARY_FIELD_PATHS
-from ringwear.market.selectors.pages import load_page_rows
 
 
 def get_visible_threads(viewer_id: UUID) -> QuerySet[Thread]:

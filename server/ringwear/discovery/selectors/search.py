@@ -9,9 +9,9 @@ from ringwear.accounts.selectors import get_visible_users
 from ringwear.catalog.models import RELEASE_SEARCH_TEXT, Release
 from ringwear.chat.models import Room
 from ringwear.chat.selectors.rooms import get_rooms
+from ringwear.common.pagination import load_rows_in_order
 from ringwear.common.search import SearchText, find_matching_ids, split_search_words
 from ringwear.discovery.selectors.releases import get_release_summaries
-from ringwear.market.selectors.pages import load_rows_in_order
 from ringwear.social.selectors.follows import build_is_following
 
 RESULT_COUNT = 40

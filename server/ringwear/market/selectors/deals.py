@@ -6,8 +6,7 @@ from typing import Any
 from django.db.models import Case, Q, QuerySet, TextChoices, TextField, Value, When
 from django.db.models.functions import Cast, Concat
 
-from ringwear.common.pagination import get_page
-from ringwear.market.selectors.pages import load_page_rows
+from ringwear.common.pagination import get_page, load_page_rows
 
 Deals = QuerySet[Any]
 

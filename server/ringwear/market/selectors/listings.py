@@ -6,7 +6,7 @@ from django.db.models import F, Prefetch, Q, QuerySet, TextChoices
 from ringwear.accounts.selectors import get_hidden_user_ids
 from ringwear.catalog.models import PRESSING_FIELD_NAMES
 from ringwear.collection.models import GRADE_FIELD_NAMES, MarketState
-from ringwear.common.pagination import get_page
+from ringwear.common.pagination import get_page, load_page_rows
 from ringwear.market.models.listings import (
     ASCENDING_PRICE_KEY,
     DESCENDING_PRICE_KEY,
@@ -20,7 +20,6 @@ from ringwear.market.selectors.field_paths import (
     list_valuation_paths,
 )
 from ringwear.market.selectors.orders import get_open_orders
-from ringwear.market.selectors.pages import load_page_rows
 from ringwear.market.selectors.trades import get_binding_trades, get_open_proposals
 
 
