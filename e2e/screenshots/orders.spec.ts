@@ -104,6 +104,10 @@ test('the moderators’ queues', async ({ app, page }) => {
   await openSection(page, 'Disputes');
   await expect(page.getByRole('button', { name: 'Settle' }).first()).toBeVisible();
   await saveScreenshots(page, 'dispute-queue');
+  await page.getByRole('button', { name: 'Open photo 2' }).first().click();
+  await expect(page.getByText(/^Photo 2 of/)).toBeVisible();
+  await saveScreenshots(page, 'dispute-photos');
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Settle' }).first().click();
   await page.getByRole('radio', { name: /^Refund/ }).click();
   await saveScreenshots(page, 'dispute-settlement');
