@@ -1,6 +1,8 @@
 import { describeAction } from '@/ui/moderation/describeAction';
 import { buildModerationAction } from '@dev/api/moderationRows';
 
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
+
 test('an entry names the user, the target type and the moderator', () => {
   expect(describeAction(buildModerationAction({ target_type: 'comment' }))).toEqual({
     title: 'Suspended grail_deals',
