@@ -2,10 +2,15 @@ import datetime
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import dateformat
 
 from ringwear.moderation.models import ModerationActionKind
 from ringwear.moderation.services.action_log import log_action
 from ringwear.social.services.prompts import clear_prompt, set_prompt
+
+
+def format_summary_date(date: datetime.date) -> str:
+    return dateformat.format(date, "j M Y")
 
 
 @transaction.atomic
@@ -15,7 +20,7 @@ def schedule_prompt(*, moderator_id: UUID, date: datetime.date, text: str) -> No
         moderator_id=moderator_id,
         kind=ModerationActionKind.PROMPT_SET,
         target_id=prompt.id,
-        summary=f"{date} · {text}",
+        summary=f"{format_summary_date(date)} · {text}",
     )
 
 
@@ -26,5 +31,5 @@ def unschedule_prompt(*, moderator_id: UUID, date: datetime.date) -> None:
         moderator_id=moderator_id,
         kind=ModerationActionKind.PROMPT_CLEARED,
         target_id=prompt.id,
-        summary=str(date),
+        summary=format_summary_date(date),
     )

@@ -47,6 +47,15 @@ def test_setting_and_clearing_are_logged(moderator_client):
     assert [action["kind"] for action in actions] == ["prompt_cleared", "prompt_set"]
 
 
+def test_logged_summary_spells_out_the_date(moderator_client):
+    date = get_date(3)
+    put_prompt(moderator_client, date)
+
+    (action,) = moderator_client.get("/moderation/actions").data["results"]
+
+    assert action["summary"] == f"{date.day} {date:%b %Y} · Best B-side?"
+
+
 def test_answered_prompt_cannot_change(moderator_client):
     PostFactory(prompt=PromptFactory(date=get_date()))
 
