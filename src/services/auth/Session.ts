@@ -71,7 +71,8 @@ export class Session {
 
   /** Removes the user's data. The server revokes the session as soon as it can be reached. */
   async signOut(): Promise<void> {
-    if (this.tokens) await this.revoker.enqueue(this.tokens.refresh);
+    // A keychain error must not keep the user signed in.
+    if (this.tokens) await this.revoker.enqueue(this.tokens.refresh).catch(() => undefined);
     await this.end('signedOut');
     void this.revoker.revokePending();
   }

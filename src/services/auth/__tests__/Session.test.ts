@@ -279,6 +279,15 @@ describe('signOut', () => {
     expect(await services.keyValueStore.getAllKeys()).toEqual([]);
   });
 
+  test('ends the session even if its revocation cannot be stored', async () => {
+    const { services, session } = await openSession();
+    jest.spyOn(services.revocationStore, 'write').mockRejectedValue(new Error('Keychain error'));
+
+    await session.signOut();
+
+    expect(await services.tokenStore.read()).toBeNull();
+  });
+
   test("keeps another user's outbox", async () => {
     const { services, session } = await openSession();
     const otherStorage = getUserStorage(services.keyValueStore, 'other-user');
