@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePollingOptions } from '@/hooks/usePollingOptions';
 import { useApi } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { showErrorToast } from '@/ui/toast';
@@ -31,6 +32,7 @@ export function useJoinedRooms() {
 
 export function useRoomMembers(roomId: string, isHere: boolean) {
   const api = useApi();
+  const pollingOptions = usePollingOptions(PRESENCE_REFRESH_MS);
   return usePagedQuery(
     ['rooms', roomId, 'members', isHere],
     (cursor) =>
@@ -39,7 +41,7 @@ export function useRoomMembers(roomId: string, isHere: boolean) {
           params: { path: { room_id: roomId }, query: { cursor, is_here: isHere } },
         }),
       ),
-    { refetchInterval: isHere ? PRESENCE_REFRESH_MS : undefined },
+    isHere ? pollingOptions : {},
   );
 }
 

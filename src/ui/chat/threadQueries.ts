@@ -3,18 +3,17 @@ import { useEffect } from 'react';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePollingOptions } from '@/hooks/usePollingOptions';
 import { useApi } from '@/providers/SessionProvider';
 import { useAccount } from '@/providers/UserProvider';
 import { unwrap } from '@/services/api/client';
-
-const UNREAD_REFRESH_MS = 20_000;
 
 export function useThreads() {
   const api = useApi();
   return usePagedQuery(
     ['threads', 'inbox', 'list'],
     (cursor) => unwrap(api.GET('/threads', { params: { query: { cursor } } })),
-    { refetchInterval: UNREAD_REFRESH_MS },
+    usePollingOptions(),
   );
 }
 
@@ -23,7 +22,7 @@ export function useUnreadMessageCount(): number {
   const { data } = useQuery({
     queryKey: ['threads', 'inbox', 'unreadCount'],
     queryFn: () => unwrap(api.GET('/threads/unread-count')),
-    refetchInterval: UNREAD_REFRESH_MS,
+    ...usePollingOptions(),
   });
   return data?.count ?? 0;
 }

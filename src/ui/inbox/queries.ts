@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import type { Schemas } from '@/core/types';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePollingOptions } from '@/hooks/usePollingOptions';
 import { useApi, useSession } from '@/providers/SessionProvider';
 import { unwrap } from '@/services/api/client';
 import { showErrorToast } from '@/ui/toast';
@@ -12,13 +13,13 @@ const UNREAD_COUNT_KEY = ['notifications', 'unread-count'];
 const SETTINGS_KEY = ['notifications', 'settings'];
 const UNREAD_COUNT_INTERVAL_MS = 30_000;
 
-/** Polls while the app is in the foreground. It is 0 until a request succeeds. */
+/** Polls while its screen is in view. It is 0 until a request succeeds. */
 export function useUnreadCount(): number {
   const api = useApi();
   const { data } = useQuery({
     queryKey: UNREAD_COUNT_KEY,
     queryFn: () => unwrap(api.GET('/notifications/unread-count')),
-    refetchInterval: UNREAD_COUNT_INTERVAL_MS,
+    ...usePollingOptions(UNREAD_COUNT_INTERVAL_MS),
   });
   return data?.unread_count ?? 0;
 }

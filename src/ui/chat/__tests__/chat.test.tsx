@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
@@ -237,4 +238,18 @@ describe('after the counterparty has blocked the user', () => {
     expect(screen.getByRole('button', { name: 'Report message' })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
+});
+
+it.each([
+  ['/messages', '/threads'],
+  ['/market', '/threads/unread-count'],
+  ['/feed', '/notifications/unread-count'],
+])('stops the polls of %s while another screen covers it', async (screenPath, requestPath) => {
+  const { api } = await openChat(screenPath);
+  const countRequests = () => api.requests.filter(({ path }) => path === requestPath).length;
+  act(() => router.push('/about'));
+
+  await advanceTime(60_000);
+
+  expect(countRequests()).toBe(1);
 });
