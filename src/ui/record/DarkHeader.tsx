@@ -31,7 +31,8 @@ export function DarkHeader({ title, action, opacity }: DarkHeaderProps) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity?.get() ?? 1 }));
   return (
     <FixedScheme scheme="dark">
-      <Stack.Screen options={{ headerShown: false, title }} />
+      {/* Android would still mount a centred title in the hidden header. */}
+      <Stack.Screen options={{ headerShown: false, headerTitleAlign: 'left', title }} />
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.header, { paddingTop: top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
