@@ -85,7 +85,7 @@ test('dragging along the chart shows the total of a past day', async ({ app, mar
   await page.mouse.down();
   await chart.hover({ position: { x: 100, y: 60 } });
 
-  const dayText = await page.getByText(/^\w{3} \d+, \d{4}$/).innerText();
+  const dayText = await page.getByText(/^\w{3}\s\d+,\s\d{4}$/).innerText();
   const snapshot = snapshots.find(({ date }) => Date.parse(date) === Date.parse(`${dayText} UTC`));
   await expect(getTotal(page, Number(snapshot?.total_value))).toBeVisible();
 });
